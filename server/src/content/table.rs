@@ -1,0 +1,162 @@
+//! Tab-separated files, as text editors and spreadsheets save them.
+
+use std::fs;
+use std::path::{Path, PathBuf};
+
+use anyhow::{Context, Result, anyhow, ensure};
+use csv::{ReaderBuilder, StringRecord, Trim};
+
+pub struct Columns {
+    pub required: &'static [&'static str],
+    pub optional: &'static [&'static str],
+}
+
+pub struct Row<'a> {
+    /// `path:line`
+    pub location: &'a str,
+    header: &'a [String],
+    record: &'a StringRecord,
+}
+
+impl Row<'_> {
+    pub fn get_optional(&self, column: &str) -> Option<&str> {
+        let index = self.header.iter().position(|name| name == column)?;
+        self.record.get(index).filter(|value| !value.is_empty())
+    }
+
+    pub fn get_required(&self, column: &str) -> Result<&str> {
+        self.get_optional(column)
+            .with_context(|| format!("column `{column}` is empty"))
+    }
+}
+
+/// Lists the files with `extension` by name. A missing directory has none.
+pub fn list_files(directory: &Path, extension: &str) -> Result<Vec<PathBuf>> {
+    if !directory.exists() {
+        return Ok(Vec::new());
+    }
+    let mut paths = Vec::new();
+    for entry in fs::read_dir(directory).with_context(|| directory.display().to_string())? {
+        let entry = entry?;
+        // Editors and macOS leave lock and metadata files beside the real ones.
+        let is_hidden = entry.file_name().to_string_lossy().starts_with(['.', '~']);
+        let path = entry.path();
+        if !is_hidden
+            && path
+                .extension()
+                .is_some_and(|value| value.eq_ignore_ascii_case(extension))
+        {
+            paths.push(path);
+        }
+    }
+    paths.sort();
+    Ok(paths)
+}
+
+/// Reads a UTF-8 file without its byte order mark and with `\n` line endings.
+pub fn read_text_file(path: &Path) -> Result<String> {
+    let bytes = fs::read(path).with_context(|| path.display().to_string())?;
+    let text = str::from_utf8(&bytes).map_err(|error| {
+        let line = bytes[..error.valid_up_to()]
+            .split(|byte| *byte == b'\n')
+            .count();
+        anyhow!(
+            "{}:{line}: the encoding is not UTF-8; save the file as UTF-8",
+            path.display()
+        )
+    })?;
+    Ok(text
+        .trim_start_matches('\u{feff}')
+        .replace("\r\n", "\n")
+        .replace('\r', "\n"))
+}
+
+/// Applies `parse_row` to each non-empty data row and prefixes its error with the row's location.
+pub fn read_table<T>(
+    path: &Path,
+    columns: &Columns,
+    mut parse_row: impl FnMut(&Row) -> Result<T>,
+) -> Result<Vec<T>> {
+    let mut records = read_records(path)?.into_iter();
+    let (location, record) = records
+        .next()
+        .with_context(|| format!("{}:1: the header row is missing", path.display()))?;
+    let header = parse_header(&record, columns).context(location)?;
+    records
+        .map(|(location, record)| {
+            let row = Row {
+                location: &location,
+                header: &header,
+                record: &record,
+            };
+            validate_row(&row)
+                .and_then(|()| parse_row(&row))
+                .context(location)
+        })
+        .collect()
+}
+
+/// Returns each non-empty record with its location.
+fn read_records(path: &Path) -> Result<Vec<(String, StringRecord)>> {
+    // The reader skips empty lines and gives the next record their line number. A trailing
+    // space, which is trimmed again, makes each of them a record.
+    let text = read_text_file(path)?.replace('\n', " \n");
+    let reader = ReaderBuilder::new()
+        .delimiter(b'\t')
+        .has_headers(false)
+        .flexible(true)
+        .trim(Trim::All)
+        .from_reader(text.as_bytes());
+    let mut records = Vec::new();
+    for record in reader.into_records() {
+        let record = record.with_context(|| path.display().to_string())?;
+        if record.iter().any(|value| !value.is_empty()) {
+            let line = record.position().map_or(1, csv::Position::line);
+            records.push((format!("{}:{line}", path.display()), record));
+        }
+    }
+    Ok(records)
+}
+
+fn parse_header(record: &StringRecord, columns: &Columns) -> Result<Vec<String>> {
+    let header: Vec<String> = record.iter().map(str::to_lowercase).collect();
+    let known_names = [columns.required, columns.optional].concat();
+    for (index, name) in header
+        .iter()
+        .enumerate()
+        .filter(|(_, name)| !name.is_empty())
+    {
+        ensure!(
+            known_names.contains(&name.as_str()),
+            "unknown column `{name}`; the columns are {}, separated by tabs",
+            known_names.join(", ")
+        );
+        ensure!(
+            !header[..index].contains(name),
+            "column `{name}` appears twice"
+        );
+    }
+    for name in columns.required {
+        ensure!(
+            header.iter().any(|column| column == name),
+            "column `{name}` is missing"
+        );
+    }
+    Ok(header)
+}
+
+fn validate_row(row: &Row) -> Result<()> {
+    for (index, value) in row.record.iter().enumerate() {
+        ensure!(
+            !value.contains(char::is_control),
+            "column {} holds a line break, tab or control character; check for an unclosed quotation mark",
+            index + 1
+        );
+        ensure!(
+            value.is_empty() || row.header.get(index).is_some_and(|name| !name.is_empty()),
+            "column {} holds `{value}` but has no header",
+            index + 1
+        );
+    }
+    Ok(())
+}
