@@ -1,3 +1,4 @@
 pub mod content;
 pub mod language;
+pub mod phonology;
 pub mod text;
