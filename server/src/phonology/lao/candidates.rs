@@ -13,7 +13,7 @@ const SUBSCRIPT_LO: char = '\u{0EBC}';
 
 const SYLLABLE_COST: u32 = 10;
 const TWO_LETTER_ONSET_COST: u32 = 1;
-const LOANWORD_CODA_COST: u32 = 4;
+const LOANWORD_COST: u32 = 4;
 const MISPLACED_TONE_MARK_COST: u32 = 6;
 const BARE_CONSONANT_COST: u32 = 30;
 
@@ -91,8 +91,14 @@ fn extend_onset(
 ) -> Option<Candidate> {
     use Consonant::{B, D, F, K, Kh, M, P, Ph, S, T, Th, W};
     let consonant = candidate.onset.consonant;
-    let can_precede_liquid = matches!(consonant, K | Kh | D | T | Th | B | P | Ph | F | S);
     let has_prefix = onset_index > 0;
+    // In ໂທລະສັບ the liquid and ະ form their own syllable; they do not complete ໂ◌ະ.
+    let is_next_syllable = has_prefix
+        && letters
+            .get(onset_index + 2)
+            .is_some_and(|letter| letter.character == 'ະ');
+    let can_precede_liquid =
+        !is_next_syllable && matches!(consonant, K | Kh | D | T | Th | B | P | Ph | F | S);
     match (
         letters[onset_index].character,
         letters.get(onset_index + 1)?.character,
@@ -106,7 +112,7 @@ fn extend_onset(
         }
         (_, 'ຣ' | SUBSCRIPT_LO) if can_precede_liquid => {}
         // Without a vowel prefix, ລ starts its own syllable: ຄລີນິກ is kha-líi-nik.
-        (_, 'ລ') if can_precede_liquid && has_prefix => {}
+        (_, 'ລ') if can_precede_liquid && has_prefix => candidate.cost += LOANWORD_COST,
         _ => return None,
     }
     candidate.letter_count += 1;
@@ -151,7 +157,7 @@ fn append_coda(mut candidate: Candidate, letters: &[Letter], rule: CodaRule) -> 
     let native_coda = parse_native_coda(letter.character);
     let coda = native_coda.or_else(|| parse_loanword_coda(letter.character))?;
     if native_coda.is_none() {
-        candidate.cost += LOANWORD_CODA_COST;
+        candidate.cost += LOANWORD_COST;
     }
     let has_native_tone_mark = letters[..candidate.letter_count]
         .iter()
