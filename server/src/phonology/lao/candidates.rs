@@ -18,7 +18,7 @@ const MISPLACED_TONE_MARK_COST: u32 = 6;
 const BARE_CONSONANT_COST: u32 = 30;
 
 /// ກ before ວາ is ambiguous: ດີ|ກວ່າ but ຫາກ|ວ່າ. These syllables settle it.
-const PREFERRED_SYLLABLES: [&str; 5] = ["ກວາ", "ກວາງ", "ກວາດ", "ຫາກ", "ຈາກ"];
+const PREFERRED_SYLLABLES: [&str; 7] = ["ກວາ", "ກວາງ", "ກວາດ", "ຫາກ", "ຈາກ", "ນຶກ", "ສຶກ"];
 const PREFERRED_SYLLABLE_DISCOUNT: u32 = 2;
 
 #[derive(Clone, Copy, Debug)]
@@ -92,11 +92,11 @@ fn extend_onset(
     use Consonant::{B, D, F, K, Kh, M, P, Ph, S, T, Th, W};
     let consonant = candidate.onset.consonant;
     let has_prefix = onset_index > 0;
-    // In ໂທລະສັບ the liquid and ະ form their own syllable; they do not complete ໂ◌ະ.
+    // In ໂທລະສັບ and ເສລີ the liquid has its own vowel, which does not complete ໂ◌ະ or ເ◌ີ.
     let is_next_syllable = has_prefix
         && letters
             .get(onset_index + 2)
-            .is_some_and(|letter| letter.character == 'ະ');
+            .is_some_and(|letter| matches!(letter.character, 'ະ'..='\u{0EB5}'));
     let can_precede_liquid =
         !is_next_syllable && matches!(consonant, K | Kh | D | T | Th | B | P | Ph | F | S);
     match (

@@ -94,6 +94,8 @@ fn wo_between_onset_and_vowel_is_a_glide() {
 fn a_consonant_between_vowels_joins_the_correct_syllable() {
     assert_eq!(split_syllables("ພາກວິຊາ"), ["ພາກ", "ວິ", "ຊາ"]);
     assert_eq!(split_syllables("ໂທລະສັບ"), ["ໂທ", "ລະ", "ສັບ"]);
+    assert_eq!(split_syllables("ເສລີ"), ["ເສ", "ລີ"]);
+    assert_eq!(split_syllables("ຮູ້ສຶກວ່າ"), ["ຮູ້", "ສຶກ", "ວ່າ"]);
     assert_eq!(split_syllables("ດີກວ່າ"), ["ດີ", "ກວ່າ"]);
     assert_eq!(split_syllables("ຫາກວ່າ"), ["ຫາກ", "ວ່າ"]);
     assert_eq!(split_syllables("ປະຊາກອນ"), ["ປະ", "ຊາ", "ກອນ"]);
