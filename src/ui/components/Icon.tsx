@@ -1,0 +1,29 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
+
+import icons from '@assets/generated/icons.json';
+import {type ColorName, useTheme} from '@ui/theme';
+
+export type IconName = keyof typeof icons;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+export function Icon({
+  name,
+  size = 24,
+  color = 'text',
+}: IconProps): ReactElement {
+  const {colors} = useTheme();
+  return (
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox="0 0 24 24">
+        <Path d={icons[name]} fill={colors[color]} />
+      </Svg>
+    </View>
+  );
+}

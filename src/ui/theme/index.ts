@@ -1,0 +1,4 @@
+export * from './theme';
+export * from './tokens';
+export * from './typography';
+export * from './useTheme';
