@@ -1,0 +1,60 @@
+import createClient from 'openapi-fetch';
+
+import {ApiError} from './apiError';
+import type {paths} from './generated/schema';
+import {fetchJson, sendRequest} from './sendRequest';
+import type {AudioResponse, TranslationApi} from './translationApi';
+
+/** Another voice is waiting, so a slow connection must not delay it for long. */
+const RECORDING_TIMEOUT_MS = 1500;
+const NO_CONTENT_STATUS = 204;
+
+function readAudio({
+  data,
+  response,
+}: {
+  data?: ArrayBuffer;
+  response: Response;
+}): AudioResponse {
+  const contentType = response.headers.get('Content-Type');
+  if (!data || contentType !== 'audio/mp4') {
+    throw new ApiError(
+      'connection',
+      `Content-Type is ${contentType}; expected audio/mp4`,
+    );
+  }
+  return {
+    bytes: new Uint8Array(data),
+    isRecorded: response.headers.get('X-Voice') === 'recorded',
+  };
+}
+
+export function createHttpTranslationApi(baseUrl: string): TranslationApi {
+  const client = createClient<paths>({baseUrl});
+  return {
+    translateText: (body, callerSignal) =>
+      fetchJson(
+        signal => client.POST('/translate', {body, signal}),
+        callerSignal,
+      ),
+
+    async fetchAudio(body, callerSignal) {
+      const result = await sendRequest(
+        signal => client.POST('/audio', {body, signal, parseAs: 'arrayBuffer'}),
+        {signal: callerSignal},
+      );
+      return readAudio(result);
+    },
+
+    async fetchRecording(request) {
+      const body = {...request, recordedOnly: true};
+      const result = await sendRequest(
+        signal => client.POST('/audio', {body, signal, parseAs: 'arrayBuffer'}),
+        {timeoutMs: RECORDING_TIMEOUT_MS},
+      );
+      return result.response.status === NO_CONTENT_STATUS
+        ? undefined
+        : readAudio(result);
+    },
+  };
+}

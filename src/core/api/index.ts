@@ -1,0 +1,4 @@
+export * from './apiError';
+export * from './httpTranslationApi';
+export {REQUEST_TIMEOUT_MS} from './sendRequest';
+export * from './translationApi';

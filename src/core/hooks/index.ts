@@ -1,0 +1,2 @@
+export * from './useIsAppActive';
+export * from './useIsKeyboardVisible';

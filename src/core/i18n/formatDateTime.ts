@@ -1,0 +1,25 @@
+import type {TFunction} from 'i18next';
+import moment from 'moment';
+
+export function formatDay(t: TFunction, date: string, nowMs: number): string {
+  const day = moment(date);
+  if (day.isSame(nowMs, 'day')) {
+    return t('common.today');
+  }
+  if (day.isSame(moment(nowMs).subtract(1, 'day'), 'day')) {
+    return t('common.yesterday');
+  }
+  return t('common.date', {
+    year: day.year(),
+    month: day.month() + 1,
+    day: day.date(),
+  });
+}
+
+export function formatDateTime(
+  t: TFunction,
+  date: string,
+  nowMs: number,
+): string {
+  return `${formatDay(t, date, nowMs)} ${moment(date).format('HH:mm')}`;
+}

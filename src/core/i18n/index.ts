@@ -1,0 +1,4 @@
+export * from './createI18n';
+export * from './formatDateTime';
+export * from './stringTable';
+export * from './useUiLanguage';

@@ -1,0 +1,72 @@
+import type {StringTable} from '../stringTable';
+
+export const translate = {
+  camera: {zh: '拍照翻译', en: 'Camera', lo: 'ແປຈາກຮູບ'},
+  cameraHint: {
+    zh: '菜单、路牌、文件',
+    en: 'Menus, signs, papers',
+    lo: 'ເມນູ, ປ້າຍ, ເອກະສານ',
+  },
+  clear: {zh: '清空输入', en: 'Clear text', lo: 'ລຶບຂໍ້ຄວາມ'},
+  conversation: {zh: '对话翻译', en: 'Conversation', lo: 'ສົນທະນາ'},
+  conversationHint: {
+    zh: '面对面，说一句译一句',
+    en: 'Talk face to face',
+    lo: 'ລົມກັນເຊິ່ງໜ້າ',
+  },
+  directionSwitched_lo: {
+    zh: '已切换为老挝语译中文',
+    en: 'Switched to Lao to Chinese',
+    lo: 'ປ່ຽນເປັນແປລາວເປັນຈີນແລ້ວ',
+  },
+  directionSwitched_zh: {
+    zh: '已切换为中文译老挝语',
+    en: 'Switched to Chinese to Lao',
+    lo: 'ປ່ຽນເປັນແປຈີນເປັນລາວແລ້ວ',
+  },
+  edit: {zh: '修改原文', en: 'Edit the text', lo: 'ແກ້ໄຂຂໍ້ຄວາມ'},
+  flip: {zh: '转向对方', en: 'Turn it around', lo: 'ປິ້ນໃຫ້ອີກຝ່າຍເບິ່ງ'},
+  fullScreen: {zh: '全屏展示', en: 'Show full screen', lo: 'ສະແດງເຕັມຈໍ'},
+  inputLabel: {zh: '要翻译的文字', en: 'Text to translate', lo: 'ຂໍ້ຄວາມທີ່ຈະແປ'},
+  method_dictionary: {
+    zh: '词典词条',
+    en: 'Dictionary word',
+    lo: 'ຄຳສັບໃນວັດຈະນານຸກົມ',
+  },
+  method_phrasebook: {zh: '常用语', en: 'Stored phrase', lo: 'ປະໂຫຍກທີ່ໃຊ້ເລື້ອຍ'},
+  method_rules: {zh: '机器组句', en: 'Machine-assembled', lo: 'ເຄື່ອງແຕ່ງປະໂຫຍກ'},
+  offlineHint: {
+    zh: '输入的内容还在。词典里的单词和常用语没有网络也能翻译。',
+    en: 'Your text is kept. Dictionary words and stored phrases work offline.',
+    lo: 'ຂໍ້ຄວາມຂອງເຈົ້າຍັງຢູ່. ຄຳສັບ ແລະ ປະໂຫຍກທີ່ມີໃນແອັບ ແປໄດ້ໂດຍບໍ່ໃຊ້ເນັດ.',
+  },
+  placeholder_lo: {zh: '输入老挝语', en: 'Type in Lao', lo: 'ພິມພາສາລາວ'},
+  placeholder_zh: {zh: '输入中文', en: 'Type in Chinese', lo: 'ພິມພາສາຈີນ'},
+  relatedPhrases: {
+    zh: '相关常用语',
+    en: 'Related phrases',
+    lo: 'ປະໂຫຍກທີ່ກ່ຽວຂ້ອງ',
+  },
+  starterPhrases: {zh: '开口就能用', en: 'Handy phrases', lo: 'ປະໂຫຍກທີ່ໃຊ້ໄດ້ເລີຍ'},
+  tooLong: {
+    zh: '最多 {{maximum}} 个字，请删掉 {{excess}} 个。',
+    en: 'The limit is {{maximum}} characters. Remove {{excess}}.',
+    lo: 'ພິມໄດ້ບໍ່ເກີນ {{maximum}} ຕົວ. ກະລຸນາລຶບອອກ {{excess}} ຕົວ.',
+  },
+  translating: {zh: '正在翻译', en: 'Translating', lo: 'ກຳລັງແປ'},
+  unknownWords: {
+    zh: '这些词没有译出，已按原样保留：{{words}}',
+    en: 'Not translated, and kept as typed: {{words}}',
+    lo: 'ຄຳເຫຼົ່ານີ້ແປບໍ່ໄດ້ ຈຶ່ງຄົງໄວ້ຄືເກົ່າ: {{words}}',
+  },
+  untranslatedHint: {
+    zh: '请检查拼写，或换一种简单的说法。',
+    en: 'Check the spelling, or say it in simpler words.',
+    lo: 'ກວດເບິ່ງການສະກົດ ຫຼື ລອງໃຊ້ຄຳທີ່ງ່າຍກວ່າ.',
+  },
+  untranslatedTitle: {
+    zh: '这句话还不会翻译',
+    en: 'We can’t translate this yet',
+    lo: 'ຍັງແປຂໍ້ຄວາມນີ້ບໍ່ໄດ້',
+  },
+} satisfies StringTable;

@@ -1,0 +1,35 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+import type {PhraseTopic} from '@core/dictionary';
+import type {Direction} from '@core/text';
+
+/** Tabs hold only their first screen; every task opens on the root stack. */
+export type TabParamList = {
+  Translate: {text: string; direction: Direction} | undefined;
+  Learn: undefined;
+  Dictionary: undefined;
+  Me: undefined;
+};
+
+export type RootStackParamList = {
+  About: undefined;
+  Camera: undefined;
+  Conversation: undefined;
+  DictionaryEntry: {entryId: string};
+  Favourites: undefined;
+  FullScreenText: {direction: Direction; source: string; target: string};
+  History: undefined;
+  PhraseTopic: {topic: PhraseTopic};
+  Settings: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,29 @@
+import type {TranslationApi} from '@core/api';
+
+import type {AudioPlayer, DeviceVoice} from './audio';
+import type {FileSystem} from './fileSystem';
+import type {KeyValueStorage} from './keyValueStorage';
+import type {Clipboard, SystemShare} from './sharing';
+
+export interface Clock {
+  /** Milliseconds since the Unix epoch. */
+  now(): number;
+}
+
+/** Returns a number in [0, 1). */
+export type RandomSource = () => number;
+
+/** Everything that the app needs from the device and the network. The entry point supplies it. */
+export interface Services {
+  api: TranslationApi;
+  audioPlayer: AudioPlayer;
+  clipboard: Clipboard;
+  clock: Clock;
+  /** ISO 639-1 codes, in the order of the user's preference. */
+  deviceLanguageCodes: string[];
+  deviceVoice: DeviceVoice;
+  files: FileSystem;
+  random: RandomSource;
+  share: SystemShare;
+  storage: KeyValueStorage;
+}

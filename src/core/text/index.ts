@@ -1,0 +1,4 @@
+export * from './bilingualText';
+export * from './inputText';
+export * from './language';
+export * from './normalize';
