@@ -1,0 +1,7 @@
+export {
+  getHistoryStore,
+  type NewTranslation,
+  type Translation,
+  useHistory,
+} from './logic/historyStore';
+export {HistoryScreen} from './screens/HistoryScreen';

@@ -1,0 +1,27 @@
+export interface Credit {
+  names: string;
+  licence: string;
+}
+
+/** Third-party work in the app and on its server. Names and licence identifiers are not translated. */
+export const CREDITS: Credit[] = [
+  {
+    names: 'Lexend; Noto Sans, Noto Sans Lao Looped, Noto Sans CJK',
+    licence: 'SIL Open Font License 1.1',
+  },
+  {names: 'Material Symbols (Google)', licence: 'Apache-2.0'},
+  {names: 'Fluent Emoji (Microsoft)', licence: 'MIT'},
+  {
+    names:
+      'React Native, React Navigation, Reanimated, React Native Skia, zustand, zod, i18next, Moment.js',
+    licence: 'MIT',
+  },
+  {names: 'Skia (Google), MMKV (Tencent)', licence: 'BSD-3-Clause'},
+  {
+    names: 'PaddleOCR, Tesseract, OpenCC, Notifee, speech_embedding (Google)',
+    licence: 'Apache-2.0',
+  },
+  {names: 'axum, SQLx, jieba, RTen, resvg', licence: 'MIT'},
+  {names: 'eSpeak NG, gcin-voice', licence: 'GPL-3.0'},
+  {names: 'FFmpeg', licence: 'GPL-2.0-or-later'},
+];
