@@ -1,0 +1,127 @@
+import {sha256} from '@noble/hashes/sha2.js';
+import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils.js';
+
+import type {AudioResponse} from '@core/api';
+import type {FileSystem, Services} from '@core/services';
+
+import {type Clip, getUtteranceKey, type Utterance} from './utterance';
+
+export const MAX_CACHE_BYTES = 10 * 1024 * 1024;
+
+function getCacheDirectory(files: FileSystem): string {
+  return `${files.cacheDirectory}/clips`;
+}
+
+/** Pinned clips are exempt from eviction, by the app and by the operating system. */
+function getPinnedDirectory(files: FileSystem): string {
+  return `${files.filesDirectory}/clips`;
+}
+
+function getFileName(utterance: Utterance, isRecorded: boolean): string {
+  const hash = bytesToHex(sha256(utf8ToBytes(getUtteranceKey(utterance))));
+  return `${hash}-${isRecorded ? 'recorded' : 'synthetic'}.m4a`;
+}
+
+async function evictOldestClips(
+  files: FileSystem,
+  incomingBytes: number,
+): Promise<void> {
+  const directory = getCacheDirectory(files);
+  const cachedFiles = await files.listDirectory(directory);
+  cachedFiles.sort((first, second) => second.modifiedAtMs - first.modifiedAtMs);
+  let totalBytes = incomingBytes;
+  for (const {name, sizeBytes} of cachedFiles) {
+    totalBytes += sizeBytes;
+    if (totalBytes > MAX_CACHE_BYTES) {
+      await files.removePath(`${directory}/${name}`);
+    }
+  }
+}
+
+export async function cacheClip(
+  files: FileSystem,
+  utterance: Utterance,
+  {bytes, isRecorded}: AudioResponse,
+): Promise<Clip> {
+  const path = `${getCacheDirectory(files)}/${getFileName(utterance, isRecorded)}`;
+  await evictOldestClips(files, bytes.length);
+  await files.writeBytes(path, bytes);
+  return {path, isRecorded};
+}
+
+/** Returns the best clip on the device: a recording before a synthetic one. */
+export async function findLocalClip(
+  files: FileSystem,
+  utterance: Utterance,
+): Promise<Clip | undefined> {
+  if (utterance.packageClip) {
+    return utterance.packageClip;
+  }
+  for (const isRecorded of [true, false]) {
+    for (const directory of [
+      getPinnedDirectory(files),
+      getCacheDirectory(files),
+    ]) {
+      const path = `${directory}/${getFileName(utterance, isRecorded)}`;
+      if (await files.exists(path)) {
+        return {path, isRecorded};
+      }
+    }
+  }
+  return undefined;
+}
+
+/** Returns the local clip, or downloads one. Rejects when neither is possible. */
+export async function loadClip(
+  {api, files}: Services,
+  utterance: Utterance,
+  signal?: AbortSignal,
+): Promise<Clip> {
+  const {language, text} = utterance;
+  return (
+    (await findLocalClip(files, utterance)) ??
+    cacheClip(files, utterance, await api.fetchAudio({language, text}, signal))
+  );
+}
+
+async function pinClip(
+  services: Services,
+  utterance: Utterance,
+): Promise<void> {
+  const {files} = services;
+  const {path, isRecorded} = await loadClip(services, utterance);
+  await files.copyFile(
+    path,
+    `${getPinnedDirectory(files)}/${getFileName(utterance, isRecorded)}`,
+  );
+}
+
+/** Makes the pinned clips those of `utterances`. Stops at the first clip that cannot be loaded. */
+export async function reconcilePinnedClips(
+  services: Services,
+  utterances: Utterance[],
+  signal: AbortSignal,
+): Promise<void> {
+  const {files} = services;
+  const directory = getPinnedDirectory(files);
+  const pinnedNames = new Set(
+    (await files.listDirectory(directory)).map(file => file.name),
+  );
+  const listFileNames = (utterance: Utterance): string[] =>
+    [true, false].map(isRecorded => getFileName(utterance, isRecorded));
+
+  const expectedNames = new Set(utterances.flatMap(listFileNames));
+  for (const name of pinnedNames) {
+    if (!expectedNames.has(name) && !signal.aborted) {
+      await files.removePath(`${directory}/${name}`);
+    }
+  }
+  for (const utterance of utterances) {
+    const isPinned = listFileNames(utterance).some(name =>
+      pinnedNames.has(name),
+    );
+    if (!isPinned && !signal.aborted) {
+      await pinClip(services, utterance);
+    }
+  }
+}
