@@ -1,0 +1,87 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {PlayButton, VoiceTag} from '@features/audio';
+import {FlatPressable, Text} from '@ui/components';
+import {spacing, useIsSingleColumn} from '@ui/theme';
+import type {DictionaryEntry} from '@core/dictionary';
+import {useDefaultDirection, useUiLanguage} from '@core/i18n';
+import {getTargetLanguage, selectSides} from '@core/text';
+
+import {highlightMatch} from '../logic/highlightMatch';
+import {EntryPicture} from './EntryPicture';
+
+interface EntryRowProps {
+  entry: DictionaryEntry;
+  /** Highlighted where it occurs. */
+  query?: string;
+}
+
+export function EntryRow({entry, query = ''}: EntryRowProps): ReactElement {
+  const navigation = useNavigation();
+  const direction = useDefaultDirection();
+  const isSingleColumn = useIsSingleColumn();
+  const utterance = {
+    language: getTargetLanguage(direction),
+    text: selectSides(direction, entry).target,
+  };
+  const englishSpans = highlightMatch(entry.en, query);
+  const isEnglishShown = useUiLanguage() === 'en' || englishSpans.length > 1;
+
+  return (
+    <View style={styles.row} testID="entry-row">
+      <FlatPressable
+        onPress={() =>
+          navigation.dispatch(
+            StackActions.push('DictionaryEntry', {entryId: entry.id}),
+          )
+        }
+        style={styles.link}
+      >
+        {!isSingleColumn && <EntryPicture entry={entry} size={48} />}
+        <View style={styles.texts}>
+          <View style={styles.line}>
+            <Text variant="subheading" size={19}>
+              {entry.lao}
+            </Text>
+            <Text variant="caption" color="textMuted" isPhonetic>
+              {highlightMatch(entry.roman, query)}
+            </Text>
+          </View>
+          <View style={styles.line}>
+            <Text>{highlightMatch(entry.zh, query)}</Text>
+            <Text variant="caption" color="textMuted" isPhonetic>
+              {highlightMatch(entry.pinyin, query)}
+            </Text>
+          </View>
+          {isEnglishShown && (
+            <Text variant="caption" color="textMuted">
+              {englishSpans}
+            </Text>
+          )}
+          <VoiceTag utterance={utterance} />
+        </View>
+      </FlatPressable>
+      <PlayButton utterance={utterance} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {alignItems: 'center', flexDirection: 'row', gap: spacing.sm},
+  link: {
+    alignItems: 'center',
+    flex: 1,
+    flexDirection: 'row',
+    gap: 10,
+    paddingVertical: spacing.md,
+  },
+  texts: {flex: 1},
+  line: {
+    alignItems: 'baseline',
+    columnGap: 6,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
+});

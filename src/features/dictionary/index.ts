@@ -1,0 +1,6 @@
+export {PhraseSection} from './components/PhraseRow';
+export {SyllableTones} from './components/SyllableTones';
+export {getRecentLookupsStore} from './logic/recentLookupsStore';
+export {DictionaryEntryScreen} from './screens/DictionaryEntryScreen';
+export {DictionaryScreen} from './screens/DictionaryScreen';
+export {PhraseTopicScreen} from './screens/PhraseTopicScreen';
