@@ -1,0 +1,47 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+
+import {useAudio} from '@features/audio';
+import {DictionaryEntryScreen, PhraseTopicScreen} from '@features/dictionary';
+import {FavouritesScreen} from '@features/favourites';
+import {HistoryScreen} from '@features/history';
+import {AboutScreen, SettingsScreen} from '@features/settings';
+import {FullScreenTextScreen} from '@features/translate';
+import {useTheme} from '@ui/theme';
+import type {RootStackParamList} from '@core/navigation';
+
+import {TabNavigator} from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator(): ReactElement {
+  const {colors, isNight} = useTheme();
+  const stopAudio = useAudio(state => state.stopAudio);
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: isNight,
+    colors: {...DefaultTheme.colors, background: colors.background},
+  };
+
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <Stack.Navigator
+        screenListeners={{blur: stopAudio, beforeRemove: stopAudio}}
+        screenOptions={{headerShown: false}}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen
+          name="DictionaryEntry"
+          component={DictionaryEntryScreen}
+        />
+        <Stack.Screen name="Favourites" component={FavouritesScreen} />
+        <Stack.Screen name="FullScreenText" component={FullScreenTextScreen} />
+        <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen name="PhraseTopic" component={PhraseTopicScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

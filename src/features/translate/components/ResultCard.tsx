@@ -1,0 +1,110 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {PlayButton, VoiceTag} from '@features/audio';
+import {FavouriteButton} from '@features/favourites';
+import {ShareButton} from '@features/share';
+import {
+  CopyButton,
+  HeroCard,
+  type IconName,
+  RoundButton,
+  Tag,
+  Text,
+} from '@ui/components';
+import {spacing} from '@ui/theme';
+import {getTargetLanguage} from '@core/text';
+
+import {markUnknownWords} from '../logic/markUnknownWords';
+import type {TranslationResult} from '../logic/useLiveTranslation';
+import {WordChips} from './WordChips';
+
+const MAX_TITLE_LENGTH = 48;
+
+const METHOD_ICONS: Record<TranslationResult['translationMethod'], IconName> = {
+  phrasebook: 'menu-book',
+  dictionary: 'dictionary',
+  rules: 'extension',
+};
+
+interface ResultCardProps {
+  result: TranslationResult;
+  /** Called when the result is played, copied, saved or shared. */
+  onUse: () => void;
+}
+
+export function ResultCard({result, onUse}: ResultCardProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {direction, source, target, roman, translationMethod} = result;
+  const utterance = {language: getTargetLanguage(direction), text: target};
+
+  return (
+    <HeroCard style={styles.card} testID="result-card">
+      <View style={styles.tags}>
+        <Tag
+          icon={METHOD_ICONS[translationMethod]}
+          label={t(`translate.method_${translationMethod}`)}
+          tone="hero"
+        />
+        <VoiceTag utterance={utterance} tone="hero" />
+      </View>
+      <Text
+        aria-live="polite"
+        variant={target.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+        color="onHero"
+        selectable
+        testID="result-text"
+      >
+        {markUnknownWords(target, result.unknownWords)}
+      </Text>
+      <Text color="onHero" isPhonetic>
+        {roman}
+      </Text>
+      <WordChips tokens={result.tokens} />
+      <View style={styles.actions}>
+        <PlayButton utterance={utterance} variant="labelled" onPress={onUse} />
+        <View style={styles.roundActions}>
+          <CopyButton text={target} variant="hero" onPress={onUse} />
+          <FavouriteButton
+            content={{
+              kind: 'translation',
+              refId: result.translationId,
+              direction,
+              source,
+              target,
+              roman,
+            }}
+            variant="hero"
+            onPress={onUse}
+          />
+          <ShareButton utterance={utterance} variant="hero" onPress={onUse} />
+          <RoundButton
+            icon="fullscreen"
+            label={t('translate.fullScreen')}
+            variant="hero"
+            onPress={() =>
+              navigation.navigate('FullScreenText', {direction, source, target})
+            }
+          />
+        </View>
+      </View>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.xs},
+  tags: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+  actions: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    justifyContent: 'space-between',
+    paddingTop: spacing.xs,
+  },
+  roundActions: {flexDirection: 'row', gap: spacing.xs},
+});

@@ -1,0 +1,2 @@
+export {FullScreenTextScreen} from './screens/FullScreenTextScreen';
+export {TranslateScreen} from './screens/TranslateScreen';

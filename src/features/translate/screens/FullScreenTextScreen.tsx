@@ -1,0 +1,93 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {PlayButton, VoiceTag} from '@features/audio';
+import {ShareButton} from '@features/share';
+import {
+  CopyButton,
+  HeroCard,
+  RoundButton,
+  Screen,
+  Text,
+  TopBar,
+} from '@ui/components';
+import {spacing} from '@ui/theme';
+import {type RootScreenProps, useOpenTab} from '@core/navigation';
+import {getTargetLanguage} from '@core/text';
+
+const MAX_DISPLAY_LENGTH = 60;
+
+/** One translation in large type, to show to another person. */
+export function FullScreenTextScreen({
+  route,
+}: RootScreenProps<'FullScreenText'>): ReactElement {
+  const {t} = useTranslation();
+  const openTab = useOpenTab();
+  const [isFlipped, setIsFlipped] = useState(false);
+  const {direction, source, target} = route.params;
+  const utterance = {language: getTargetLanguage(direction), text: target};
+
+  return (
+    <Screen
+      header={
+        <TopBar title={t(`common.language_${utterance.language}`)}>
+          <RoundButton
+            icon="edit"
+            label={t('translate.edit')}
+            variant="raised"
+            onPress={() => openTab('Translate', {text: source, direction})}
+          />
+          <RoundButton
+            icon="screen-rotation-alt"
+            label={t('translate.flip')}
+            variant="raised"
+            onPress={() => setIsFlipped(!isFlipped)}
+          />
+        </TopBar>
+      }
+      footer={
+        <View style={styles.actions}>
+          <View style={styles.mainAction}>
+            <PlayButton utterance={utterance} variant="labelled" />
+          </View>
+          <View style={styles.roundActions}>
+            <PlayButton utterance={utterance} speed="slow" />
+            <CopyButton text={target} variant="soft" />
+            <ShareButton utterance={utterance} variant="soft" />
+          </View>
+        </View>
+      }
+    >
+      <HeroCard style={styles.card}>
+        <VoiceTag utterance={utterance} tone="hero" />
+        <View style={[styles.texts, isFlipped && styles.flipped]}>
+          <Text
+            variant={target.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
+            color="onHero"
+            align="center"
+          >
+            {target}
+          </Text>
+          <Text size={18} color="onHero" align="center">
+            {source}
+          </Text>
+        </View>
+      </HeroCard>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexGrow: 1},
+  texts: {flexGrow: 1, gap: spacing.lg, justifyContent: 'center'},
+  flipped: {transform: [{rotate: '180deg'}]},
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    justifyContent: 'center',
+  },
+  mainAction: {flexGrow: 1},
+  roundActions: {flexDirection: 'row', gap: spacing.sm},
+});
