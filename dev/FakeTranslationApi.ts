@@ -1,0 +1,64 @@
+import {
+  ApiError,
+  type AudioResponse,
+  REQUEST_TIMEOUT_MS,
+  type TranslateRequest,
+  type TranslateResponse,
+  type TranslationApi,
+} from '@core/api';
+
+import {
+  CANNED_TRANSLATIONS,
+  EMPTY_TRANSLATION,
+  SILENT_CLIP,
+} from './cannedResponses';
+
+export const FAKE_API_MODES = ['success', 'empty', 'timeout', '500'] as const;
+export type FakeApiMode = (typeof FAKE_API_MODES)[number];
+
+/** Returns canned results, or fails in the way that `mode` selects. */
+export class FakeTranslationApi implements TranslationApi {
+  mode: FakeApiMode;
+
+  constructor(mode: FakeApiMode = 'success') {
+    this.mode = mode;
+  }
+
+  translateText({
+    direction,
+    text,
+  }: TranslateRequest): Promise<TranslateResponse> {
+    return this.sendResponse(CANNED_TRANSLATIONS[direction], {
+      ...EMPTY_TRANSLATION,
+      unknownWords: [text],
+    });
+  }
+
+  fetchAudio(): Promise<AudioResponse> {
+    return this.sendResponse({bytes: SILENT_CLIP, isRecorded: false});
+  }
+
+  fetchRecording(): Promise<AudioResponse | undefined> {
+    return this.sendResponse(undefined);
+  }
+
+  private async sendResponse<T>(
+    successResponse: T,
+    emptyResponse: T = successResponse,
+  ): Promise<T> {
+    switch (this.mode) {
+      case 'success':
+        return successResponse;
+      case 'empty':
+        return emptyResponse;
+      case 'timeout':
+        await new Promise(resolve => setTimeout(resolve, REQUEST_TIMEOUT_MS));
+        throw new ApiError(
+          'connection',
+          `no response within ${REQUEST_TIMEOUT_MS} ms`,
+        );
+      case '500':
+        throw new ApiError('internal_error', 'internal server error');
+    }
+  }
+}

@@ -1,0 +1,31 @@
+import {createHttpTranslationApi} from '@core/api';
+import type {Services} from '@core/services';
+
+import {FAKE_API_MODES, FakeTranslationApi} from '../FakeTranslationApi';
+import {browserVoice, createBrowserAudioPlayer} from './browserAudio';
+import {browserFileSystem} from './browserFileSystem';
+import {browserShare} from './browserShare';
+
+/** `?api=success|empty|timeout|500` replaces the server with `FakeTranslationApi`. */
+export function createBrowserServices(query: URLSearchParams): Services {
+  const fakeApiMode = FAKE_API_MODES.find(mode => mode === query.get('api'));
+  return {
+    api: fakeApiMode
+      ? new FakeTranslationApi(fakeApiMode)
+      : createHttpTranslationApi(`${location.origin}/api`),
+    audioPlayer: createBrowserAudioPlayer(),
+    clipboard: {copyText: text => navigator.clipboard.writeText(text)},
+    clock: {now: () => Date.now()},
+    deviceLanguageCodes: navigator.languages.map(tag => tag.slice(0, 2)),
+    deviceVoice: browserVoice,
+    files: browserFileSystem,
+    random: Math.random,
+    share: browserShare,
+    storage: {
+      getString: key => localStorage.getItem(key) ?? undefined,
+      set: (key, value) => localStorage.setItem(key, value),
+      remove: key => localStorage.removeItem(key),
+      getAllKeys: () => Object.keys(localStorage),
+    },
+  };
+}

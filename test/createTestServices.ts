@@ -1,0 +1,32 @@
+import type {Services} from '@core/services';
+import {FakeTranslationApi} from '@dev/FakeTranslationApi';
+
+import {createMemoryFileSystem} from './memoryFileSystem';
+import {createMemoryStorage} from './memoryStorage';
+
+/** In-memory services. The clock follows Jest's fake timers when a test enables them. */
+export function createTestServices(overrides: Partial<Services> = {}) {
+  return {
+    api: new FakeTranslationApi(),
+    audioPlayer: {
+      playFile: jest.fn(async () => {}),
+      stopPlayback: jest.fn(async () => {}),
+    },
+    clipboard: {copyText: jest.fn()},
+    clock: {now: () => Date.now()},
+    deviceLanguageCodes: ['en'],
+    deviceVoice: {
+      hasVoice: jest.fn(async () => false),
+      speakText: jest.fn(async () => {}),
+      stopSpeaking: jest.fn(async () => {}),
+    },
+    files: createMemoryFileSystem(),
+    random: Math.random,
+    share: {
+      shareText: jest.fn(async () => {}),
+      shareFile: jest.fn(async () => {}),
+    },
+    storage: createMemoryStorage(),
+    ...overrides,
+  } satisfies Services;
+}
