@@ -1,0 +1,29 @@
+interface ExclusivePlayback {
+  /** Aborts the current playback, waits until it has settled, then calls `play`. */
+  startPlayback(play: (signal: AbortSignal) => Promise<void>): Promise<void>;
+  /** Aborts the current playback and resolves when it has settled. */
+  stopPlayback(): Promise<void>;
+}
+
+/** Serialises the use of a native output, where a stop that overtakes a pending start has no effect. */
+export function createExclusivePlayback(): ExclusivePlayback {
+  let abortController = new AbortController();
+  let settled = Promise.resolve();
+  return {
+    startPlayback(play) {
+      abortController.abort();
+      abortController = new AbortController();
+      const {signal} = abortController;
+      const playback = settled.then(() =>
+        signal.aborted ? undefined : play(signal),
+      );
+      // The caller receives a failure through `playback`.
+      settled = playback.catch(() => {});
+      return playback;
+    },
+    stopPlayback() {
+      abortController.abort();
+      return settled;
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export function convertPathToUri(path: string): string {
+  return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+}
