@@ -1,6 +1,7 @@
 import type {Services} from '@core/services';
 import {FakeTranslationApi} from '@dev/FakeTranslationApi';
 
+import {FakePushGateway} from './FakePushGateway';
 import {createMemoryFileSystem} from './memoryFileSystem';
 import {createMemoryStorage} from './memoryStorage';
 
@@ -21,6 +22,7 @@ export function createTestServices(overrides: Partial<Services> = {}) {
       stopSpeaking: jest.fn(async () => {}),
     },
     files: createMemoryFileSystem(),
+    push: new FakePushGateway(),
     random: Math.random,
     share: {
       shareText: jest.fn(async () => {}),

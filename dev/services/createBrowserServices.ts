@@ -4,6 +4,7 @@ import type {Services} from '@core/services';
 import {FAKE_API_MODES, FakeTranslationApi} from '../FakeTranslationApi';
 import {browserVoice, createBrowserAudioPlayer} from './browserAudio';
 import {browserFileSystem} from './browserFileSystem';
+import {createBrowserPushGateway} from './browserPushGateway';
 import {browserShare} from './browserShare';
 
 /** `?api=success|empty|timeout|500` replaces the server with `FakeTranslationApi`. */
@@ -19,6 +20,7 @@ export function createBrowserServices(query: URLSearchParams): Services {
     deviceLanguageCodes: navigator.languages.map(tag => tag.slice(0, 2)),
     deviceVoice: browserVoice,
     files: browserFileSystem,
+    push: createBrowserPushGateway(query.get('notifications') !== 'denied'),
     random: Math.random,
     share: browserShare,
     storage: {

@@ -6,6 +6,8 @@ import {useAudio} from '@features/audio';
 import {DictionaryEntryScreen, PhraseTopicScreen} from '@features/dictionary';
 import {FavouritesScreen} from '@features/favourites';
 import {HistoryScreen} from '@features/history';
+import {ProgressScreen} from '@features/me';
+import {DailyGoalScreen} from '@features/progress';
 import {AboutScreen, SettingsScreen} from '@features/settings';
 import {FullScreenTextScreen} from '@features/translate';
 import {useTheme} from '@ui/theme';
@@ -32,6 +34,7 @@ export function RootNavigator(): ReactElement {
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="DailyGoal" component={DailyGoalScreen} />
         <Stack.Screen
           name="DictionaryEntry"
           component={DictionaryEntryScreen}
@@ -40,6 +43,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="FullScreenText" component={FullScreenTextScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="PhraseTopic" component={PhraseTopicScreen} />
+        <Stack.Screen name="Progress" component={ProgressScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -16,11 +16,14 @@ export type RootStackParamList = {
   About: undefined;
   Camera: undefined;
   Conversation: undefined;
+  DailyGoal: undefined;
   DictionaryEntry: {entryId: string};
   Favourites: undefined;
   FullScreenText: {direction: Direction; source: string; target: string};
   History: undefined;
   PhraseTopic: {topic: PhraseTopic};
+  Practice: undefined;
+  Progress: undefined;
   Settings: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 };

@@ -3,6 +3,7 @@ import type {TranslationApi} from '@core/api';
 import type {AudioPlayer, DeviceVoice} from './audio';
 import type {FileSystem} from './fileSystem';
 import type {KeyValueStorage} from './keyValueStorage';
+import type {PushGateway} from './pushGateway';
 import type {Clipboard, SystemShare} from './sharing';
 
 export interface Clock {
@@ -23,6 +24,7 @@ export interface Services {
   deviceLanguageCodes: string[];
   deviceVoice: DeviceVoice;
   files: FileSystem;
+  push: PushGateway;
   random: RandomSource;
   share: SystemShare;
   storage: KeyValueStorage;

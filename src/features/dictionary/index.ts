@@ -1,3 +1,4 @@
+export {EntryRow} from './components/EntryRow';
 export {PhraseSection} from './components/PhraseRow';
 export {SyllableTones} from './components/SyllableTones';
 export {getRecentLookupsStore} from './logic/recentLookupsStore';

@@ -1,1 +1,2 @@
 export {MeScreen} from './screens/MeScreen';
+export {ProgressScreen} from './screens/ProgressScreen';

@@ -5,6 +5,7 @@ export {dictionary} from './dictionary';
 export {errors} from './errors';
 export {favourites} from './favourites';
 export {history} from './history';
+export {progress} from './progress';
 export {settings} from './settings';
 export {share} from './share';
 export {translate} from './translate';

@@ -3,14 +3,21 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useFavourites} from '@features/favourites';
+import {StreakCard, useGoal} from '@features/progress';
 import {CardList, MenuRow, Screen, TabTopBar} from '@ui/components';
+
+import {StudyTotals} from '../components/StudyTotals';
 
 export function MeScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const favouriteCount = useFavourites(state => state.favourites.length);
+  const {dailyMinutes, reminderTime} = useGoal(state => state.goal);
+  const goalText = t('progress.minutes', {minutes: dailyMinutes});
   return (
     <Screen header={<TabTopBar title={t('common.tabMe')} />}>
+      <StreakCard />
+      <StudyTotals />
       <CardList>
         <MenuRow
           icon="favorite"
@@ -22,6 +29,17 @@ export function MeScreen(): ReactElement {
           icon="history"
           label={t('history.title')}
           onPress={() => navigation.navigate('History')}
+        />
+        <MenuRow
+          icon="bar-chart"
+          label={t('progress.title')}
+          onPress={() => navigation.navigate('Progress')}
+        />
+        <MenuRow
+          icon="flag"
+          label={t('progress.dailyGoal')}
+          detail={reminderTime ? `${goalText} · ${reminderTime}` : goalText}
+          onPress={() => navigation.navigate('DailyGoal')}
         />
         <MenuRow
           icon="settings"

@@ -1,0 +1,53 @@
+import moment from 'moment';
+import {z} from 'zod';
+
+const MAX_INTERVAL_DAYS = 60;
+export const MIN_PRONUNCIATION_SCORE = 60;
+
+export const wordStatSchema = z.object({
+  wordId: z.string(),
+  correct: z.int(),
+  wrong: z.int(),
+  lastPronScore: z.number().min(0).max(100).optional(),
+  dueAt: z.iso.datetime(),
+  intervalDays: z.int(),
+});
+
+export type WordStat = z.infer<typeof wordStatSchema>;
+
+/** A word's one answer in a level or practice run: correct only if every question on it was. */
+export interface WordAnswer {
+  wordId: string;
+  isCorrect: boolean;
+  pronScore?: number;
+}
+
+/** Spaced review: the interval starts at 1 day, doubles when correct and resets when wrong. */
+export function applyAnswer(
+  stat: WordStat | undefined,
+  {wordId, isCorrect, pronScore}: WordAnswer,
+  nowMs: number,
+): WordStat {
+  const intervalDays =
+    stat && isCorrect ? Math.min(stat.intervalDays * 2, MAX_INTERVAL_DAYS) : 1;
+  return {
+    wordId,
+    correct: (stat?.correct ?? 0) + (isCorrect ? 1 : 0),
+    wrong: (stat?.wrong ?? 0) + (isCorrect ? 0 : 1),
+    lastPronScore: pronScore ?? stat?.lastPronScore,
+    dueAt: moment(nowMs).add(intervalDays, 'days').toISOString(),
+    intervalDays,
+  };
+}
+
+export function isDue(stat: WordStat, nowMs: number): boolean {
+  return Date.parse(stat.dueAt) <= nowMs;
+}
+
+export function isWeak({
+  wrong,
+  correct,
+  lastPronScore = 100,
+}: WordStat): boolean {
+  return wrong > correct || lastPronScore < MIN_PRONUNCIATION_SCORE;
+}
