@@ -31,6 +31,11 @@ export default defineConfig({
   testDir: 'e2e',
   timeout: 180_000,
   expect: {timeout: 20_000},
+  fullyParallel: true,
+  projects: [
+    {name: 'tests', testIgnore: 'screenshots.spec.ts'},
+    {name: 'screenshots', testMatch: 'screenshots.spec.ts'},
+  ],
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   webServer: process.env.E2E_SERVER_ADDRESS ? [preview] : [server, preview],
