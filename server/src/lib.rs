@@ -1,4 +1,20 @@
+//! Translation, photo, speech and course API of the Champa app.
+
+pub mod cli;
+pub mod config;
 pub mod content;
+pub mod courses;
+pub mod db;
+pub mod engine_health;
+pub mod error;
+pub mod hashing;
+pub mod job_queue;
 pub mod language;
 pub mod phonology;
+pub mod priority;
+pub mod process;
+pub mod routes;
+pub mod server;
+pub mod snapshot;
+pub mod state;
 pub mod text;

@@ -1,29 +1,26 @@
 //! Parsing and validation shared by all content files.
 
 use std::collections::HashMap;
-use std::ops::RangeInclusive;
 use std::str::FromStr;
 
 use anyhow::{Result, anyhow, bail, ensure};
-use sha2::{Digest, Sha256};
 use strum::VariantNames;
 
-const THAI_BLOCK: RangeInclusive<char> = '\u{0e00}'..='\u{0e7f}';
+use crate::hashing::hash_bytes;
+use crate::text::script::is_thai;
+
 const WORDING_SEPARATOR: char = '|';
-const ID_BYTE_COUNT: usize = 6;
+const ID_DIGIT_COUNT: usize = 12;
 
 /// Derives an ID from `parts` alone, so it survives reordering and moves between files.
 pub fn create_id(prefix: char, parts: &[&str]) -> String {
-    let digest = Sha256::digest(parts.join("\t"));
-    format!("{prefix}{}", hex::encode(&digest[..ID_BYTE_COUNT]))
+    let hash = hash_bytes(parts.join("\t"));
+    format!("{prefix}{}", &hash[..ID_DIGIT_COUNT])
 }
 
 /// Rejects Thai characters, which look like Lao ones but never match Lao input.
 pub fn parse_text(value: &str) -> Result<String> {
-    if let Some(character) = value
-        .chars()
-        .find(|character| THAI_BLOCK.contains(character))
-    {
+    if let Some(character) = value.chars().find(|character| is_thai(*character)) {
         bail!(
             "`{value}` holds the Thai character U+{:04X}",
             u32::from(character)

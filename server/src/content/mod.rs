@@ -1,5 +1,6 @@
 //! Reads and validates the files of the content directory.
 
+mod courses;
 mod fields;
 mod lexicon;
 pub mod model;
@@ -9,7 +10,24 @@ mod templates;
 
 use std::path::Path;
 
+use serde::Serialize;
+
+use crate::courses::manifest::CourseManifest;
 pub use model::*;
+
+/// Everything that an import stores.
+#[derive(Debug, PartialEq, Serialize)]
+pub struct Content {
+    pub language: LanguageContent,
+    /// Without media, in catalogue order.
+    pub courses: Vec<CourseManifest>,
+}
+
+pub fn read_content(directory: &Path) -> anyhow::Result<Content> {
+    let language = read_language_content(directory)?;
+    let courses = courses::read_courses(&directory.join("courses"), &language.lexicon)?;
+    Ok(Content { language, courses })
+}
 
 /// Reads `lexicon/`, `phrases/` and `templates/`. An error names the file and line.
 pub fn read_language_content(directory: &Path) -> anyhow::Result<LanguageContent> {

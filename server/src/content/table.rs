@@ -30,8 +30,8 @@ impl Row<'_> {
     }
 }
 
-/// Lists the files with `extension` by name. A missing directory has none.
-pub fn list_files(directory: &Path, extension: &str) -> Result<Vec<PathBuf>> {
+/// Lists a directory by name. A missing directory is empty.
+pub fn list_entries(directory: &Path) -> Result<Vec<PathBuf>> {
     if !directory.exists() {
         return Ok(Vec::new());
     }
@@ -39,17 +39,25 @@ pub fn list_files(directory: &Path, extension: &str) -> Result<Vec<PathBuf>> {
     for entry in fs::read_dir(directory).with_context(|| directory.display().to_string())? {
         let entry = entry?;
         // Editors and macOS leave lock and metadata files beside the real ones.
-        let is_hidden = entry.file_name().to_string_lossy().starts_with(['.', '~']);
-        let path = entry.path();
-        if !is_hidden
-            && path
-                .extension()
-                .is_some_and(|value| value.eq_ignore_ascii_case(extension))
-        {
-            paths.push(path);
+        if !entry.file_name().to_string_lossy().starts_with(['.', '~']) {
+            paths.push(entry.path());
         }
     }
     paths.sort();
+    Ok(paths)
+}
+
+pub fn list_files(directory: &Path, extension: &str) -> Result<Vec<PathBuf>> {
+    let paths = list_entries(directory)?;
+    for path in &paths {
+        // Skipping a file that a spreadsheet saved as .csv or .txt would silently drop its rows.
+        ensure!(
+            path.extension()
+                .is_some_and(|value| value.eq_ignore_ascii_case(extension)),
+            "{}: expected only .{extension} files in this directory",
+            path.display()
+        );
+    }
     Ok(paths)
 }
 

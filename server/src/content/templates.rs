@@ -8,6 +8,7 @@ use anyhow::{Context, Result, ensure};
 use super::fields::{UniqueKeys, parse_variant, parse_wordings};
 use super::model::{SemanticClass, SentenceTemplate};
 use super::table::{Columns, Row, list_files, read_table};
+use crate::text::normalize_text;
 
 const COLUMNS: Columns = Columns {
     required: &["zh", "lao"],
@@ -44,7 +45,7 @@ pub fn read_templates(directory: &Path) -> Result<Vec<SentenceTemplate>> {
 
 fn parse_template(row: &Row) -> Result<SentenceTemplate> {
     let zh = parse_wordings(row.get_required("zh")?)?;
-    let lao = parse_wordings(row.get_required("lao")?)?;
+    let lao = parse_wordings(&normalize_text(row.get_required("lao")?))?;
     let expected_slots = parse_slots(&zh[0])?;
     ensure!(
         !expected_slots.is_empty(),

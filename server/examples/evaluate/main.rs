@@ -1,0 +1,46 @@
+//! Measures accuracy: `cargo run --example evaluate -- DATA_DIRECTORY [SUBJECT]...`
+
+mod dataset;
+
+use std::path::PathBuf;
+
+use anyhow::Result;
+use champa_server::config::Config;
+use clap::{Parser, ValueEnum};
+
+use crate::dataset::{Dataset, Split};
+
+#[derive(Parser)]
+struct Arguments {
+    /// The directory that holds `evaluation/`
+    data_directory: PathBuf,
+    /// The default is every subject
+    subjects: Vec<Subject>,
+    /// Tune on `development` only; `test` is for reported figures
+    #[arg(long, default_value = "test")]
+    split: Split,
+    #[command(flatten)]
+    config: Config,
+}
+
+#[derive(Debug, Clone, Copy, ValueEnum)]
+enum Subject {}
+
+#[tokio::main]
+async fn main() -> Result<()> {
+    let Arguments {
+        data_directory,
+        mut subjects,
+        split,
+        config,
+    } = Arguments::parse();
+    let dataset = Dataset::open(&data_directory, split)?;
+    if subjects.is_empty() {
+        subjects.extend(Subject::value_variants());
+    }
+    for subject in subjects {
+        println!("\n{subject:?} ({split:?} split)");
+        match subject {}
+    }
+    Ok(())
+}

@@ -1,0 +1,45 @@
+//! Settings from the command line or the environment.
+
+use std::net::SocketAddr;
+use std::path::PathBuf;
+
+use clap::Args;
+
+// The default directories are relative to `server/` as the working directory.
+#[derive(Clone, Args)]
+#[command(next_help_heading = "Settings")]
+pub struct Config {
+    /// PostgreSQL address; the default is the local server, as the current user
+    #[arg(
+        long,
+        env,
+        global = true,
+        hide_env_values = true,
+        default_value = "postgres:///champa"
+    )]
+    pub database_url: String,
+
+    /// IP address and port to listen on
+    #[arg(long, env, global = true, default_value = "127.0.0.1:8080")]
+    pub bind_address: SocketAddr,
+
+    /// Lexicon, phrase, template and course files
+    #[arg(long, env, global = true, default_value = "content")]
+    pub content_directory: PathBuf,
+
+    /// Imported and generated clips, videos and packages; replicas share it
+    #[arg(long, env, global = true, default_value = "media")]
+    pub media_directory: PathBuf,
+
+    /// Fonts and illustrations of the narrated lessons
+    #[arg(long, env, global = true, default_value = "../assets")]
+    pub asset_directory: PathBuf,
+
+    /// Text detection and recognition models
+    #[arg(long, env, global = true, default_value = "models/ocr")]
+    pub ocr_model_directory: PathBuf,
+
+    /// Speech embedding models
+    #[arg(long, env, global = true, default_value = "models/speech")]
+    pub speech_model_directory: PathBuf,
+}

@@ -1,0 +1,5 @@
+//! Courses, their media and their packages. `docs/courses.md` gives an overview.
+
+pub mod levels;
+pub mod manifest;
+pub mod word;

@@ -1,0 +1,40 @@
+//! The HTTP API: one module for each resource.
+
+mod courses;
+pub mod extract;
+pub mod health;
+mod middleware;
+
+use axum::Router;
+use tower_http::services::ServeDir;
+use utoipa::OpenApi;
+use utoipa_axum::router::OpenApiRouter;
+
+use crate::error::ApiError;
+use crate::state::AppState;
+
+#[derive(OpenApi)]
+#[openapi(info(title = "Champa API"), components(schemas(ApiError)))]
+struct ApiDocument;
+
+pub fn create_router(state: AppState) -> Router {
+    let media =
+        ServeDir::new(&state.config.media_directory).append_index_html_on_directories(false);
+    let router = Router::from(create_api_router())
+        .nest_service("/media", media)
+        .with_state(state);
+    middleware::apply_middleware(router)
+}
+
+pub fn create_openapi_document() -> utoipa::openapi::OpenApi {
+    let mut document = create_api_router().into_openapi();
+    // utoipa derives an empty licence from a manifest that names none.
+    document.info.license = None;
+    document
+}
+
+fn create_api_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::with_openapi(ApiDocument::openapi())
+        .merge(courses::create_router())
+        .merge(health::create_router())
+}

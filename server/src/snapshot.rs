@@ -1,0 +1,69 @@
+//! The in-memory copy of the database content, which follows each import.
+
+use std::sync::Arc;
+use std::time::Duration;
+
+use anyhow::Result;
+use sqlx::PgPool;
+use tokio::sync::watch;
+
+use crate::content::LanguageContent;
+use crate::courses::manifest::CourseManifest;
+use crate::db::content::{StoredContent, get_content_hash, load_content};
+
+/// Polling, unlike `LISTEN`, misses no import during a database outage.
+const POLL_INTERVAL: Duration = Duration::from_secs(1);
+
+pub struct ContentSnapshot {
+    pub hash: String,
+    pub language: LanguageContent,
+    /// Without media, in catalogue order.
+    pub courses: Vec<CourseManifest>,
+}
+
+impl ContentSnapshot {
+    pub async fn load(pool: &PgPool) -> Result<Self> {
+        let stored = load_content(pool).await?;
+        let snapshot = tokio::task::spawn_blocking(|| Self::new(stored)).await?;
+        tracing::info!(
+            entry_count = snapshot.language.lexicon.len(),
+            phrase_count = snapshot.language.phrases.len(),
+            "loaded the content"
+        );
+        Ok(snapshot)
+    }
+
+    fn new(StoredContent { hash, content }: StoredContent) -> Self {
+        Self {
+            hash,
+            language: content.language,
+            courses: content.courses,
+        }
+    }
+}
+
+/// Publishes a new snapshot after each import. The last one stays in use while the database is down.
+pub async fn poll_content(pool: PgPool, sender: watch::Sender<Arc<ContentSnapshot>>) {
+    let mut was_failing = false;
+    loop {
+        tokio::time::sleep(POLL_INTERVAL).await;
+        let result = refresh_snapshot(&pool, &sender).await;
+        match &result {
+            Err(error) if !was_failing => tracing::warn!("cannot poll the content: {error}"),
+            Ok(()) if was_failing => tracing::info!("polling the content again"),
+            _ => {}
+        }
+        was_failing = result.is_err();
+    }
+}
+
+async fn refresh_snapshot(
+    pool: &PgPool,
+    sender: &watch::Sender<Arc<ContentSnapshot>>,
+) -> Result<()> {
+    let stored_hash = get_content_hash(pool).await?;
+    if stored_hash.is_some_and(|hash| hash != sender.borrow().hash) {
+        sender.send_replace(Arc::new(ContentSnapshot::load(pool).await?));
+    }
+    Ok(())
+}

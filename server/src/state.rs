@@ -1,0 +1,38 @@
+//! What the request handlers and background tasks share.
+
+use std::sync::Arc;
+
+use anyhow::Result;
+use sqlx::PgPool;
+use tokio::sync::watch;
+
+use crate::config::Config;
+use crate::db;
+use crate::job_queue::JobQueue;
+use crate::snapshot::ContentSnapshot;
+
+#[derive(Clone)]
+pub struct AppState {
+    pub config: Arc<Config>,
+    pub pool: PgPool,
+    /// Subscribe to be notified of each import.
+    pub content_channel: watch::Sender<Arc<ContentSnapshot>>,
+    pub job_queue: JobQueue,
+}
+
+impl AppState {
+    pub async fn new(config: Config) -> Result<Self> {
+        let pool = db::connect_and_migrate(&config.database_url).await?;
+        let snapshot = ContentSnapshot::load(&pool).await?;
+        Ok(Self {
+            content_channel: watch::Sender::new(Arc::new(snapshot)),
+            job_queue: JobQueue::default(),
+            config: Arc::new(config),
+            pool,
+        })
+    }
+
+    pub fn content(&self) -> Arc<ContentSnapshot> {
+        Arc::clone(&self.content_channel.borrow())
+    }
+}

@@ -1,0 +1,6 @@
+//! Integration tests. Each test has its own server, database and directories.
+//!
+//! `DATABASE_URL` names the PostgreSQL server; the default is the local one, as the current user.
+
+mod health;
+mod support;
