@@ -1,0 +1,29 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- The flower of assets/logo.svg in one colour, for the status bar. -->
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="24dp"
+    android:height="24dp"
+    android:viewportWidth="24"
+    android:viewportHeight="24">
+    <group
+        android:scaleX="0.23"
+        android:scaleY="0.23"
+        android:translateX="12"
+        android:translateY="12">
+        <group android:rotation="0">
+            <path android:fillColor="#FFFFFF" android:fillType="evenOdd" android:pathData="M0,0 C-15,-10 -22,-29 -12,-42 C-5,-51 11,-50 17,-38 C23,-25 13,-9 0,0 Z M0,0 C-7.5,-5 -11,-14.5 -6,-21 C-2.5,-25.5 5.5,-25 8.5,-19 C11.5,-12.5 6.5,-4.5 0,0 Z" />
+        </group>
+        <group android:rotation="72">
+            <path android:fillColor="#FFFFFF" android:fillType="evenOdd" android:pathData="M0,0 C-15,-10 -22,-29 -12,-42 C-5,-51 11,-50 17,-38 C23,-25 13,-9 0,0 Z M0,0 C-7.5,-5 -11,-14.5 -6,-21 C-2.5,-25.5 5.5,-25 8.5,-19 C11.5,-12.5 6.5,-4.5 0,0 Z" />
+        </group>
+        <group android:rotation="144">
+            <path android:fillColor="#FFFFFF" android:fillType="evenOdd" android:pathData="M0,0 C-15,-10 -22,-29 -12,-42 C-5,-51 11,-50 17,-38 C23,-25 13,-9 0,0 Z M0,0 C-7.5,-5 -11,-14.5 -6,-21 C-2.5,-25.5 5.5,-25 8.5,-19 C11.5,-12.5 6.5,-4.5 0,0 Z" />
+        </group>
+        <group android:rotation="216">
+            <path android:fillColor="#FFFFFF" android:fillType="evenOdd" android:pathData="M0,0 C-15,-10 -22,-29 -12,-42 C-5,-51 11,-50 17,-38 C23,-25 13,-9 0,0 Z M0,0 C-7.5,-5 -11,-14.5 -6,-21 C-2.5,-25.5 5.5,-25 8.5,-19 C11.5,-12.5 6.5,-4.5 0,0 Z" />
+        </group>
+        <group android:rotation="288">
+            <path android:fillColor="#FFFFFF" android:fillType="evenOdd" android:pathData="M0,0 C-15,-10 -22,-29 -12,-42 C-5,-51 11,-50 17,-38 C23,-25 13,-9 0,0 Z M0,0 C-7.5,-5 -11,-14.5 -6,-21 C-2.5,-25.5 5.5,-25 8.5,-19 C11.5,-12.5 6.5,-4.5 0,0 Z" />
+        </group>
+    </group>
+</vector>
