@@ -10,9 +10,9 @@ export async function advanceTime(milliseconds = 0) {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
-/** Renders the whole app in English on fake timers, past the welcome screen. */
+/** Renders the whole app in English on fake timers at local noon, past the welcome screen. */
 export async function renderApp(services = createTestServices()) {
-  jest.useFakeTimers();
+  jest.useFakeTimers({now: new Date('2027-01-09T12:00')});
   getSettingsStore(services)
     .getState()
     .changeSetting('hasCompletedWelcome', true);

@@ -1,0 +1,92 @@
+import {FakeTranslationApi} from '@dev/FakeTranslationApi';
+import {createTestServices} from '@test/createTestServices';
+
+import {getAudioStore} from '../logic/audioStore';
+
+const GREETING = {language: 'lo', text: 'ສະບາຍດີ'};
+const THANKS = {language: 'lo', text: 'ຂອບໃຈ'};
+const RECORDING = {bytes: new Uint8Array(1), isRecorded: true};
+
+async function playAndGetState(services, utterance = GREETING) {
+  await getAudioStore(services).getState().playUtterance(utterance);
+  return getAudioStore(services).getState().playback;
+}
+
+it('prefers a human recording to the device voice', async () => {
+  const services = createTestServices();
+  services.deviceVoice.hasVoice.mockResolvedValue(true);
+  jest.spyOn(services.api, 'fetchRecording').mockResolvedValue(RECORDING);
+
+  expect(await playAndGetState(services)).toMatchObject({voice: 'recorded'});
+});
+
+it('prefers the device voice to a synthetic package clip', async () => {
+  const services = createTestServices();
+  services.deviceVoice.hasVoice.mockResolvedValue(true);
+  const utterance = {
+    ...GREETING,
+    packageClip: {path: '/files/clip.m4a', isRecorded: false},
+  };
+
+  expect(await playAndGetState(services, utterance)).toMatchObject({
+    voice: 'device',
+  });
+});
+
+it('uses the device voice while the server is unreachable', async () => {
+  const services = createTestServices({api: new FakeTranslationApi('500')});
+  services.deviceVoice.hasVoice.mockResolvedValue(true);
+
+  expect(await playAndGetState(services)).toMatchObject({voice: 'device'});
+});
+
+it('replays a cached clip while the server is unreachable', async () => {
+  const services = createTestServices();
+  await playAndGetState(services);
+  services.api.mode = '500';
+
+  expect(await playAndGetState(services)).toMatchObject({
+    status: 'idle',
+    voice: 'synthetic',
+  });
+});
+
+it('fails when no voice is available', async () => {
+  const services = createTestServices({api: new FakeTranslationApi('500')});
+
+  expect(await playAndGetState(services)).toMatchObject({status: 'failed'});
+});
+
+it('plays only the later of two sounds that load together', async () => {
+  const services = createTestServices();
+
+  const [, playback] = await Promise.all([
+    playAndGetState(services),
+    playAndGetState(services, THANKS),
+  ]);
+
+  expect(services.audioPlayer.playFile).toHaveBeenCalledTimes(1);
+  expect(playback.utterance).toBe(THANKS);
+});
+
+it('plays nothing that was stopped while loading', async () => {
+  const services = createTestServices();
+
+  await Promise.all([
+    playAndGetState(services),
+    getAudioStore(services).getState().stopAudio(),
+  ]);
+
+  expect(services.audioPlayer.playFile).not.toHaveBeenCalled();
+});
+
+it('passes the slow speed to the player', async () => {
+  const services = createTestServices();
+
+  await getAudioStore(services).getState().playUtterance(GREETING, 'slow');
+
+  expect(services.audioPlayer.playFile).toHaveBeenCalledWith(
+    expect.any(String),
+    'slow',
+  );
+});
