@@ -17,4 +17,7 @@ pub mod routes;
 pub mod server;
 pub mod snapshot;
 pub mod state;
+#[cfg(test)]
+mod test_support;
 pub mod text;
+pub mod translation;

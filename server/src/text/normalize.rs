@@ -9,7 +9,7 @@ use ferrous_opencc::OpenCC;
 use ferrous_opencc::config::BuiltinConfig;
 use unicode_normalization::UnicodeNormalization;
 
-use super::script::{HAN_RANGES, is_han};
+use super::script::{HAN_RANGES, is_emoji, is_han};
 
 const ZERO_WIDTH_JOINER: char = '\u{200D}';
 const FULL_WIDTH_OFFSET: u32 = '！' as u32 - '!' as u32;
@@ -58,8 +58,6 @@ pub fn create_match_key(text: &str) -> String {
 }
 
 fn remove_invisible_characters(text: &str) -> String {
-    let is_emoji =
-        |character| matches!(character, '\u{2190}'..='\u{2BFF}' | '\u{1F000}'..='\u{1FAFF}');
     text.char_indices()
         .filter(|&(offset, character)| match character {
             ZERO_WIDTH_JOINER => text[offset + character.len_utf8()..].starts_with(is_emoji),

@@ -2,6 +2,8 @@
 
 use std::ops::RangeInclusive;
 
+use crate::language::Language;
+
 /// CJK Unified Ideographs Extension A and CJK Unified Ideographs.
 pub(super) const HAN_RANGES: [RangeInclusive<char>; 2] =
     ['\u{3400}'..='\u{4DBF}', '\u{4E00}'..='\u{9FFF}'];
@@ -12,6 +14,21 @@ pub fn is_han(character: char) -> bool {
 
 pub fn is_lao(character: char) -> bool {
     matches!(character, '\u{0E80}'..='\u{0EFF}')
+}
+
+pub fn is_in_script(character: char, language: Language) -> bool {
+    match language {
+        Language::Zh => is_han(character),
+        Language::Lo => is_lao(character),
+    }
+}
+
+pub fn is_latin(character: char) -> bool {
+    character.is_alphabetic() && matches!(character, 'A'..='\u{024F}' | '\u{1E00}'..='\u{1EFF}')
+}
+
+pub fn is_emoji(character: char) -> bool {
+    matches!(character, '\u{2190}'..='\u{2BFF}' | '\u{1F000}'..='\u{1FAFF}')
 }
 
 pub fn is_thai(character: char) -> bool {

@@ -1,0 +1,110 @@
+//! Numbers in ASCII digits. Lao writes 25.000 and 0,5 where Chinese writes 25,000 and 0.5.
+
+use itertools::Itertools;
+
+use super::{Notation, Number, Numeral};
+use crate::language::Language;
+
+pub(super) const GROUP_SIZE: usize = 3;
+/// Longer digit strings are identifiers, and overflow `u64`.
+pub(super) const MAXIMUM_DIGIT_COUNT: usize = 18;
+const SEPARATORS: [char; 2] = ['.', ','];
+
+/// A time of day that is written `H:MM`.
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub struct ClockTime {
+    pub hour: u64,
+    pub minute: u64,
+    pub byte_count: usize,
+}
+
+/// Reads the time of day at the start of `text`.
+pub fn parse_clock_time(text: &str) -> Option<ClockTime> {
+    let hour_digits = take_digits(text);
+    let minute_digits = take_digits(text[hour_digits.len()..].strip_prefix(':')?);
+    let time = ClockTime {
+        hour: hour_digits.parse().ok()?,
+        minute: minute_digits.parse().ok()?,
+        byte_count: hour_digits.len() + 1 + minute_digits.len(),
+    };
+    (time.hour <= 24 && time.minute < 60 && minute_digits.len() == 2).then_some(time)
+}
+
+/// Reads the digits and separators at the start of `text`.
+pub(super) fn parse_digits(text: &str, language: Language) -> Option<Numeral> {
+    let run = take_separated_digits(text);
+    interpret_run(run, language).or_else(|| {
+        // The commas separate the items of a list.
+        let (first_item, _) = run.split_once(',')?;
+        interpret_run(first_item, language).filter(|_| language == Language::Zh)
+    })
+}
+
+pub(super) fn format_digits(number: Number, language: Language) -> String {
+    let (group_separator, decimal_separator) = match language {
+        Language::Zh => (",", '.'),
+        Language::Lo => (".", ','),
+    };
+    let integer = number.get_integer_part().to_string();
+    let groups = integer.as_bytes().rchunks(GROUP_SIZE).rev();
+    let grouped = groups.map(String::from_utf8_lossy).join(group_separator);
+    match number.format_fraction() {
+        Some(fraction) => format!("{grouped}{decimal_separator}{fraction}"),
+        None => grouped,
+    }
+}
+
+pub(super) fn take_digits(text: &str) -> &str {
+    &text[..text.bytes().take_while(u8::is_ascii_digit).count()]
+}
+
+fn take_separated_digits(text: &str) -> &str {
+    let mut end = take_digits(text).len();
+    while end > 0
+        && let Some(group) = text[end..].strip_prefix(SEPARATORS).map(take_digits)
+        && !group.is_empty()
+    {
+        end += 1 + group.len();
+    }
+    &text[..end]
+}
+
+fn interpret_run(run: &str, language: Language) -> Option<Numeral> {
+    let digits = run.replace(SEPARATORS, "");
+    let mantissa = digits.parse().ok()?;
+    let digit_count = digits.len();
+    let (notation, scale) = if digit_count == run.len() {
+        (Notation::Sequence { digit_count }, 0)
+    } else {
+        (Notation::Separated, count_decimals(run, language)? as u32)
+    };
+    (digit_count <= MAXIMUM_DIGIT_COUNT).then_some(Numeral {
+        value: Number { mantissa, scale },
+        notation,
+        byte_count: run.len(),
+    })
+}
+
+/// Returns `None` when the separators of `run` form no number, as in the date 12.05.2024.
+fn count_decimals(run: &str, language: Language) -> Option<usize> {
+    let (integer, fraction) = run.rsplit_once(SEPARATORS)?;
+    let last_separator = run[integer.len()..].chars().next()?;
+    let has_one_separator = !integer.contains(SEPARATORS);
+    let is_chinese_decimal = language == Language::Zh && has_one_separator && last_separator == '.';
+    if is_grouped(run) && !is_chinese_decimal {
+        return Some(0);
+    }
+    let is_decimal =
+        has_one_separator || (is_grouped(integer) && !integer.contains(last_separator));
+    is_decimal.then_some(fraction.len())
+}
+
+/// Whether one kind of separator divides `run` into thousands.
+fn is_grouped(run: &str) -> bool {
+    let mut groups = run.split(SEPARATORS);
+    let first_group = groups.next().unwrap_or_default();
+    run.matches(SEPARATORS).all_equal()
+        && first_group.len() <= GROUP_SIZE
+        && !first_group.starts_with('0')
+        && groups.all(|group| group.len() == GROUP_SIZE)
+}

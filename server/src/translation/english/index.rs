@@ -1,0 +1,147 @@
+//! Looks up English terms in the `en` columns of the content.
+
+use itertools::Itertools;
+use rustc_hash::FxHashMap;
+
+use crate::content::{PartOfSpeech, Phrase};
+use crate::language::Language;
+use crate::text::create_match_key;
+use crate::translation::segmentation::{Word, WordKind};
+use crate::translation::vocabulary::Vocabulary;
+
+const MAXIMUM_TERM_WORD_COUNT: usize = 5;
+/// The sense that a word has on menus and signs, where the lexicon lacks it or prefers another.
+const SIGN_TERMS: &str = include_str!("sign_terms.tsv");
+/// An inflected ending and the ending of the base form.
+const INFLECTIONS: [(&str, &str); 9] = [
+    ("s", ""),
+    ("es", ""),
+    ("ies", "y"),
+    ("ves", "f"),
+    ("'s", ""),
+    ("ed", "e"),
+    ("ed", ""),
+    ("ing", "e"),
+    ("ing", ""),
+];
+
+pub struct Term {
+    zh: String,
+    lao: String,
+    pub part_of_speech: PartOfSpeech,
+}
+
+impl Term {
+    pub fn get_translation(&self, target: Language) -> &str {
+        match target {
+            Language::Zh => &self.zh,
+            Language::Lo => &self.lao,
+        }
+    }
+}
+
+pub struct EnglishIndex {
+    terms: FxHashMap<String, Term>,
+    /// Match key to phrase index.
+    phrases: FxHashMap<String, usize>,
+}
+
+impl EnglishIndex {
+    pub fn new(vocabulary: &Vocabulary, phrases: &[Phrase]) -> Self {
+        // In both maps a later pair replaces an earlier one, so the best comes last.
+        let phrase_keys = phrases
+            .iter()
+            .enumerate()
+            .rev()
+            .map(|(index, phrase)| (create_match_key(&phrase.en), index));
+        Self {
+            terms: rank_lexicon_terms(vocabulary)
+                .rev()
+                .chain(SIGN_TERMS.lines().skip(1).map(parse_sign_term))
+                .collect(),
+            phrases: phrase_keys.collect(),
+        }
+    }
+
+    pub fn find_phrase(&self, text: &str) -> Option<usize> {
+        self.phrases.get(&create_match_key(text)).copied()
+    }
+
+    /// Returns the longest term that `words` start with, and its word count.
+    pub fn find_longest_term(&self, words: &[Word]) -> Option<(&Term, usize)> {
+        let latin_words = words
+            .iter()
+            .take(MAXIMUM_TERM_WORD_COUNT)
+            .take_while(|word| matches!(word.kind, WordKind::Foreign));
+        (1..=latin_words.count()).rev().find_map(|word_count| {
+            let key = create_term_key(&words[..word_count].iter().map(|word| word.text).join(" "));
+            Some((self.find_inflected_term(&key)?, word_count))
+        })
+    }
+
+    fn find_inflected_term(&self, key: &str) -> Option<&Term> {
+        self.terms.get(key).or_else(|| {
+            INFLECTIONS.iter().find_map(|(ending, base_ending)| {
+                self.terms
+                    .get(&(key.strip_suffix(ending)?.to_owned() + base_ending))
+            })
+        })
+    }
+}
+
+/// Returns every gloss of the lexicon. A row's first gloss, a preferred row and a frequent word rank first.
+fn rank_lexicon_terms(vocabulary: &Vocabulary) -> impl DoubleEndedIterator<Item = (String, Term)> {
+    let mut glosses = Vec::new();
+    for headword in vocabulary.headwords() {
+        for (sense_index, sense) in headword.senses.iter().enumerate() {
+            let entry = &sense.entry;
+            glosses.extend(
+                entry
+                    .en
+                    .split("; ")
+                    .enumerate()
+                    .map(|(gloss_index, gloss)| {
+                        (
+                            (gloss_index, sense_index > 0, !entry.is_preferred_lo_zh),
+                            headword.cost,
+                            gloss,
+                            entry,
+                        )
+                    }),
+            );
+        }
+    }
+    glosses.sort_by(|left, right| left.0.cmp(&right.0).then(left.1.total_cmp(&right.1)));
+    glosses.into_iter().map(|(.., gloss, entry)| {
+        (
+            create_term_key(gloss),
+            Term {
+                zh: entry.zh.clone(),
+                lao: entry.lao.clone(),
+                part_of_speech: entry.part_of_speech,
+            },
+        )
+    })
+}
+
+fn parse_sign_term(line: &str) -> (String, Term) {
+    let (english, zh, lao, part_of_speech) = line
+        .split('\t')
+        .collect_tuple()
+        .expect("sign_terms.tsv has four columns");
+    let part_of_speech = part_of_speech
+        .parse()
+        .expect("sign_terms.tsv has valid parts of speech");
+    (
+        create_term_key(english),
+        Term {
+            zh: zh.to_owned(),
+            lao: lao.to_owned(),
+            part_of_speech,
+        },
+    )
+}
+
+fn create_term_key(term: &str) -> String {
+    term.to_lowercase().replace('-', " ").replace('’', "'")
+}

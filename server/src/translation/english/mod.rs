@@ -1,0 +1,117 @@
+//! Translates the English of menus and signs by phrase and word.
+
+mod index;
+
+use super::chunk::{Piece, PieceKind};
+use super::output::create_translation;
+use super::segmentation::{Word, WordKind};
+use super::{Translation, TranslationMethod, Translator};
+use crate::content::PartOfSpeech;
+use crate::language::Language;
+use crate::text::normalize_text;
+use crate::text::numbers::{format_numeral, parse_numerals};
+use crate::text::script::is_latin;
+
+pub use index::EnglishIndex;
+
+/// A translated word with the part of speech that decides its position.
+struct Item<'a> {
+    piece: Piece<'a>,
+    part_of_speech: Option<PartOfSpeech>,
+}
+
+impl Translator {
+    pub fn translate_english(&self, text: &str, target: Language) -> Translation {
+        let text = normalize_text(text);
+        if let Some(phrase_index) = self.english.find_phrase(&text) {
+            return self.translate_phrase(phrase_index, target);
+        }
+        let words = self.split_english_words(&text, target);
+        let mut items = Vec::new();
+        let mut rest = words.as_slice();
+        while !rest.is_empty() {
+            let (item, word_count) = self.translate_first_term(rest, &text, target);
+            items.push(item);
+            rest = &rest[word_count..];
+        }
+        if target == Language::Lo {
+            move_modifiers_after_nouns(&mut items);
+        }
+        let method = if items.len() == 1 {
+            TranslationMethod::Dictionary
+        } else {
+            TranslationMethod::Rules
+        };
+        let pieces: Vec<_> = items.iter().map(|item| item.piece).collect();
+        create_translation(&pieces, method, &self.get_source(target).vocabulary)
+    }
+
+    /// Signs in Laos write numbers in both styles, as Lao text does, so the Lao reader applies.
+    fn split_english_words<'a>(&'a self, text: &'a str, target: Language) -> Vec<Word<'a>> {
+        let mut words = self.lao.split_words(text);
+        for word in &mut words {
+            if let (WordKind::Number(translation), Some(&numeral)) = (
+                &mut word.kind,
+                parse_numerals(word.text, Language::Lo).last(),
+            ) {
+                *translation = format_numeral(numeral, target);
+            } else if matches!(word.kind, WordKind::Known(_)) && target == Language::Lo {
+                word.kind = WordKind::Foreign;
+            }
+        }
+        words
+    }
+
+    /// Translates the longest term that `words` start with, and returns its word count.
+    fn translate_first_term<'a>(
+        &'a self,
+        words: &'a [Word],
+        text: &'a str,
+        target: Language,
+    ) -> (Item<'a>, usize) {
+        let mut piece = Piece::from_word(&words[0]);
+        let Some((term, word_count)) = self.english.find_longest_term(words) else {
+            if piece.source.len() > 1 && piece.source.chars().all(is_latin) {
+                piece = Piece {
+                    kind: PieceKind::Unknown,
+                    follows_space: true,
+                    ..piece
+                };
+            }
+            return (
+                Item {
+                    piece,
+                    part_of_speech: None,
+                },
+                1,
+            );
+        };
+        piece.source = &text[words[0].offset..words[word_count - 1].end_offset()];
+        piece.target = term.get_translation(target);
+        piece.kind = PieceKind::Translated;
+        (
+            Item {
+                piece,
+                part_of_speech: Some(term.part_of_speech),
+            },
+            word_count,
+        )
+    }
+}
+
+/// Reverses each noun phrase: "spicy chicken soup" is "soup chicken spicy" in Lao.
+fn move_modifiers_after_nouns(items: &mut [Item]) {
+    use PartOfSpeech::{Adjective, Name, Noun};
+    for run in items.split_mut(|item| !matches!(item.part_of_speech, Some(Adjective | Name | Noun)))
+    {
+        if let Some(head_index) = run
+            .iter()
+            .rposition(|item| item.part_of_speech != Some(Adjective))
+        {
+            run[..=head_index].reverse();
+        }
+    }
+}
+
+#[cfg(test)]
+mod tests;

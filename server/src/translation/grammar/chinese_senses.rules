@@ -1,0 +1,85 @@
+# Chooses the Lao for a Chinese word from its context. A later rule overrides an earlier one.
+
+== zh-lo senses
+(START) 对|是 (END) => $1=ແມ່ນແລ້ວ
+(START) 好|行 (END) => $1=ໄດ້
+(START) 那|那么 (PERSONAL|就|time|请|我们) => $1=ຄັນຊັ້ນ+conj
+
+# Verbs that their object decides
+开 (了? num? det? clf? vehicle|挖掘机|拖拉机) => $1=ຂັບ
+(vehicle !NOUN*) 开 (FINAL) => $1=ອອກ
+开 (ANY? ANY? document) => $1=ອອກ
+开 (ANY? ANY? medicine) => $1=ສັ່ງ
+(水) 开 (了) => $1=ຟົດ
+坐|乘|搭|乘坐 (det? num? clf? vehicle|什么) => $1=ຂີ່+v
+带 (HUMAN) => $1=ພາ
+戴|带 (clothing) => $1=ໃສ່
+放|加 (了|点|些|一点|一些|太|多* food|fruit|冰|冰块|油|辣) => $1=ໃສ່
+洗 (一下? det? clf? clothing) => $1=ຊັກ
+洗 (头|头发) => $1=ສະ
+关|关掉|关上 (灯) => $1=ມອດ
+看 (了? num? det? clf? 书|报纸|小说|杂志|报) => $1=ອ່ານ
+看 (医生) => $1=ຫາ
+(去|来|回家|回去) 看|看看|看望 (kin|PERSONAL|朋友) => $1=ຢາມ
+(来|去) 找 (HUMAN) => $1=ຫາ
+找 (PERSONAL num) => $1=ທອນໃຫ້
+打 (篮球|排球|网球|羽毛球|乒乓球|球|游戏|牌|麻将|高尔夫) => $1=ຫຼິ້ນ
+打 (这个? digits|号码) => $1=ໂທ
+换 (num? 钱|money|currency) => $1=ແລກ
+取 (num? 钱|money|currency) => $1=ຖອນ
+发 (工资|奖金|加班费) => $1=ຈ່າຍ
+交 (document|作业) => $1=ສົ່ງ
+转 (给|钱|money|num) => $1=ໂອນ
+花 (了|num|钱|时间|很多|多久) => $1=ໃຊ້+v
+借 (给) => $1=ໃຫ້ຢືມ
+送 (给|PERSONAL num) => $1=ເອົາ
+住 (在 town|country|哪里|哪儿|哪) => $1=ອາໄສ
+(START 再?) 来 (num clf&!duration) => $1=ເອົາ
+(往|向|朝|一直|慢慢|慢 loc?) 走 => $1=ໄປ
+走 (楼梯) => $1=ຂຶ້ນ
+走 (着|路|了? num|得|不动) => $1=ຍ່າງ
+(PERSONAL|kin|名字|朋友) 叫 (name|foreign|unknown|什么) => $1=ຊື່
+(这|那|这个|那个|n&!HUMAN&!名字) 叫 (什么) => $1=ເອີ້ນວ່າ
+叫 (HUMAN PREVERB* v) => $1=ບອກໃຫ້
+(!num&!adj&!v&!多&!半) 点 (了|菜|什么|num|EDIBLE|的|这个) => $1=ສັ່ງ+v
+(EDIBLE !NOUN*) 冷|凉 => $1=ເຢັນ
+冷|凉|冰 (EDIBLE) => $1=ເຢັນ+adj
+(EDIBLE !NOUN*) 坏 => $1=ບູດ
+深 (colour) => $1=ແກ່+adj
+浅 (colour) => $1=ອ່ອນ+adj
+(雨|风|下雨 !NOUN*) 大 => $1=ແຮງ
+(声音 !NOUN*) 大 => $1=ດັງ
+(声音 !NOUN*) 小 => $1=ຄ່ອຍ
+老 (n&!HUMAN|朋友|客户) => $1=ເກົ່າ
+(!num&!det&!多) 天 (adv* 热|冷|凉|好) => $1=ອາກາດ+n
+(name) 菜 => $1=ອາຫານ
+身体 (adv* 好|怎么样|健康) => $1=ສຸຂະພາບ
+当 (role|kin) => $1=ເປັນ+v
+做 (role) => $1=ເປັນ
+得|得了|患 (了? ILLNESS|什么) => $1=ເປັນ+v
+(num) 块 (!NOUN) => $1=ຢວນ+clf+currency
+(NOUN) 等 (end|NOUN&!HUMAN&!vehicle) => $1=ແລະອື່ນໆ+conj
+
+# 想 is "want to" before a verb, "miss" before a person, and otherwise "think".
+想 (FINAL|一下|一|想|起|起来|办法|什么) => $1=ຄິດ+v+mental
+想 (NOMINAL|det|time&!clock ANY* 是|会|应该|可能|很|不|可以|已经|有) => $1=ຄິດວ່າ+v
+想 (HUMAN|家 FINAL) => $1=ຄິດຮອດ+v+mental
+
+# Prepositions that are also verbs
+在|给|往|向|从|跟|对|比|离|为|替 (NOMINAL|det|num|loc|time|adj|上|下) => $1+prep
+对 (FINAL|不) => $1+adj
+把|被 (!end) => $1+prep
+(num|这|那|哪) 把 => $1+clf
+将 (NOMINAL|det ANY* v) => $1=ເອົາ+prep
+(!v) 在 (v&!~n|工作|学习|休息) => $1=ກຳລັງ+adv
+在 (FINAL|不) => $1+v
+(v&!mental&!是&!有&!开始&!继续&!禁止&!准备&!要&!严禁&!去&!来&!没有) 在|给|往|向 => $1+v
+(aux|adv|time|要|喜欢|START) 和|与 (HUMAN) => $1=ກັບ+prep
+(PERSONAL) 和 (HUMAN) => $1=ກັບ
+和|与 (ANY ANY? ANY? 一起|一样|不同|差不多|结婚|见面|商量|联系|聊天|说话|合作|接壤|相比|有关) => $1=ກັບ+prep
+(!v|要) 到 (LOCATION|name v) => $1=ໄປ
+向|对 (HUMAN speech) => $1=ກັບ
+对 (NOMINAL 来说) => $1=ສຳລັບ
+(!v) 为 (HUMAN v) => $1=ໃຫ້
+为 (num) => $1=ແມ່ນ+v
+(v) 为 => $1=ເປັນ+v

@@ -1,0 +1,94 @@
+# Quantities. Lao counts as noun, numeral, classifier, and the noun selects the classifier.
+
+== zh-lo words
+百分之 num => @2 $1=%
+num % => @1+quantity $2
+num -|~|/ num => @1 $2 $3
+num 到|至 num (clf) => @1 $2=ຫາ $3
+num&!digits num&!digits&!一&!半 => @1 $2                              # 两三天
+0.5 (片|粒|颗|包|袋|勺|瓶|支) => $1=ເຄິ່ງ                                 # A dose of 0,5 is misread as 5.
+好 几 => $2=ຫຼາຍ
+(这|那|前|过|有|了) 几 (clf ANY* end&!question) => $1=ສອງສາມ
+
+== zh-lo quantities
+第 ONE 次 => @3+n $2=ທຳອິດ
+第 num clf NOUN => @4+determined $3~4 $1 $2
+第 num clf|NOUN => @3+n $1 $2
+第 num => $1 @2+adj
+num 号 NOUN => @3+determined $2=ເບີ $1                                 # 3号窗口
+num 楼 => @2=ຊັ້ນ+n+place $1
+digits 房间|房|室 => @2=ຫ້ອງ+n+place+determined $1
+ONE 斤 => $1=ເຄິ່ງ @2=ກິໂລ+quantity+unit
+两|2 斤 => $1=ໜຶ່ງ @2=ກິໂລ+quantity+unit
+num 个 半 duration => $1 @4+quantity $3                                # 一个半小时
+num 个 多 duration => $1 @4+quantity $3=ກວ່າ
+num 个 duration => $1 @3+quantity
+num 多 clf => $1 $2=ກວ່າ @3+quantity
+多少 clf => $1=ຈັກ @2+quantity
+num 个|位|名|口? 人 => $1 @3+quantity+person
+一 clf&!unit&!currency&!duration => @2+quantity $1                     # 一个 is ອັນໜຶ່ງ.
+num clf => $1 @2+quantity
+num foreign => $1 @2+quantity+unit
+quantity 半 => @1 $2
+quantity&MEASURE 多 (!adj) => @1 $2=ກວ່າ
+quantity&currency 钱|人民币 => $1
+(!num&!quantity) 基普|美元|泰铢 => ເງິນ @1+n+money
+(!岁) 岁&quantity => ອາຍຸ @1
+每 个? clf|人 (quantity|num|多少钱) => @3+closed $1=ລະ                   # 每天三次
+每 个? clf|人 [v NOUN?] quantity => $4 $3+closed $1=ລະ+closed $5          # 每次吃两片
+每 隔? quantity => $1 @3+pp
+每 次 => $1 @2+time
+
+== zh-lo determiners
+DURATION 的? NOUN&!时间 (!PREDICATE) => $3 $1                          # 三天假
+DURATION 的? 时间 => $3 $1
+quantity&MEASURE&!duration|次&quantity|遍&quantity|种&quantity|份&quantity|双&quantity|套&quantity|块&quantity|片&quantity NOUN&!determined => @2+determined $1
+quantity&!MEASURE&!person HUMAN&n&!determined => @2+determined $1=ຄົນ
+quantity&!MEASURE&!person NOUN&!determined => @2+determined $1~2       # 两个芒果
+num NOUN&!determined => @2+determined $1
+
+== lo-zh words
+num % => @1+quantity $2
+num ເປີເຊັນ|ສ່ວນຮ້ອຍ => $1 @2=%+quantity
+num -|~|/ num => @1 $2 $3
+num ຫາ|ເຖິງ num (clf) => @1 $2=到 $3
+ຈັກ num&!ພັນ&!ແສນ&!ລ້ານ&!ຮ້ອຍ => $2                                    # ຈັກ 2 ມື້ is "about two days".
+num&!digits num&!digits => @1 $2
+ພັນ&!merged|ຮ້ອຍ&!merged|ລ້ານ&!merged (clf) => 一 @1
+(!num) ~clf&!ເຄິ່ງ|ຄົນ ໜຶ່ງ|ນຶ່ງ|ດຽວ (!clf) => $2=一+num $1+clf          # ໝູ່ຄົນໜຶ່ງ
+(neg ANY*) ຈັກ (clf|ຄົນ) => $1=一
+
+== lo-zh quantities
+ທີ|ທີ່ num (!clf) => $1=第 @2+det
+ທຳອິດ => $1=第一+det+merged
+ຊັ້ນ det&merged|num&!wh (!clf) => $2 @1=楼+n+place
+ເທື່ອ|ຄັ້ງ|ມື້|ປີ det&merged => $2 @1+n
+n ~clf det&merged => $3 $2=个~1 @1+determined
+n|clf det&merged => $2 个~1 @1+n+determined
+n ເບີ|ເລກ|ເລກທີ num&!wh (!clf) => $3 $2=号 @1+determined
+ຫ້ອງ digits (!clf) => $2 @1+determined
+ອາຍຸ ໄດ້? ປະມານ? num ປີ => $3 $4 @5=岁+adj
+ອາຍຸ ເທົ່າໃດ => @2=多大+adj
+(HUMAN&n) num ຄົນ => $1 @2=个+quantity
+num ຄົນ => $1 个 @2=人+quantity+person
+num ເດືອນ|ອາທິດ|ຊົ່ວໂມງ ເຄິ່ງ => $1 个 $3 @2+duration+quantity
+num ເດືອນ|ອາທິດ|ຊົ່ວໂມງ => $1 个 @2+duration+quantity
+num ກວ່າ|ປາຍ clf => $1 $2=多 @3+quantity
+num clf => $1 @2+quantity
+num foreign => $1 @2+quantity+unit
+quantity ເຄິ່ງ => @1 $2
+ຫຼາຍ ~duration|ເທື່ອ|ຄັ້ງ|ຢ່າງ|ແນວ|ຊະນິດ => $1=很多 @2+clf+quantity
+ປະມານ|ເກືອບ|ພຽງ|ພຽງແຕ່ quantity|clock|num => $1 @2
+ຫຼາຍກວ່າ quantity => $1=超过 @2
+ເງິນ currency&clf => @2+n+money
+ທຸກ|ທຸກໆ quantity => $1 @2+time
+ຄົນ|ຜູ້ ລະ => $2=每 @1=人+pp+movable
+clf ລະ => $2=每 @1+pp+movable                                         # ມື້ລະສາມເທື່ອ
+quantity ຕໍ່|/ ~clf|ຄົນ => $2=每 $3+clf @1
+
+== lo-zh determiners
+ເງິນ|ເວລາ quantity&currency|DURATION => $2
+n&!determined&!money quantity&unit|quantity&container|ຄູ່&quantity|ຊຸດ&quantity|ຢ່າງ&quantity|ແນວ&quantity|ຊະນິດ&quantity => $2 @1+determined
+n&!determined quantity&!MEASURE&!person&!ເທື່ອ&!ຄັ້ງ => $2~1 @1+determined    # ໝາກມ່ວງສອງໜ່ວຍ
+(v) n&!determined ເທົ່າໃດ => $2 @1+determined
+n&!determined ໜຶ່ງ|ນຶ່ງ => $2 个~1 @1+determined

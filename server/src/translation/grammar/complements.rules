@@ -1,0 +1,71 @@
+# What follows a verb: results, directions, manner and a second object.
+
+RESULT = 到|完|好|懂|见|清|清楚|开|动|起|下|上|住|着|了|出|出来|起来|进|进去|掉|惯|及
+GIVING = 给|送|还|递
+
+== zh-lo words
+v 一|了? same => $1 ເບິ່ງ+closed+movable                                # 试一试
+看|等|休息|坐|聊|走|玩 closed&movable => $1 $2=
+v closed&movable => @1 $2
+v&!是&!有 不 了|起|动|到|着|下|上|住|开|出|出来|掉|进|进去|起来|惯 => $2 $3=ໄດ້+aux+ability $1   # 去不了
+v&!是&!有 得 了|起|动|到|着|下|上|住|开|惯 => $3=ໄດ້+aux+ability $1
+ability (找) => $1=ເຫັນ
+(不) 着 (睡) => $1=ຫຼັບ
+动&ability|起&ability => $1=ໄຫວ
+(吃|喝|卖|用|花 不|得?) 完|光 => $1=ໝົດ+v
+v 完 了 => $1 $2=ແລ້ວ+v+movable $3
+(!吃&!喝&!卖&!用&!花) 完&movable 了 => $2
+完&movable => $1=ໝົດ
+v&!是&!有&!mental 不 完|懂|见|清|清楚|干净|明白 => @1 $2 $3
+v 得 完|懂|见 => @1 $3
+(买|收|拿|得|接|学|做|订|吃) 到 (!LOCATION&!time&!num) => $1=ໄດ້+v+movable
+v 到&movable => $2 @1
+v&!是&!有&!mental 好 (了) => $1
+v&!是&!有&!mental&!speech 好 (!吗&!不) => $1 $2=ໃຫ້ດີ+closed+movable        # 戴好安全帽
+v&!是&!有&!要&!去&!来&!在&!mental 上|掉 (!clf&!LOCATION&!vehicle&!来&!去) => $1
+v&!是&!有&!要&!去&!来&!mental 住|着 => @1 $2=ໄວ້
+v 起来 (degree|adj|不|像) => @1 $2=ແລ້ວ
+v|adj 起来 => @1 $2=ຂຶ້ນ
+v&!是&!要&!mental 成 => @1 $2=ເປັນ
+拿|带|搬|取|开|偷|抢|运|拉|送 走 => @1 $2=ໄປ
+v&!是&!要&!mental 过来 => @1 $2=ມາ
+(PERSONAL|adv|START|time) 得 (v|prep|adv&!degree) => $1=ຕ້ອງ+aux
+v OBJECT same 得 => $1 $2 $4
+(v|OBJECT) 得&part (degree* neg? 好|不错) => $1=ໄດ້+v
+(v|OBJECT) 得&part (!多) => $1=+v
+(adj) 得&part (!多&!很) => $1=ຈົນ+v
+adj 得 很 => $3 $1
+
+== zh-lo predicates
+v closed&movable OBJECT+ => $1 $3 $2+adj
+v 完 OBJECT+ => $1 $3 $2=ແລ້ວ+closed                                  # 吃完饭
+body&n [PREVERB|degree*] 疼|痛|痒|麻 => $2 $3 $1                       # 肚子很疼
+(!v|要|mental) 给 HUMAN NOMINAL&!HUMAN|quantity (FINAL|conj|closed) => ເອົາ+v $3 $1=ໃຫ້+v $2   # 给我一杯水
+(!v) 给 了 HUMAN NOMINAL|quantity => ເອົາ+v $4 $1=ໃຫ້+v $3
+v 给 HUMAN NOMINAL&!HUMAN|quantity => $1 $4 $2 $3
+去|来|回 LOCATION&!located&n (v) => $1 $2
+
+== lo-zh words
+ຊອກ|ຫາ|ຊອກຫາ [OBJECT*] ບໍ່ ເຫັນ|ພົບ|ພໍ້ => $1=找 $3=不+v $4=到+v $2
+ຊອກ|ຫາ|ຊອກຫາ [OBJECT*] ເຫັນ|ພົບ|ພໍ້ => $1=找 $3=到+v $2
+ຟັງ|ອ່ານ [OBJECT*] ບໍ່ ອອກ|ເຂົ້າໃຈ => $1 $3=不+v $4=懂+v $2
+ເບິ່ງ [OBJECT*] ບໍ່ ເຫັນ => $1 $3=不+v $4=见+v $2
+v [OBJECT*] ບໍ່ ໄຫວ => $1 $3=不+v $4=动+v $2
+v [OBJECT*] ບໍ່ ໝົດ|ແລ້ວ => $1 $3=不+v $4=完+v $2
+v&!ມີ&!ແມ່ນ&!mental&!motion ໝົດ (FINAL) => @1 $2=完
+(NOMINAL|det) ໝົດ (FINAL) => $1=没+v
+ລອງ [v OBJECT*] ເບິ່ງ => $1=试着+aux $2
+ລອງ|ຄິດ|ຖາມ|ຊີມ ເບິ່ງ (FINAL|ກ່ອນ|ໄດ້) => @1 $2=一下
+v&!ເຮັດ&!mental&!speech [OBJECT*] ໃຫ້ adj|ແລ້ວ|ໝົດ => $1 $4+v+movable $2       # ລ້າງມືໃຫ້ສະອາດ
+v ໃຫ້ adj|ແລ້ວ|ໝົດ => $1 $3+v+movable
+ແລ້ວ&movable|ໝົດ&movable => $1=完+v
+v v&movable => @1 $2
+adj ຂຶ້ນ|ລົງ => 变 @1
+v ໄວ້ (prep|LOCATION) => $1 $2=在+v
+(v OBJECT+) ໄວ້ (prep|LOCATION) => $1=在+v
+ໄວ້ ຢູ່ => $1
+(v OBJECT*) ໄວ້ (!LOCATION&!NOUN) => $1=+symbol
+
+== lo-zh predicates
+[PREVERB*] ເຈັບ|ປວດ|ຄັນ body => $3 $1 $2+adj                           # ເຈັບຂາ
+ເຈັບ&adj|ປວດ&adj => $1=疼+adj

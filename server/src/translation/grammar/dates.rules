@@ -1,0 +1,93 @@
+# Dates and times run from large to small in Chinese, and from small to large in Lao.
+
+PERIOD = 月|星期|周|礼拜|次|学期|站|班|趟|季度
+DAY_PART = 早上|上午|中午|下午|晚上|凌晨|早晨|傍晚|夜里|半夜
+WEEKDAY = 星期一|星期二|星期三|星期四|星期五|星期六|星期天|星期日|周一|周二|周三|周四|周五|周六|周日|周末
+LAO_PERIOD = ເດືອນ|ອາທິດ|ເທື່ອ|ຄັ້ງ|ພາກຮຽນ|ສະຖານີ|ຖ້ຽວ
+LAO_DAY_PART = ຕອນເຊົ້າ|ຕອນສວາຍ|ຕອນທ່ຽງ|ຕອນບ່າຍ|ຕອນແລງ|ຕອນຄ່ຳ|ກາງຄືນ|ຕອນກາງຄືນ
+
+== zh-lo words
+(DAY_PART) 一点 => $1=ໜຶ່ງໂມງ+time+clock
+一点 (半|钟) => $1=ໜຶ່ງໂມງ+time+clock
+num 点|点钟|时 => $1 @2=ໂມງ+time+clock
+clock 钟|整 => $1
+clock 半 => @1 $2
+clock 十分 => @1 $2=ສິບນາທີ
+clock ONE 刻 => @1 $3=ສິບຫ້ານາທີ
+clock 零? num 分 => @1 $3 $4=ນາທີ
+clock num (!clf) => @1 $2
+下 个|一? PERIOD => @3+time $1=ໜ້າ                                     # 下个月
+上 个|一? PERIOD => @3+time $1=ແລ້ວ
+这个|这|本 月|星期|周|礼拜|周末|学期 => @2+time $1=ນີ້
+哪个|哪 一? 天|月|年|星期 => @3+time $1=ໃດ
+下 个? WEEKDAY => @3 $1=ໜ້າ
+上 个? WEEKDAY => @3 $1=ແລ້ວ
+这个|这|本 WEEKDAY => @2 $1=ນີ້
+星期|周|礼拜 几 => @1=ວັນ+time $2=ຫຍັງ
+num 月|月份 num 号|日 => @4=ວັນທີ+time $3 $2=ເດືອນ $1                    # 5月3日
+几 月|月份 => @2=ເດືອນ+time $1=ໃດ
+num 月|月份 => @2=ເດືອນ+time $1
+year 年 => @2+time $1
+几 号 (!NOUN) => @2=ວັນທີ+time $1=ເທົ່າໃດ
+num 号|日 (!NOUN) => @2=ວັນທີ+time $1
+每 个? 天|月|年|周|星期|晚|DAY_PART|WEEKDAY (!num&!工资&!租金&!房租) => $1 @3+time+determined
+
+== zh-lo times
+早上|上午|早晨|凌晨 clock => @2 $1=ເຊົ້າ                                  # 早上七点
+晚上|傍晚 clock => @2 $1=ແລງ
+下午 clock => $1=ບ່າຍ @2
+天&determined 早上|上午|早晨 => @1=ເຊົ້າ
+天&determined 晚上 => @1=ແລງ
+time clock => $1 $2
+年&time 的? 月&time|号&time|日&time|月份&time => @3 $1                    # 2026年5月
+今年|明年|去年|月&time 的? 月&time|号&time|日&time|月份&time => @3 $1
+time&!clock 的? time&!clock => @1 $3
+time|quantity 左右 => $2=ປະມານ @1
+大约|大概|约|差不多 clock|quantity => $1=ປະມານ @2
+
+== zh-lo predicates
+(start|conj) NOMINAL time&!clock&!wh&!determined (ANY* PREDICATE) => $2 $1     # 我明天去
+(start|conj) time NOMINAL time&!clock&!wh (ANY* PREDICATE) => $1 $3 $2
+clock|time&wh (PREVERB|ADJUNCT* v&!是|ability) => $1+pp
+(NOMINAL) time&determined (PREVERB|ADJUNCT* v) => $1+pp
+
+== lo-zh words
+num ໂມງ => $1 @2=点+time+clock
+clock&digits ໂມງ => $1
+clock ເຄິ່ງ => @1 $2
+clock ປາຍ? num ນາທີ => @1 $3 $4=分
+clock ປາຍ? num (!clf) => @1 $3 分
+clock ກົງ => @1 $2=整
+clock ເຊົ້າ => $2=早上 @1
+clock ແລງ => $2=晚上 @1
+ບ່າຍ clock => $1=下午 @2
+ວັນທີ num / num / year => $6 年 $4 月 $2 @1=日+time
+ວັນທີ ເທົ່າໃດ|ຈັກ => $2=几 @1=号+time
+(ວັນທີ|ເດືອນ|ທີ|ຊັ້ນ|ເບີ|ເລກ) ສອງ (!clf) => $1=二
+ວັນທີ num => $2 @1=号+time
+(!num) ເດືອນ num&!wh&!ໜຶ່ງ (!clf|ປີ) => $2 @1=月+time
+ປີ year => $2 @1=年+time
+LAO_PERIOD ໜ້າ|ຕໍ່ໄປ => $2=下+det+movable $1+time
+(!num) LAO_PERIOD ແລ້ວ|ກ່ອນ|ກາຍ|ຜ່ານມາ|ທີ່ຜ່ານມາ ນີ້? => $2=上+det+movable $1+time
+(!num) ເດືອນ|ອາທິດ ນີ້ => $2+movable $1+time
+det&movable ອາທິດ => $1 @2=周+time
+det&movable ເດືອນ => $1 个 @2=月+time
+det&movable time => $1 @2
+time&!clock ໜ້າ => $2=下 @1
+ມື້|ວັນ ໃດ => $2 @1=天+time
+ວັນ ຫຍັງ => @1=星期+time $2=几
+ເດືອນ ໃດ|ຫຍັງ => $2=哪个 @1=月+time
+ປີ ໃດ => $2 @1=年+time
+ທຸກ|ທຸກໆ|ແຕ່ລະ ເຊົ້າ => $1=每天 @2=早上+time
+ທຸກ|ທຸກໆ|ແຕ່ລະ ແລງ|ຄືນ => $1=每天 @2=晚上+time
+ທຸກ|ທຸກໆ|ແຕ່ລະ ເດືອນ|ອາທິດ|time => $1=每个 @2+time
+ທຸກ|ທຸກໆ|ແຕ່ລະ ມື້|ວັນ|ປີ => $1=每 @2+time
+
+== lo-zh times
+ວັນທີ&time time&!clock&!LAO_DAY_PART => $2 @1                         # ວັນທີ 3 ເດືອນ 5
+time&!clock year => $2 年 @1
+time ປີ&time|ປີນີ້|ປີໜ້າ|ປີກາຍ|ອາທິດ&time => $2 @1
+clock|LAO_DAY_PART ຂອງ? time&!clock => $3 @1
+time time => $1 @2
+time&!merged ນີ້ => $2=这个 @1
+ໃນ|ເມື່ອ|ຕອນ|ເວລາ|ຍາມ time => $2

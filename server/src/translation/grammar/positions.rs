@@ -1,0 +1,1 @@
+pub(super) const RULES: super::RuleFile = super::include_rules!("positions.rules");

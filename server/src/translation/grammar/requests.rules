@@ -1,0 +1,38 @@
+# Requests. Lao asks with ຂໍ and a final ແດ່, and softens or urges with ເດີ and ເທາະ.
+
+== zh-lo senses
+(PERSONAL PREVERB|time*) 请 (HUMAN) => $1=ເຊີນ+v
+请 (HUMAN 吃|喝|吃饭) => $1=ລ້ຽງ+v
+请 (坐|进|进来|喝|吃|用|慢用) => $1=ເຊີນ+closed
+(START) 麻烦 (PERSONAL? v|prep|帮) => $1=ລົບກວນ+aux
+(我们|咱们|一起|走 ANY*) 吧 (!question) => $1=ເທາະ
+
+== zh-lo subordinates
+(START) 请? 给 我 NOMINAL|quantity (FINAL) => $2=ຂໍ+v $4 ແດ່+part         # 请给我一杯水
+(START) 请? 给|让 我 (看|看看|试|想) => $2=ຂໍ+v
+
+== zh-lo particles
+(START) 请&aux|麻烦&aux [!neg ANY*] 一下 [TAIL*] => $1 $2 $4 $3+closed
+(我|我们 ANY*) 一下&part [TAIL*] (end) => $2 $1=ກ່ອນ+closed
+一下&part TAIL+ => $2 $1
+(START) 请&aux [!neg TAIL*] (END) => $1 $2 ແດ່
+(START) 帮 [TAIL+] (END) => $1 $2 ແດ່
+请&aux 帮 => $2
+
+== lo-zh words
+(START) ຂໍ (NOUN) => $1=请给我+v
+(START PERSONAL?) ຂໍ (v ANY* ໄດ້) => $1=+adv
+(START) ຂໍ&v (ເບິ່ງ) => $1=请给我+aux
+(START) ຂໍ&v (v) => $1=我想+aux
+(aux) ຂໍ (v) => $1=+adv
+(PERSONAL) ຂໍ&v (v) => $1=想+aux
+(START ກະລຸນາ?) ຊ່ວຍ (v ANY* ໃຫ້) => $1=+adv
+(START ກະລຸນາ?) ຊ່ວຍ&v (v) => $1=帮忙+aux
+(START) ເຊີນ => $1=请+aux
+
+== lo-zh particles
+(ຂໍ|ກະລຸນາ|ເຊີນ|ໄດ້|ຢ່າ ANY*) ແດ່|ແນ່ => $1=+closed
+(START) [!PERSONAL&!wh !wh*] ແດ່&part|ແນ່&part => $2=请+closed $1        # ເປີດປະຕູແດ່
+(OBJECT) ແດ່&part|ແນ່&part => $1=
+(neg|ຂອບໃຈ|ຂໍໂທດ|ຕ້ອງ|ກະລຸນາ|ແດ່|quantity ANY*) ເດີ|ເດີ້ => $1=
+ລະ&part|ລ່ະ => $1=

@@ -1,0 +1,36 @@
+# Sets that several rule families use, and the features that words have from the start.
+
+ANY = !start&!end
+START = start&!embedded
+END = end&!embedded
+FINAL = end|part
+NOUN = n|name|foreign|unknown
+NOMINAL = NOUN|pron
+PREDICATE = v|adj|aux
+PREVERB = aux|adv&!degree&!manner&!sentence
+ADJUNCT = pp|adv&manner
+# What can follow a verb without starting another verb phrase.
+OBJECT = NOMINAL|quantity|num|det|loc|symbol
+# What can follow a verb inside its verb phrase.
+TAIL = OBJECT|v&!neg|adj|pp|time|adv&manner|adv&degree
+
+PERSONAL = pron&person
+HUMAN = person|kin|role
+LOCATION = place|town|country|organization|located|loc
+EDIBLE = food|fruit|drink
+ILLNESS = symptom|disease
+DURATION = quantity&duration
+MEASURE = unit|currency|duration|container
+ONE = 一|1|ໜຶ່ງ|ນຶ່ງ
+
+== zh-lo features
+不|没|没有|还没|未|别|先别|不要|勿|请勿|从不|不太|不用|不必|不许|不准 => $1+neg
+什么|啥|谁|哪|哪个|哪些|哪里|哪儿|哪边|什么时候|为什么|怎么|怎样|如何|怎么样|什么样|多少|几|多久|多长时间|多少钱 => $1+wh
+我|你|您|他|她|我们|咱们|咱|你们|他们|她们|大家|自己|谁 => $1+pron+person
+这里|那里|这儿|那儿|哪里|哪儿|这边|那边|哪边 => $1+place
+
+== lo-zh features
+ບໍ່|ບໍ່ໄດ້|ບໍ່ມີ|ບໍ່ທັນ|ຍັງບໍ່ທັນ|ບໍ່ຄ່ອຍ|ບໍ່ຕ້ອງ|ບໍ່ເຄີຍ|ຢ່າ|ຢ່າຟ້າວ|ຫ້າມ => $1+neg
+ຫຍັງ|ອີ່ຫຍັງ|ໃຜ|ຜູ້ໃດ|ໃດ|ອັນໃດ|ໃດແດ່|ໃສ|ບ່ອນໃດ|ທາງໃດ|ຕອນໃດ|ເມື່ອໃດ|ຍາມໃດ|ເວລາໃດ|ເປັນຫຍັງ|ແນວໃດ|ຈັ່ງໃດ|ແບບໃດ|ເທົ່າໃດ|ທໍ່ໃດ|ຈັກ|ປານໃດ|ດົນປານໃດ => $1+wh
+ຂ້ອຍ|ຂ້າພະເຈົ້າ|ເຈົ້າ|ທ່ານ|ລາວ|ເພິ່ນ|ເຂົາ|ເຮົາ|ພວກເຮົາ|ພວກຂ້ອຍ|ພວກເຈົ້າ|ເຂົາເຈົ້າ|ພວກເຂົາ|ພວກເຂົາເຈົ້າ|ທຸກຄົນ|ຕົນເອງ|ໂຕເອງ|ຕົວເອງ|ຕົນ|ໃຜ|ຜູ້ໃດ => $1+pron+person
+ຢູ່ນີ້|ຢູ່ຫັ້ນ|ບ່ອນນີ້|ບ່ອນນັ້ນ|ທີ່ນີ້|ຫັ້ນ|ພີ້|ພຸ້ນ|ທາງນີ້|ທາງນັ້ນ|ທາງພຸ້ນ|ໃສ|ບ່ອນໃດ|ທາງໃດ => $1+place

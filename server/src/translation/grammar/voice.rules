@@ -1,0 +1,18 @@
+# 把 becomes ເອົາ or plain verb-object order, and 被 becomes ຖືກ.
+
+== zh-lo prepositions
+把|将&prep OBJECT+ 拿|带|递|交|送? 给 => $1=ເອົາ+v $2 $4=ໃຫ້+v              # 把书给他
+把|将&prep OBJECT+ 放|摆|挂|停|留|存 在|到 => $1=ເອົາ+v $2 $3 $4=ໄວ້+v
+把|将&prep OBJECT+ 拿|带 (来|去|过来|过去|到|回|出来|出去|进来|上来|下来) => $1=ເອົາ+v $2
+把|将&prep OBJECT+ 都? [ADJUNCT|PREVERB* v] => $4 $2                    # 把门关上
+把&prep => $1+v
+被 => $1=ຖືກ+v
+
+== lo-zh prepositions
+ເອົາ OBJECT+ ມາ? ໃຫ້ HUMAN (!v) => $4=给+v $5 $2                        # ເອົານ້ຳໃຫ້ຂ້ອຍ
+ເອົາ OBJECT+ ມາ? ໃຫ້ (ແດ່|ແນ່) => $4=给+v 我+pron $2
+ເອົາ OBJECT+ ໄປ|ມາ? ໄວ້|ໃສ່ (LOCATION|NOUN|pp) => $1=把+closed $2 $4=放在+v
+ເອົາ OBJECT+ ມາ (FINAL|ນຳ) => $1=带 $2 $3
+ເອົາ OBJECT+ ໄປ|ມາ|ອອກ|ລົງ|ຂຶ້ນ|ອອກໄປ|ອອກມາ => $1=把+closed $2 拿+v $3
+ເອົາ OBJECT+ (v&!neg) => $1=把+closed $2
+ເອົາ (ໄປ|ມາ|ອອກ) => $1=拿

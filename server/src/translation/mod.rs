@@ -1,0 +1,171 @@
+//! The Chinese–Lao translation engine. `docs/translation.md` explains its design.
+
+mod alignment;
+mod chunk;
+mod clause_translation;
+mod clauses;
+mod english;
+mod grammar;
+mod output;
+mod phrase_index;
+mod related;
+mod romanization;
+mod rules;
+mod segmentation;
+mod source_model;
+mod tags;
+mod templates;
+mod vocabulary;
+
+#[cfg(test)]
+mod test_support;
+#[cfg(test)]
+mod tests;
+
+use std::sync::Arc;
+
+use itertools::Itertools;
+use serde::Serialize;
+use utoipa::ToSchema;
+
+use crate::content::{LanguageContent, Phrase};
+use crate::language::{Direction, Language};
+use crate::text::normalize_text;
+use alignment::align_stored_text;
+use english::EnglishIndex;
+use output::create_translation;
+use segmentation::{WordKind, load_chinese_word_list};
+use source_model::SourceModel;
+
+const MAXIMUM_RELATED_PHRASE_COUNT: usize = 3;
+
+#[derive(Debug, Clone, PartialEq, Eq)]
+pub struct Translation {
+    /// Empty when no word could be translated.
+    pub target: String,
+    pub method: TranslationMethod,
+    /// In target order.
+    pub tokens: Vec<AlignedToken>,
+    /// The source words that `target` keeps untranslated.
+    pub unknown_words: Vec<String>,
+}
+
+/// Whether a result is made of stored phrases, is one dictionary word, or is assembled by rules.
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, ToSchema)]
+#[serde(rename_all = "lowercase")]
+pub enum TranslationMethod {
+    Phrasebook,
+    Dictionary,
+    Rules,
+}
+
+/// A word of the result and the source word that it translates.
+#[derive(Debug, Clone, PartialEq, Eq, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct AlignedToken {
+    pub source: String,
+    pub target: String,
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub entry_id: Option<String>,
+}
+
+pub struct Translator {
+    chinese: SourceModel,
+    lao: SourceModel,
+    english: EnglishIndex,
+    phrases: Vec<Phrase>,
+}
+
+impl Translator {
+    pub fn new(content: &LanguageContent) -> Self {
+        // Loading both now keeps their cost out of the first request.
+        load_chinese_word_list();
+        grammar::load_rules();
+        let entries: Vec<_> = content.lexicon.iter().cloned().map(Arc::new).collect();
+        let chinese = SourceModel::new(Language::Zh, content, &entries);
+        Self {
+            english: EnglishIndex::new(&chinese.vocabulary, &content.phrases),
+            chinese,
+            lao: SourceModel::new(Language::Lo, content, &entries),
+            phrases: content.phrases.clone(),
+        }
+    }
+
+    pub fn translate(&self, direction: Direction, text: &str) -> Translation {
+        let text = normalize_text(&separate_listed_numbers(text));
+        let source = self.get_source(direction.source());
+        match source
+            .phrases
+            .find_text(&text)
+            .filter(|_| !text.trim().contains('\n'))
+        {
+            Some(phrase_index) => self.translate_phrase(phrase_index, direction.target()),
+            None => self.translate_clauses(direction, &source.split_words(&text)),
+        }
+    }
+
+    /// Returns the words and numbers of `text`, normalised and without punctuation.
+    pub fn segment_words(&self, language: Language, text: &str) -> Vec<String> {
+        let text = normalize_text(text);
+        let mut words = self.get_source(language).split_words(&text);
+        words.retain(|word| !matches!(word.kind, WordKind::Separator | WordKind::Symbol));
+        words.iter().map(|word| word.text.to_owned()).collect()
+    }
+
+    /// Returns the romanisation or pinyin of `text`, with a space between words.
+    pub fn romanize_text(&self, language: Language, text: &str) -> String {
+        let text = normalize_text(text);
+        romanization::romanize_words(&self.get_source(language).split_words(&text), language)
+    }
+
+    /// Returns the stored phrases on the subject of `text`, without the phrase that `text` is.
+    pub fn find_related_phrases(&self, direction: Direction, text: &str) -> Vec<&Phrase> {
+        let source = self.get_source(direction.source());
+        let own_index = source.phrases.find_text(text);
+        let ranking = source
+            .related_phrases
+            .rank_phrases(&source.vocabulary, &normalize_text(text));
+        (own_index.into_iter().chain(ranking))
+            .map(|index| &self.phrases[index])
+            .unique_by(|phrase| &phrase.lao[0])
+            .skip(usize::from(own_index.is_some()))
+            .take(MAXIMUM_RELATED_PHRASE_COUNT)
+            .collect()
+    }
+
+    fn translate_phrase(&self, phrase_index: usize, target: Language) -> Translation {
+        let phrase = &self.phrases[phrase_index];
+        let target_text = &phrase.wordings(target)[0];
+        let source_text = phrase
+            .wordings(Direction::from_source(target).target())
+            .concat();
+        let vocabulary = &self.get_source(target).vocabulary;
+        let pieces = align_stored_text(vocabulary, target_text, &source_text);
+        Translation {
+            target: target_text.clone(),
+            ..create_translation(&pieces, TranslationMethod::Phrasebook, vocabulary)
+        }
+    }
+
+    fn get_source(&self, language: Language) -> &SourceModel {
+        match language {
+            Language::Zh => &self.chinese,
+            Language::Lo => &self.lao,
+        }
+    }
+}
+
+/// Normalisation turns the Chinese comma into a thousands separator, which would join the two
+/// numbers of 房号101，200元. Before 000 it is one.
+fn separate_listed_numbers(text: &str) -> String {
+    let mut sections = text.split('，');
+    let mut separated = sections.next().unwrap_or_default().to_owned();
+    for section in sections {
+        let starts_new_number = section.starts_with(|character: char| character.is_ascii_digit())
+            && !section.starts_with("000");
+        separated += if starts_new_number { ", " } else { "," };
+        separated += section;
+    }
+    separated
+}

@@ -1,0 +1,144 @@
+//! Ranks stored phrases by the cosine similarity of their content words to those of a text.
+
+use itertools::Itertools;
+use rustc_hash::FxHashMap;
+
+use super::segmentation::{WordKind, segment_text};
+use super::tags::{Feature, TagSet};
+use super::vocabulary::Vocabulary;
+use crate::content::PartOfSpeech::{Adjective, Interjection, Name, Noun, Numeral, Time, Verb};
+use crate::content::Phrase;
+
+const MINIMUM_SIMILARITY: f32 = 0.3;
+/// Nouns name the subject of a text, so they count more than other words of the same frequency.
+const NOUN_WEIGHT: f32 = 1.5;
+
+#[derive(Default)]
+struct Term {
+    weight: f32,
+    phrase_indices: Vec<usize>,
+}
+
+pub struct RelatedPhraseIndex {
+    terms: FxHashMap<String, Term>,
+    /// The Euclidean norm of each phrase's term weights.
+    norms: Vec<f32>,
+}
+
+impl RelatedPhraseIndex {
+    pub fn new(phrases: &[Phrase], vocabulary: &Vocabulary) -> Self {
+        let mut terms: FxHashMap<String, Term> = FxHashMap::default();
+        for (phrase_index, phrase) in phrases.iter().enumerate() {
+            for (key, weight) in extract_terms(vocabulary, &phrase.wordings(vocabulary.language)[0])
+            {
+                let term = terms.entry(key.to_owned()).or_default();
+                term.weight = weight;
+                term.phrase_indices.push(phrase_index);
+            }
+        }
+        let mut squared_norms = vec![0.0; phrases.len()];
+        for term in terms.values_mut() {
+            term.weight *= (1.0 + phrases.len() as f32 / term.phrase_indices.len() as f32).ln();
+            term.phrase_indices
+                .iter()
+                .for_each(|&index| squared_norms[index] += term.weight.powi(2));
+        }
+        Self {
+            terms,
+            norms: squared_norms.into_iter().map(f32::sqrt).collect(),
+        }
+    }
+
+    /// Returns the indices of the phrases that are similar to `text`, most similar first.
+    pub fn rank_phrases(&self, vocabulary: &Vocabulary, text: &str) -> Vec<usize> {
+        let terms: Vec<_> = extract_terms(vocabulary, text)
+            .filter_map(|(key, _)| self.terms.get(key))
+            .collect();
+        let text_norm = terms
+            .iter()
+            .map(|term| term.weight.powi(2))
+            .sum::<f32>()
+            .sqrt();
+        let mut similarities: FxHashMap<usize, f32> = FxHashMap::default();
+        for term in terms {
+            for &index in &term.phrase_indices {
+                *similarities.entry(index).or_default() +=
+                    term.weight.powi(2) / (text_norm * self.norms[index]);
+            }
+        }
+        (similarities.into_iter())
+            .filter(|&(_, similarity)| similarity >= MINIMUM_SIMILARITY)
+            .sorted_by(|left, right| right.1.total_cmp(&left.1).then(left.0.cmp(&right.0)))
+            .map(|(index, _)| index)
+            .collect()
+    }
+}
+
+/// Returns the key and weight of each content word. The key is the word's translation, so that
+/// synonyms such as 厕所 and 洗手间 are one term.
+fn extract_terms<'a>(
+    vocabulary: &'a Vocabulary,
+    text: &'a str,
+) -> impl Iterator<Item = (&'a str, f32)> {
+    let noun_tags = TagSet::from(Noun) | Name;
+    let content_tags =
+        noun_tags | Verb | Adjective | Time | Numeral | Interjection | Feature::Interrogative;
+    let terms = segment_text(vocabulary, text)
+        .into_iter()
+        .filter_map(move |word| {
+            let WordKind::Known(headword) = word.kind else {
+                return None;
+            };
+            let sense = &headword.senses[0];
+            let weight = if sense.tags.intersects(noun_tags) {
+                NOUN_WEIGHT
+            } else {
+                1.0
+            };
+            sense
+                .tags
+                .intersects(content_tags)
+                .then(|| (sense.translation(), weight))
+        });
+    terms.unique_by(|&(key, _)| key)
+}
+
+#[cfg(test)]
+mod tests {
+    use crate::language::Direction;
+    use crate::translation::test_support::get_translator;
+
+    fn find_related(direction: Direction, text: &str) -> Vec<String> {
+        let phrases = get_translator().find_related_phrases(direction, text);
+        phrases
+            .iter()
+            .map(|phrase| phrase.wordings(direction.source())[0].clone())
+            .collect()
+    }
+
+    #[test]
+    fn suggests_three_phrases_about_prices_for_a_price_question() {
+        let phrases = find_related(Direction::ZhLo, "多少钱");
+        assert_eq!(phrases.len(), 3);
+        assert!(
+            phrases.iter().all(|phrase| phrase.contains("多少钱")),
+            "{phrases:?}"
+        );
+    }
+
+    #[test]
+    fn never_suggests_the_input_itself() {
+        assert!(!find_related(Direction::ZhLo, "多少钱").contains(&"多少钱？".to_owned()));
+    }
+
+    #[test]
+    fn matches_lao_input_by_its_noun() {
+        let phrases = find_related(Direction::LoZh, "ລາວລືມໜັງສືຜ່ານແດນ");
+        assert!(phrases[0].contains("ໜັງສືຜ່ານແດນ"), "{phrases:?}");
+    }
+
+    #[test]
+    fn suggests_nothing_for_function_words() {
+        assert!(find_related(Direction::ZhLo, "他们的呢").is_empty());
+    }
+}

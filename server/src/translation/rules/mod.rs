@@ -1,0 +1,184 @@
+//! The interpreter of rewrite rules. `docs/translation.md` describes their notation.
+
+mod parser;
+mod pattern;
+
+use std::mem;
+
+use rustc_hash::FxHashMap;
+
+use super::chunk::Chunk;
+use super::tags::{Category, Feature, TagSet};
+use pattern::{Match, Pattern};
+
+pub use parser::RuleParser;
+
+pub struct Rule {
+    pattern: Pattern,
+    output: Vec<OutputItem>,
+    /// Index of the output item that heads the merged result. `None` leaves the items separate.
+    head_index: Option<usize>,
+}
+
+struct OutputItem {
+    source: ItemSource,
+    translation: Option<&'static str>,
+    /// Index of the capture whose noun, if it has a classifier, supplies the translation.
+    classifier_capture: Option<usize>,
+    tags: Vec<TagSet>,
+}
+
+#[derive(Clone, Copy, PartialEq)]
+enum ItemSource {
+    Capture(usize),
+    Literal(&'static str),
+}
+
+/// Rules in the order of their application.
+pub struct RuleSet {
+    rules: Vec<Rule>,
+    /// Source word to the indices of the rules that it can trigger.
+    lexical_rules: FxHashMap<&'static str, Vec<usize>>,
+    /// Indices of the rules that require no particular word.
+    general_rules: Vec<usize>,
+}
+
+/// The features of the `start` and `end` of a clause.
+#[derive(Clone, Copy, Default)]
+pub struct Boundaries {
+    pub start: TagSet,
+    pub end: TagSet,
+}
+
+impl Boundaries {
+    pub fn for_embedded_words() -> Self {
+        Self {
+            start: Feature::Embedded.into(),
+            end: Feature::Embedded.into(),
+        }
+    }
+}
+
+impl RuleSet {
+    pub fn new(rules: Vec<Rule>) -> Self {
+        let mut lexical_rules: FxHashMap<_, Vec<_>> = FxHashMap::default();
+        let mut general_rules = Vec::new();
+        for (index, rule) in rules.iter().enumerate() {
+            match rule.pattern.find_trigger_words() {
+                Some(words) => words
+                    .into_iter()
+                    .for_each(|word| lexical_rules.entry(word).or_default().push(index)),
+                None => general_rules.push(index),
+            }
+        }
+        Self {
+            rules,
+            lexical_rules,
+            general_rules,
+        }
+    }
+
+    pub fn apply<'a>(&self, chunks: Vec<Chunk<'a>>, boundaries: Boundaries) -> Vec<Chunk<'a>> {
+        let mut indices = self.general_rules.clone();
+        indices.extend(
+            chunks
+                .iter()
+                .filter_map(|chunk| self.lexical_rules.get(chunk.lemma))
+                .flatten(),
+        );
+        indices.sort_unstable();
+        indices.dedup();
+        let rules: Vec<_> = indices
+            .into_iter()
+            .map(|index| &self.rules[index])
+            .collect();
+        apply_rules(&rules, chunks, boundaries)
+    }
+}
+
+fn apply_rules<'a>(
+    rules: &[&Rule],
+    mut chunks: Vec<Chunk<'a>>,
+    boundaries: Boundaries,
+) -> Vec<Chunk<'a>> {
+    chunks.insert(0, Chunk::from_tags(boundaries.start | Category::Start));
+    chunks.push(Chunk::from_tags(boundaries.end | Category::End));
+    for (rule_index, rule) in rules.iter().enumerate() {
+        let mut search_index = 0;
+        while let Some(found) = rule.pattern.find(&chunks, search_index) {
+            let range = found.get_captured_range();
+            let output = rule.create_output(&mut chunks, &found, &rules[rule_index..]);
+            // A merged chunk can start the next match, as in a chain of nouns.
+            let has_merged = rule.head_index.is_some() && range.len() > 1;
+            search_index = if has_merged {
+                found.start
+            } else {
+                range.start + output.len()
+            };
+            chunks.splice(range, output);
+        }
+    }
+    chunks.pop();
+    chunks.remove(0);
+    chunks
+}
+
+impl Rule {
+    /// Moves the captures of `found` out of `chunks`. Before several chunks of one capture
+    /// disappear in a merge, `remaining_rules` translate them as a clause of their own.
+    fn create_output<'a>(
+        &self,
+        chunks: &mut [Chunk<'a>],
+        found: &Match,
+        remaining_rules: &[&Rule],
+    ) -> Vec<Chunk<'a>> {
+        let classifiers: Vec<_> = (found.captures.iter())
+            .map(|range| {
+                chunks[range.clone()]
+                    .first()
+                    .and_then(Chunk::get_target_classifier)
+            })
+            .collect();
+        let mut output = Vec::new();
+        let mut head_position = None;
+        for (item_index, item) in self.output.iter().enumerate() {
+            let mut item_chunks: Vec<_> = match item.source {
+                ItemSource::Capture(index) => chunks[found.captures[index].clone()]
+                    .iter_mut()
+                    .map(mem::take)
+                    .collect(),
+                ItemSource::Literal(word) => vec![Chunk::from_literal(word)],
+            };
+            if self.head_index.is_some() && item_chunks.len() > 1 {
+                item_chunks = apply_rules(
+                    remaining_rules,
+                    item_chunks,
+                    Boundaries::for_embedded_words(),
+                );
+            }
+            if self.head_index == Some(item_index) {
+                head_position = Some(output.len());
+            }
+            let classifier = item.classifier_capture.and_then(|index| classifiers[index]);
+            output.extend(
+                item_chunks
+                    .into_iter()
+                    .map(|chunk| item.modify(chunk, classifier)),
+            );
+        }
+        match head_position {
+            Some(position) => vec![Chunk::merge(&output, position)],
+            None => output,
+        }
+    }
+}
+
+impl OutputItem {
+    fn modify<'a>(&self, mut chunk: Chunk<'a>, classifier: Option<&'a str>) -> Chunk<'a> {
+        if let Some(translation) = classifier.or(self.translation) {
+            chunk.set_translation(translation);
+        }
+        self.tags.iter().for_each(|&tag| chunk.add_tag(tag));
+        chunk
+    }
+}

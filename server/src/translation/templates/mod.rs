@@ -1,0 +1,186 @@
+//! Matches a clause against the sentence templates.
+
+mod slots;
+
+use std::cmp::Reverse;
+
+use super::alignment::align_stored_text;
+use super::chunk::Piece;
+use super::clauses::create_clause_key;
+use super::segmentation::{Word, segment_text};
+use super::vocabulary::Vocabulary;
+use crate::content::SentenceTemplate;
+use crate::language::Direction;
+use crate::text::normalize_text;
+use slots::SlotType;
+
+struct Slot {
+    /// The text between the braces, such as `place:2`.
+    name: String,
+    slot_type: SlotType,
+    /// The fixed text after the slot.
+    suffix: String,
+}
+
+struct Wording {
+    /// The fixed text before the first slot.
+    prefix: String,
+    slots: Vec<Slot>,
+}
+
+impl Wording {
+    /// Returns `None` for an unknown slot type, which the content reader rejects.
+    fn parse(text: &str, convert_fixed_text: impl Fn(&str) -> String) -> Option<Self> {
+        let mut sections = text.split('{');
+        let prefix = convert_fixed_text(sections.next()?);
+        let slots = sections.map(|section| {
+            let (name, suffix) = section.split_once('}')?;
+            Some(Slot {
+                name: name.to_owned(),
+                slot_type: SlotType::parse(name)?,
+                suffix: convert_fixed_text(suffix),
+            })
+        });
+        Some(Self {
+            prefix,
+            slots: slots.collect::<Option<_>>()?,
+        })
+    }
+
+    fn count_fixed_bytes(&self) -> usize {
+        self.prefix.len()
+            + self
+                .slots
+                .iter()
+                .map(|slot| slot.suffix.len())
+                .sum::<usize>()
+    }
+
+    /// A quick test that is true of every clause that matches.
+    fn has_fixed_text_in(&self, key: &str) -> bool {
+        let mut suffixes = self.slots.iter().map(|slot| slot.suffix.as_str());
+        key.starts_with(&self.prefix)
+            && suffixes
+                .next_back()
+                .is_some_and(|suffix| key.ends_with(suffix))
+            && suffixes.all(|suffix| key.contains(suffix))
+    }
+}
+
+struct Template {
+    /// Its fixed text is in the form of clause keys.
+    source: Wording,
+    target: Wording,
+}
+
+pub struct TemplateIndex {
+    direction: Direction,
+    /// The most specific template is first.
+    templates: Vec<Template>,
+}
+
+impl TemplateIndex {
+    /// `vocabulary` is that of the source language.
+    pub fn new(templates: &[SentenceTemplate], vocabulary: &Vocabulary) -> Self {
+        let direction = Direction::from_source(vocabulary.language);
+        let create_key = |text: &str| {
+            let text = normalize_text(text);
+            let mut words = segment_text(vocabulary, &text);
+            words.retain(|word| !word.is_separator());
+            create_clause_key(&words)
+        };
+        let mut compiled = Vec::new();
+        for template in templates
+            .iter()
+            .filter(|template| template.direction.is_none_or(|only| only == direction))
+        {
+            compiled.extend(
+                template
+                    .wordings(direction.source())
+                    .iter()
+                    .filter_map(|wording| {
+                        Some(Template {
+                            source: Wording::parse(wording, create_key)?,
+                            target: Wording::parse(
+                                &template.wordings(direction.target())[0],
+                                str::to_owned,
+                            )?,
+                        })
+                    }),
+            );
+        }
+        compiled.sort_by_key(|Template { source, .. }| {
+            let general_slot_count = source
+                .slots
+                .iter()
+                .filter(|slot| slot.slot_type.is_general())
+                .count();
+            (Reverse(source.count_fixed_bytes()), general_slot_count)
+        });
+        Self {
+            direction,
+            templates: compiled,
+        }
+    }
+
+    /// Translates `words` with the first template that matches all of them.
+    pub fn translate<'a>(
+        &'a self,
+        words: &'a [Word],
+        target_vocabulary: &'a Vocabulary,
+    ) -> Option<Vec<Piece<'a>>> {
+        let key = create_clause_key(words);
+        let mut candidates = self
+            .templates
+            .iter()
+            .filter(|template| template.source.has_fixed_text_in(&key));
+        candidates.find_map(|Template { source, target }| {
+            let mut values =
+                self.match_slots(&source.slots, strip_fixed_text(words, &source.prefix)?)?;
+            let mut pieces = align_stored_text(target_vocabulary, &target.prefix, &key);
+            for slot in &target.slots {
+                let (_, value) = values.iter_mut().find(|(name, _)| *name == slot.name)?;
+                pieces.append(value);
+                pieces.extend(align_stored_text(target_vocabulary, &slot.suffix, &key));
+            }
+            Some(pieces)
+        })
+    }
+
+    /// Divides `words` among `slots`, and returns the name and translation of each.
+    fn match_slots<'a>(
+        &self,
+        slots: &'a [Slot],
+        words: &'a [Word],
+    ) -> Option<Vec<(&'a str, Vec<Piece<'a>>)>> {
+        let Some((slot, later_slots)) = slots.split_first() else {
+            return words.is_empty().then(Vec::new);
+        };
+        (1..=words.len()).find_map(|word_count| {
+            let rest = strip_fixed_text(&words[word_count..], &slot.suffix)?;
+            let mut values = self.match_slots(later_slots, rest)?;
+            values.push((
+                &slot.name,
+                slot.slot_type
+                    .translate(&words[..word_count], self.direction)?,
+            ));
+            Some(values)
+        })
+    }
+}
+
+/// Removes the words at the start of `words` that spell `key`.
+fn strip_fixed_text<'a, 'text>(
+    mut words: &'a [Word<'text>],
+    mut key: &str,
+) -> Option<&'a [Word<'text>]> {
+    while !key.is_empty() {
+        let lemma = words.split_off_first()?.lemma();
+        let (prefix, rest) = key.split_at_checked(lemma.len())?;
+        key = prefix.eq_ignore_ascii_case(lemma).then_some(rest)?;
+    }
+    Some(words)
+}
+
+#[cfg(test)]
+mod tests;
