@@ -1,6 +1,7 @@
 //! Measures accuracy: `cargo run --example evaluate -- DATA_DIRECTORY [SUBJECT]...`
 
 mod dataset;
+mod translation;
 
 use std::path::PathBuf;
 
@@ -24,7 +25,9 @@ struct Arguments {
 }
 
 #[derive(Debug, Clone, Copy, ValueEnum)]
-enum Subject {}
+enum Subject {
+    Translation,
+}
 
 #[tokio::main]
 async fn main() -> Result<()> {
@@ -40,7 +43,9 @@ async fn main() -> Result<()> {
     }
     for subject in subjects {
         println!("\n{subject:?} ({split:?} split)");
-        match subject {}
+        match subject {
+            Subject::Translation => translation::evaluate_translation(&dataset, &config)?,
+        }
     }
     Ok(())
 }
