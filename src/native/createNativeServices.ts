@@ -6,6 +6,7 @@ import {getDeviceLanguageCodes} from './deviceLanguages';
 import {createNativeAudioPlayer} from './nativeAudioPlayer';
 import {nativeClipboard} from './nativeClipboard';
 import {nativeFileSystem} from './nativeFileSystem';
+import {createNativePushGateway} from './nativePushGateway';
 import {nativeShare} from './nativeShare';
 import {createNativeStorage} from './nativeStorage';
 import {createNativeVoice} from './nativeVoice';
@@ -19,6 +20,7 @@ export function createNativeServices(): Services {
     deviceLanguageCodes: getDeviceLanguageCodes(),
     deviceVoice: createNativeVoice(),
     files: nativeFileSystem,
+    push: createNativePushGateway(),
     random: Math.random,
     share: nativeShare,
     storage: createNativeStorage(),
