@@ -6,5 +6,6 @@ import type {KeyValueStorage} from '@core/services';
 const STORAGE_ID = 'champa';
 
 export function createNativeStorage(): KeyValueStorage {
-  return createMMKV({id: STORAGE_ID});
+  // By default a checksum error discards every record.
+  return createMMKV({id: STORAGE_ID, recoveryStrategy: 'recover-on-error'});
 }
