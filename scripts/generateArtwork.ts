@@ -1,7 +1,9 @@
 // Extracts the icons and illustrations that the app and the courses use from their Iconify sets.
-import {readFileSync, writeFileSync} from 'node:fs';
+import {readdirSync, readFileSync, writeFileSync} from 'node:fs';
 
 import artwork from '../assets/artwork.json';
+
+const COURSE_DIRECTORY = 'server/content/courses';
 
 interface IconSet {
   icons: Record<string, {body: string}>;
@@ -16,6 +18,13 @@ function readIconSet(name: string): IconSet {
 
 function findBody({icons, aliases}: IconSet, name: string): string | undefined {
   return icons[aliases[name]?.parent ?? name]?.body;
+}
+
+function listCourseIllustrations(): string[] {
+  return readdirSync(COURSE_DIRECTORY, {encoding: 'utf8', recursive: true})
+    .filter(path => path.endsWith('.toml'))
+    .map(path => readFileSync(`${COURSE_DIRECTORY}/${path}`, 'utf8'))
+    .flatMap(text => text.match(/(?<=illustration\s*=\s*["'])[\w-]+/g) ?? []);
 }
 
 function writeArtwork(
@@ -46,6 +55,10 @@ writeArtwork('icons.json', artwork.icons, name => {
 const emoji = readIconSet('fluent-emoji-flat');
 writeArtwork(
   'illustrations.json',
-  [...artwork.illustrations, ...Object.values(artwork.wordIllustrations)],
+  [
+    ...artwork.illustrations,
+    ...Object.values(artwork.wordIllustrations),
+    ...listCourseIllustrations(),
+  ],
   name => findBody(emoji, name),
 );

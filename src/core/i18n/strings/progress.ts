@@ -67,6 +67,7 @@ export const progress = {
   },
   openSettings: {zh: '打开设置', en: 'Open Settings', lo: 'ເປີດການຕັ້ງຄ່າ'},
   practice: {zh: '练习', en: 'Practice', lo: 'ຝຶກ'},
+  previousMonth: {zh: '上个月', en: 'Previous month', lo: 'ເດືອນກ່ອນ'},
   reminder: {zh: '学习提醒', en: 'Study reminder', lo: 'ເຕືອນໃຫ້ຮຽນ'},
   reminderBody: {
     zh: '今天的目标还没完成，来学几个词吧。',
