@@ -1,6 +1,7 @@
 //! Measures accuracy: `cargo run --example evaluate -- DATA_DIRECTORY [SUBJECT]...`
 
 mod dataset;
+mod pronunciation;
 mod translation;
 
 use std::path::PathBuf;
@@ -26,6 +27,7 @@ struct Arguments {
 
 #[derive(Debug, Clone, Copy, ValueEnum)]
 enum Subject {
+    Pronunciation,
     Translation,
 }
 
@@ -44,6 +46,7 @@ async fn main() -> Result<()> {
     for subject in subjects {
         println!("\n{subject:?} ({split:?} split)");
         match subject {
+            Subject::Pronunciation => pronunciation::run_evaluation(&dataset)?,
             Subject::Translation => translation::evaluate_translation(&dataset, &config)?,
         }
     }

@@ -36,10 +36,16 @@ pub fn evaluate_translation(dataset: &Dataset, config: &Config) -> Result<()> {
     for file_name in ["everyday.tsv", "news.tsv"] {
         let pairs = dataset.read_rows(file_name)?;
         for direction in [Direction::ZhLo, Direction::LoZh] {
-            println!("{file_name} {direction}: {}", score_sentences(&translator, direction, &pairs));
+            println!(
+                "{file_name} {direction}: {}",
+                score_sentences(&translator, direction, &pairs)
+            );
         }
     }
-    println!("words.tsv zh-lo: {}", score_words(&translator, &dataset.read_rows("words.tsv")?));
+    println!(
+        "words.tsv zh-lo: {}",
+        score_words(&translator, &dataset.read_rows("words.tsv")?)
+    );
     Ok(())
 }
 
@@ -51,7 +57,11 @@ fn score_sentences(translator: &Translator, direction: Direction, pairs: &[Pair]
         covered_count += usize::from(translation.unknown_words.is_empty());
         outputs.push([&translation.target, pair.text(direction.target())].map(extract_characters));
     }
-    format!("chrF {:.1}, no unknown word in {covered_count} of {} sentences", calculate_chrf(&outputs), pairs.len())
+    format!(
+        "chrF {:.1}, no unknown word in {covered_count} of {} sentences",
+        calculate_chrf(&outputs),
+        pairs.len()
+    )
 }
 
 fn score_words(translator: &Translator, pairs: &[Pair]) -> String {
@@ -59,11 +69,18 @@ fn score_words(translator: &Translator, pairs: &[Pair]) -> String {
         let key = create_match_key(&translator.translate(Direction::ZhLo, &pair.zh).target);
         pair.lo.split('|').map(create_match_key).contains(&key)
     });
-    format!("a listed answer for {} of {} words", correct_pairs.count(), pairs.len())
+    format!(
+        "a listed answer for {} of {} words",
+        correct_pairs.count(),
+        pairs.len()
+    )
 }
 
 fn extract_characters(text: &str) -> Vec<char> {
-    normalize_text(text).chars().filter(|character| !character.is_whitespace()).collect()
+    normalize_text(text)
+        .chars()
+        .filter(|character| !character.is_whitespace())
+        .collect()
 }
 
 /// Returns the corpus-level chrF, from 0 to 100, of `[hypothesis, reference]` pairs.
