@@ -1,13 +1,20 @@
 import {
   ApiError,
   type AudioResponse,
+  type HealthResponse,
+  type PhotoResponse,
   REQUEST_TIMEOUT_MS,
+  type SpeechRequest,
+  type SpeechResponse,
   type TranslateRequest,
   type TranslateResponse,
   type TranslationApi,
 } from '@core/api';
 
 import {
+  CANNED_HEALTH,
+  CANNED_PHOTO,
+  CANNED_SPEECH,
   CANNED_TRANSLATIONS,
   EMPTY_TRANSLATION,
   SILENT_CLIP,
@@ -32,6 +39,21 @@ export class FakeTranslationApi implements TranslationApi {
       ...EMPTY_TRANSLATION,
       unknownWords: [text],
     });
+  }
+
+  translatePhoto(): Promise<PhotoResponse> {
+    return this.sendResponse(CANNED_PHOTO, {blocks: []});
+  }
+
+  recognizeSpeech({language}: SpeechRequest): Promise<SpeechResponse> {
+    return this.sendResponse<SpeechResponse>(
+      {status: 'recognized', text: CANNED_SPEECH[language], alternatives: []},
+      {status: 'no_speech', text: '', alternatives: []},
+    );
+  }
+
+  fetchHealth(): Promise<HealthResponse> {
+    return this.sendResponse(CANNED_HEALTH);
   }
 
   fetchAudio(): Promise<AudioResponse> {

@@ -1,7 +1,7 @@
 import {toByteArray} from 'base64-js';
 
-import type {TranslateResponse} from '@core/api';
-import type {Direction} from '@core/text';
+import type {HealthResponse, PhotoResponse, TranslateResponse} from '@core/api';
+import type {Direction, Language} from '@core/text';
 
 export const EMPTY_TRANSLATION: TranslateResponse = {
   target: '',
@@ -44,6 +44,54 @@ export const CANNED_TRANSLATIONS: Record<Direction, TranslateResponse> = {
     ],
     phrases: RELATED_PHRASES,
   },
+};
+
+export const CANNED_SPEECH: Record<Language, string> = {
+  zh: '这是一句示例',
+  lo: 'ນີ້ແມ່ນປະໂຫຍກຕົວຢ່າງ',
+};
+
+const MENU_LINES = [
+  {sourceText: 'ປີ້ງໄກ່ 45.000', targetText: '烤鸡 45,000'},
+  {sourceText: 'ເຂົ້າໜຽວ 10.000', targetText: '糯米饭 10,000'},
+];
+
+export const CANNED_PHOTO: PhotoResponse = {
+  blocks: MENU_LINES.map((line, index) => {
+    const box = {x: 100, y: 100 + 150 * index, w: 600, h: 100};
+    const {x, y, w, h} = box;
+    return {
+      ...line,
+      index,
+      box,
+      corners: [
+        {x, y},
+        {x: x + w, y},
+        {x: x + w, y: y + h},
+        {x, y: y + h},
+      ],
+      sourceLanguage: 'lo',
+      targetLanguage: 'zh',
+      unknownWords: [],
+    };
+  }),
+};
+
+const READY_ENGINE: HealthResponse['engines']['audio'] = {
+  status: 'ready',
+  missing: [],
+};
+
+export const CANNED_HEALTH: HealthResponse = {
+  status: 'ok',
+  database: 'ready',
+  engines: {
+    audio: READY_ENGINE,
+    lessons: READY_ENGINE,
+    photo: READY_ENGINE,
+    speech: READY_ENGINE,
+  },
+  dictationLanguages: [],
 };
 
 /** 0.3 s of silence as AAC in an `.m4a` file. */

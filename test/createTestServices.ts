@@ -1,12 +1,15 @@
 import type {Services} from '@core/services';
 import {FakeTranslationApi} from '@dev/FakeTranslationApi';
 
+import {FakePermissions} from './FakePermissions';
 import {FakePushGateway} from './FakePushGateway';
+import {FakeRecorder} from './FakeRecorder';
 import {createMemoryFileSystem} from './memoryFileSystem';
 import {createMemoryStorage} from './memoryStorage';
 
 /** In-memory services. The clock follows Jest's fake timers when a test enables them. */
 export function createTestServices(overrides: Partial<Services> = {}) {
+  const files = overrides.files ?? createMemoryFileSystem();
   return {
     api: new FakeTranslationApi(),
     audioPlayer: {
@@ -21,9 +24,11 @@ export function createTestServices(overrides: Partial<Services> = {}) {
       speakText: jest.fn(async () => {}),
       stopSpeaking: jest.fn(async () => {}),
     },
-    files: createMemoryFileSystem(),
+    files,
+    permissions: new FakePermissions(),
     push: new FakePushGateway(),
     random: Math.random,
+    recorder: new FakeRecorder(files),
     share: {
       shareText: jest.fn(async () => {}),
       shareFile: jest.fn(async () => {}),

@@ -4,7 +4,9 @@ import type {Services} from '@core/services';
 import {FAKE_API_MODES, FakeTranslationApi} from '../FakeTranslationApi';
 import {browserVoice, createBrowserAudioPlayer} from './browserAudio';
 import {browserFileSystem} from './browserFileSystem';
+import {createBrowserPermissions} from './browserPermissions';
 import {createBrowserPushGateway} from './browserPushGateway';
+import {createBrowserRecorder} from './browserRecorder';
 import {browserShare} from './browserShare';
 
 /** `?api=success|empty|timeout|500` replaces the server with `FakeTranslationApi`. */
@@ -20,8 +22,10 @@ export function createBrowserServices(query: URLSearchParams): Services {
     deviceLanguageCodes: navigator.languages.map(tag => tag.slice(0, 2)),
     deviceVoice: browserVoice,
     files: browserFileSystem,
+    permissions: createBrowserPermissions(query),
     push: createBrowserPushGateway(query.get('notifications') !== 'denied'),
     random: Math.random,
+    recorder: createBrowserRecorder(),
     share: browserShare,
     storage: {
       getString: key => localStorage.getItem(key) ?? undefined,

@@ -6,7 +6,9 @@ import {getDeviceLanguageCodes} from './deviceLanguages';
 import {createNativeAudioPlayer} from './nativeAudioPlayer';
 import {nativeClipboard} from './nativeClipboard';
 import {nativeFileSystem} from './nativeFileSystem';
+import {nativePermissions} from './nativePermissions';
 import {createNativePushGateway} from './nativePushGateway';
+import {createNativeRecorder} from './nativeRecorder';
 import {nativeShare} from './nativeShare';
 import {createNativeStorage} from './nativeStorage';
 import {createNativeVoice} from './nativeVoice';
@@ -20,8 +22,10 @@ export function createNativeServices(): Services {
     deviceLanguageCodes: getDeviceLanguageCodes(),
     deviceVoice: createNativeVoice(),
     files: nativeFileSystem,
+    permissions: nativePermissions,
     push: createNativePushGateway(),
     random: Math.random,
+    recorder: createNativeRecorder(),
     share: nativeShare,
     storage: createNativeStorage(),
   };

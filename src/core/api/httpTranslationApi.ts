@@ -4,6 +4,7 @@ import {ApiError} from './apiError';
 import type {paths} from './generated/schema';
 import {fetchJson, sendRequest} from './sendRequest';
 import type {AudioResponse, TranslationApi} from './translationApi';
+import {uploadForm} from './uploadForm';
 
 /** Another voice is waiting, so a slow connection must not delay it for long. */
 const RECORDING_TIMEOUT_MS = 1500;
@@ -37,6 +38,14 @@ export function createHttpTranslationApi(baseUrl: string): TranslationApi {
         signal => client.POST('/translate', {body, signal}),
         callerSignal,
       ),
+
+    translatePhoto: (request, options) =>
+      uploadForm(`${baseUrl}/photo`, {...request}, options),
+
+    recognizeSpeech: (request, options) =>
+      uploadForm(`${baseUrl}/speech`, {...request}, options),
+
+    fetchHealth: () => fetchJson(signal => client.GET('/health', {signal})),
 
     async fetchAudio(body, callerSignal) {
       const result = await sendRequest(

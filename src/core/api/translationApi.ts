@@ -10,6 +10,46 @@ export type AudioRequest = Pick<
   'language' | 'text'
 >;
 
+export type HealthResponse = ApiSchemas['HealthResponse'];
+
+export interface PhotoRequest {
+  /** A JPEG, from `FileSystem.createUploadPart`. */
+  image: Blob;
+  direction: ApiSchemas['Direction'];
+}
+
+export interface PhotoResponse {
+  blocks: {
+    index: number;
+    box: {x: number; y: number; w: number; h: number};
+    corners: {x: number; y: number}[];
+    sourceText: string;
+    targetText: string;
+    sourceLanguage: 'zh' | 'lo' | 'en' | 'unsupported';
+    targetLanguage: 'zh' | 'lo';
+    unknownWords: string[];
+  }[];
+}
+
+export interface SpeechRequest {
+  /** An `.m4a` clip, from `FileSystem.createUploadPart`. */
+  audio: Blob;
+  language: ApiSchemas['Language'];
+  expectedText?: string;
+}
+
+export interface SpeechResponse {
+  text: string;
+  status: 'recognized' | 'uncertain' | 'no_speech';
+  alternatives: string[];
+}
+
+export interface UploadOptions {
+  signal?: AbortSignal;
+  /** Receives the share of the request that has been sent, from 0 to 1. */
+  onProgress?: (progress: number) => void;
+}
+
 export interface AudioResponse {
   /** An `.m4a` file. */
   bytes: Uint8Array;
@@ -22,6 +62,15 @@ export interface TranslationApi {
     request: TranslateRequest,
     signal?: AbortSignal,
   ): Promise<TranslateResponse>;
+  translatePhoto(
+    request: PhotoRequest,
+    options?: UploadOptions,
+  ): Promise<PhotoResponse>;
+  recognizeSpeech(
+    request: SpeechRequest,
+    options?: UploadOptions,
+  ): Promise<SpeechResponse>;
+  fetchHealth(): Promise<HealthResponse>;
   fetchAudio(
     request: AudioRequest,
     signal?: AbortSignal,

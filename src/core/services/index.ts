@@ -2,6 +2,8 @@ export * from './audio';
 export * from './context';
 export * from './fileSystem';
 export * from './keyValueStorage';
+export * from './permissions';
 export * from './pushGateway';
+export * from './recorder';
 export * from './services';
 export * from './sharing';

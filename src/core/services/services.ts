@@ -3,7 +3,9 @@ import type {TranslationApi} from '@core/api';
 import type {AudioPlayer, DeviceVoice} from './audio';
 import type {FileSystem} from './fileSystem';
 import type {KeyValueStorage} from './keyValueStorage';
+import type {Permissions} from './permissions';
 import type {PushGateway} from './pushGateway';
+import type {AudioRecorder} from './recorder';
 import type {Clipboard, SystemShare} from './sharing';
 
 export interface Clock {
@@ -24,8 +26,10 @@ export interface Services {
   deviceLanguageCodes: string[];
   deviceVoice: DeviceVoice;
   files: FileSystem;
+  permissions: Permissions;
   push: PushGateway;
   random: RandomSource;
+  recorder: AudioRecorder;
   share: SystemShare;
   storage: KeyValueStorage;
 }

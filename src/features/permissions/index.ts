@@ -1,0 +1,2 @@
+export {PermissionExplanation} from './components/PermissionExplanation';
+export {usePermission} from './logic/usePermission';

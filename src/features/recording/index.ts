@@ -1,0 +1,5 @@
+export {LevelMeter} from './components/LevelMeter';
+export {RecordingFailureNotice} from './components/RecordingFailureNotice';
+export {TalkButton} from './components/TalkButton';
+export {recognizeClip, type RecordedClip} from './logic/recordClip';
+export {type Recording, useRecording} from './logic/useRecording';
