@@ -1,6 +1,7 @@
 import type {Services} from '@core/services';
 import {FakeTranslationApi} from '@dev/FakeTranslationApi';
 
+import {createFakeCamera} from './fakeCamera';
 import {FakePermissions} from './FakePermissions';
 import {FakePushGateway} from './FakePushGateway';
 import {FakeRecorder} from './FakeRecorder';
@@ -16,6 +17,7 @@ export function createTestServices(overrides: Partial<Services> = {}) {
       playFile: jest.fn(async () => {}),
       stopPlayback: jest.fn(async () => {}),
     },
+    camera: createFakeCamera(files),
     clipboard: {copyText: jest.fn()},
     clock: {now: () => Date.now()},
     deviceLanguageCodes: ['en'],

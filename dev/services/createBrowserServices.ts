@@ -3,6 +3,7 @@ import type {Services} from '@core/services';
 
 import {FAKE_API_MODES, FakeTranslationApi} from '../FakeTranslationApi';
 import {browserVoice, createBrowserAudioPlayer} from './browserAudio';
+import {browserCamera} from './browserCamera';
 import {browserFileSystem} from './browserFileSystem';
 import {createBrowserPermissions} from './browserPermissions';
 import {createBrowserPushGateway} from './browserPushGateway';
@@ -17,6 +18,7 @@ export function createBrowserServices(query: URLSearchParams): Services {
       ? new FakeTranslationApi(fakeApiMode)
       : createHttpTranslationApi(`${location.origin}/api`),
     audioPlayer: createBrowserAudioPlayer(),
+    camera: browserCamera,
     clipboard: {copyText: text => navigator.clipboard.writeText(text)},
     clock: {now: () => Date.now()},
     deviceLanguageCodes: navigator.languages.map(tag => tag.slice(0, 2)),

@@ -4,6 +4,7 @@ import type {Services} from '@core/services';
 import {readApiBaseUrl} from './apiBaseUrl';
 import {getDeviceLanguageCodes} from './deviceLanguages';
 import {createNativeAudioPlayer} from './nativeAudioPlayer';
+import {nativeCamera} from './nativeCamera';
 import {nativeClipboard} from './nativeClipboard';
 import {nativeFileSystem} from './nativeFileSystem';
 import {nativePermissions} from './nativePermissions';
@@ -17,6 +18,7 @@ export function createNativeServices(): Services {
   return {
     api: createHttpTranslationApi(readApiBaseUrl(__DEV__)),
     audioPlayer: createNativeAudioPlayer(),
+    camera: nativeCamera,
     clipboard: nativeClipboard,
     clock: {now: () => Date.now()},
     deviceLanguageCodes: getDeviceLanguageCodes(),

@@ -3,13 +3,14 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 
 import {useAudio} from '@features/audio';
+import {CameraScreen, SavedPhotoScreen} from '@features/camera';
 import {DictionaryEntryScreen, PhraseTopicScreen} from '@features/dictionary';
 import {FavouritesScreen} from '@features/favourites';
 import {HistoryScreen} from '@features/history';
 import {ProgressScreen} from '@features/me';
 import {DailyGoalScreen} from '@features/progress';
 import {AboutScreen, SettingsScreen} from '@features/settings';
-import {FullScreenTextScreen} from '@features/translate';
+import {CorrectionScreen, FullScreenTextScreen} from '@features/translate';
 import {useTheme} from '@ui/theme';
 import type {RootStackParamList} from '@core/navigation';
 
@@ -34,6 +35,8 @@ export function RootNavigator(): ReactElement {
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Camera" component={CameraScreen} />
+        <Stack.Screen name="Correction" component={CorrectionScreen} />
         <Stack.Screen name="DailyGoal" component={DailyGoalScreen} />
         <Stack.Screen
           name="DictionaryEntry"
@@ -44,6 +47,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="PhraseTopic" component={PhraseTopicScreen} />
         <Stack.Screen name="Progress" component={ProgressScreen} />
+        <Stack.Screen name="SavedPhoto" component={SavedPhotoScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

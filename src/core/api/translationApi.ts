@@ -31,6 +31,8 @@ export interface PhotoResponse {
   }[];
 }
 
+export type TextBlock = PhotoResponse['blocks'][number];
+
 export interface SpeechRequest {
   /** An `.m4a` clip, from `FileSystem.createUploadPart`. */
   audio: Blob;

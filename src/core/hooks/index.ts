@@ -1,2 +1,3 @@
+export * from './useFileUri';
 export * from './useIsAppActive';
 export * from './useIsKeyboardVisible';

@@ -16,6 +16,7 @@ export type RootStackParamList = {
   About: undefined;
   Camera: undefined;
   Conversation: undefined;
+  Correction: {text: string; direction: Direction};
   DailyGoal: undefined;
   DictionaryEntry: {entryId: string};
   Favourites: undefined;
@@ -24,6 +25,7 @@ export type RootStackParamList = {
   PhraseTopic: {topic: PhraseTopic};
   Practice: undefined;
   Progress: undefined;
+  SavedPhoto: {translationId: string};
   Settings: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 };

@@ -1,4 +1,5 @@
 export * from './audio';
+export * from './camera';
 export * from './context';
 export * from './fileSystem';
 export * from './keyValueStorage';

@@ -1,6 +1,7 @@
 import type {TranslationApi} from '@core/api';
 
 import type {AudioPlayer, DeviceVoice} from './audio';
+import type {Camera} from './camera';
 import type {FileSystem} from './fileSystem';
 import type {KeyValueStorage} from './keyValueStorage';
 import type {Permissions} from './permissions';
@@ -20,6 +21,7 @@ export type RandomSource = () => number;
 export interface Services {
   api: TranslationApi;
   audioPlayer: AudioPlayer;
+  camera: Camera;
   clipboard: Clipboard;
   clock: Clock;
   /** ISO 639-1 codes, in the order of the user's preference. */

@@ -1,6 +1,7 @@
 export {
   getHistoryStore,
   type NewTranslation,
+  type TranslatedPhoto,
   type Translation,
   useHistory,
 } from './logic/historyStore';

@@ -11,6 +11,8 @@ interface TextPairRowProps {
   source: string;
   /** Romanisation or pinyin of `target`. */
   roman?: string;
+  /** A picture before the texts. */
+  thumbnail?: ReactNode;
   /** Shown below the texts. */
   footnote?: ReactNode;
   onPress: () => void;
@@ -24,6 +26,7 @@ export function TextPairRow({
   target,
   source,
   roman,
+  thumbnail,
   footnote,
   onPress,
   children,
@@ -39,16 +42,19 @@ export function TextPairRow({
         onPress={onPress}
         style={[styles.texts, !isSingleColumn && styles.inlineTexts]}
       >
-        <Text variant="subheading">{target}</Text>
-        {roman ? (
-          <Text variant="caption" color="primary" isPhonetic>
-            {roman}
+        {thumbnail}
+        <View style={styles.lines}>
+          <Text variant="subheading">{target}</Text>
+          {roman ? (
+            <Text variant="caption" color="primary" isPhonetic>
+              {roman}
+            </Text>
+          ) : null}
+          <Text variant="caption" color="textMuted">
+            {source}
           </Text>
-        ) : null}
-        <Text variant="caption" color="textMuted">
-          {source}
-        </Text>
-        {footnote}
+          {footnote}
+        </View>
       </FlatPressable>
       <View style={styles.actions}>{children}</View>
     </View>
@@ -58,7 +64,13 @@ export function TextPairRow({
 const styles = StyleSheet.create({
   row: {gap: spacing.xs, paddingVertical: 10},
   inlineRow: {alignItems: 'center', flexDirection: 'row', gap: spacing.sm},
-  texts: {justifyContent: 'center', minHeight: TOUCH_TARGET},
-  inlineTexts: {flex: 1},
+  texts: {gap: spacing.md, justifyContent: 'center', minHeight: TOUCH_TARGET},
+  inlineTexts: {
+    alignItems: 'center',
+    flex: 1,
+    flexDirection: 'row',
+    justifyContent: 'flex-start',
+  },
+  lines: {flexShrink: 1},
   actions: {flexDirection: 'row', gap: spacing.xs, justifyContent: 'flex-end'},
 });

@@ -1,5 +1,6 @@
 export {about} from './about';
 export {audio} from './audio';
+export {camera} from './camera';
 export {common} from './common';
 export {dictionary} from './dictionary';
 export {errors} from './errors';

@@ -59,6 +59,11 @@ export const translate = {
     en: 'Not translated, and kept as typed: {{words}}',
     lo: 'ຄຳເຫຼົ່ານີ້ແປບໍ່ໄດ້ ຈຶ່ງຄົງໄວ້ຄືເກົ່າ: {{words}}',
   },
+  unknownWordsShort: {
+    zh: '未译出：{{words}}',
+    en: 'Not translated: {{words}}',
+    lo: 'ແປບໍ່ໄດ້: {{words}}',
+  },
   untranslatedHint: {
     zh: '请检查拼写，或换一种简单的说法。',
     en: 'Check the spelling, or say it in simpler words.',

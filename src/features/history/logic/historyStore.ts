@@ -1,9 +1,17 @@
 import {z} from 'zod';
 import {createStore, type StoreApi} from 'zustand';
 
-import {createStoreHook, defineSingleton, type Services} from '@core/services';
+import type {TextBlock} from '@core/api';
+import {
+  createStoreHook,
+  defineSingleton,
+  type Photo,
+  type Services,
+} from '@core/services';
 import {createId, openRecordTable} from '@core/storage';
-import {DIRECTIONS} from '@core/text';
+import {type Direction, DIRECTIONS} from '@core/text';
+
+import {PHOTO_BLOCKS_FORMAT} from './photoBlocks';
 
 const translationSchema = z.object({
   id: z.string(),
@@ -23,12 +31,21 @@ export type NewTranslation = Omit<
   'id' | 'createdAt' | 'favourite'
 >;
 
+export interface TranslatedPhoto {
+  photo: Photo;
+  direction: Direction;
+  blocks: TextBlock[];
+}
+
 interface HistoryState {
   /** Newest first. Records are read on demand, so a long history costs nothing at start-up. */
   translationIds: string[];
   readTranslation(id: string): Translation | undefined;
   /** Returns the ID of the new record. */
   addTranslation(translation: NewTranslation): string;
+  readPhoto(id: string): TranslatedPhoto | undefined;
+  /** Copies the photo into the files directory. Rejects, and adds no record, when that fails. */
+  addPhoto(translatedPhoto: TranslatedPhoto): Promise<void>;
   markFavourite(id: string, favourite: boolean): void;
   deleteTranslation(id: string): void;
   clearTranslations(): void;
@@ -41,11 +58,13 @@ function createHistoryStore(services: Services): StoreApi<HistoryState> {
     version: 1,
     schema: translationSchema,
   });
+  const blocksTable = openRecordTable(services, PHOTO_BLOCKS_FORMAT);
 
   const removeRecord = (id: string): void => {
     const imageUri = table.read(id)?.imageUri;
     table.remove(id);
     if (imageUri) {
+      blocksTable.remove(id);
       files.removePath(`${files.filesDirectory}/${imageUri}`);
     }
   };
@@ -60,6 +79,39 @@ function createHistoryStore(services: Services): StoreApi<HistoryState> {
       table.write(id, {...translation, id, createdAt, favourite: false});
       set({translationIds: [id].concat(get().translationIds)});
       return id;
+    },
+
+    readPhoto(id) {
+      const translation = table.read(id);
+      const record = blocksTable.read(id);
+      if (!translation?.imageUri || !record) {
+        return undefined;
+      }
+      const {width, height, blocks} = record;
+      const path = `${files.filesDirectory}/${translation.imageUri}`;
+      return {
+        photo: {path, width, height},
+        direction: translation.direction,
+        blocks,
+      };
+    },
+
+    async addPhoto({photo: {path, width, height}, direction, blocks}) {
+      const imageUri = `photos/${createId(services)}.jpg`;
+      await files.copyFile(path, `${files.filesDirectory}/${imageUri}`);
+      const translatedBlocks = blocks.filter(block => block.targetText !== '');
+      const translationId = get().addTranslation({
+        direction,
+        source: translatedBlocks.map(block => block.sourceText).join('\n'),
+        target: translatedBlocks.map(block => block.targetText).join('\n'),
+        mode: 'photo',
+        imageUri,
+      });
+      blocksTable.write(translationId, {
+        width,
+        height,
+        blocks: blocks.map(block => ({...block, translationId})),
+      });
     },
 
     markFavourite(id, favourite) {

@@ -3,15 +3,13 @@ import {useEffect, useState} from 'react';
 import {
   type ErrorMessageKey,
   getErrorMessageKey,
-  type TranslateRequest,
   type TranslateResponse,
 } from '@core/api';
-import {loadDictionary} from '@core/dictionary';
-import {type Services, useServices} from '@core/services';
+import {useServices} from '@core/services';
 import {type Direction, isBlank, isTooLong, type TextPair} from '@core/text';
 
-import {findLocalTranslation} from './findLocalTranslation';
 import type {HistoryWriter} from './historyWriter';
+import {translateText} from './translateText';
 
 export const DEBOUNCE_MS = 600;
 
@@ -31,17 +29,6 @@ export interface TranslationInput {
   text: string;
   /** False for text that was chosen or retried, which needs no debounce. */
   isTyped: boolean;
-}
-
-async function translateText(
-  services: Services,
-  request: TranslateRequest,
-  signal: AbortSignal,
-): Promise<TranslateResponse> {
-  return (
-    findLocalTranslation(await loadDictionary(), request) ??
-    services.api.translateText(request, signal)
-  );
 }
 
 function startLoading(state: TranslationState): TranslationState {

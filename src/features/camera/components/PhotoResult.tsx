@@ -1,0 +1,121 @@
+import {type ReactElement, type ReactNode, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+
+import {CardSegment, listContentStyle, Notice} from '@ui/components';
+import {SCREEN_GUTTER, spacing} from '@ui/theme';
+import type {TextBlock} from '@core/api';
+import {useFileUri} from '@core/hooks';
+import type {Photo} from '@core/services';
+
+import {
+  calculateBlockFrame,
+  calculateFitScale,
+  scaleSize,
+} from '../logic/blockLayout';
+import {useZoom} from '../logic/useZoom';
+import {AnnotatedPhoto} from './AnnotatedPhoto';
+import {BlockRow} from './BlockRow';
+import {PhotoFrame, usePhotoFrameSize} from './PhotoFrame';
+import {PhotoToolbar} from './PhotoToolbar';
+
+interface PhotoResultProps {
+  photo: Photo;
+  blocks: TextBlock[];
+  /** Shown below the list. */
+  children?: ReactNode;
+}
+
+/** The photo with its numbered boxes above the list of pairs. Selecting in one reveals the other. */
+export function PhotoResult({
+  photo,
+  blocks,
+  children,
+}: PhotoResultProps): ReactElement {
+  const {t} = useTranslation();
+  const {uri, isMissing} = useFileUri(photo.path);
+  const frameSize = usePhotoFrameSize(photo);
+  const fitScale = calculateFitScale(photo, frameSize);
+  const zoom = useZoom(frameSize, scaleSize(photo, fitScale));
+  const [selection, setSelection] = useState<{
+    index: number;
+    origin: 'photo' | 'list';
+  }>();
+  const [isOverlayVisible, setIsOverlayVisible] = useState(false);
+  const listRef = useRef<ScrollView>(null);
+  const rowOffsetsRef = useRef<number[]>([]);
+
+  const scrollToRow = (index: number): void =>
+    listRef.current?.scrollTo({y: rowOffsetsRef.current[index]});
+  const selectBox = ({index}: TextBlock): void => {
+    setSelection({index, origin: 'photo'});
+    scrollToRow(index);
+  };
+  const selectRow = (block: TextBlock): void => {
+    setSelection({index: block.index, origin: 'list'});
+    zoom.revealPoint(calculateBlockFrame(block, fitScale).center);
+  };
+  const updateRowOffset = (index: number, offset: number): void => {
+    rowOffsetsRef.current[index] = offset;
+    // The row moves after its selection when the previously selected one collapses.
+    if (selection?.origin === 'photo' && selection.index === index) {
+      scrollToRow(index);
+    }
+  };
+
+  return (
+    <>
+      {isMissing ? (
+        <View style={styles.notice}>
+          <Notice message={t('camera.photoMissing')} />
+        </View>
+      ) : (
+        <>
+          <PhotoFrame size={frameSize}>
+            {uri && (
+              <AnnotatedPhoto
+                photo={photo}
+                uri={uri}
+                fitScale={fitScale}
+                zoom={zoom}
+                blocks={blocks}
+                selectedIndex={selection?.index}
+                isOverlayVisible={isOverlayVisible}
+                onSelect={selectBox}
+              />
+            )}
+          </PhotoFrame>
+          <PhotoToolbar
+            isOverlayVisible={isOverlayVisible}
+            onToggleOverlay={() => setIsOverlayVisible(!isOverlayVisible)}
+            onZoom={zoom.multiplyScale}
+          />
+        </>
+      )}
+      <ScrollView ref={listRef} contentContainerStyle={listContentStyle}>
+        {blocks.map(block => (
+          <CardSegment
+            key={block.index}
+            index={block.index}
+            count={blocks.length}
+            onLayout={event =>
+              updateRowOffset(block.index, event.nativeEvent.layout.y)
+            }
+          >
+            <BlockRow
+              block={block}
+              isSelected={block.index === selection?.index}
+              onPress={() => selectRow(block)}
+            />
+          </CardSegment>
+        ))}
+        {children ? <View style={styles.listFooter}>{children}</View> : null}
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {paddingBottom: spacing.sm, paddingHorizontal: SCREEN_GUTTER},
+  listFooter: {paddingTop: spacing.md},
+});

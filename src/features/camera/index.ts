@@ -1,0 +1,2 @@
+export {CameraScreen} from './screens/CameraScreen';
+export {SavedPhotoScreen} from './screens/SavedPhotoScreen';
