@@ -1,6 +1,8 @@
 import {
   ApiError,
   type AudioResponse,
+  type Course,
+  type CourseManifest,
   type HealthResponse,
   type PhotoResponse,
   REQUEST_TIMEOUT_MS,
@@ -11,6 +13,7 @@ import {
   type TranslationApi,
 } from '@core/api';
 
+import {CANNED_COURSE, CANNED_MANIFEST} from './cannedCourse';
 import {
   CANNED_HEALTH,
   CANNED_PHOTO,
@@ -26,6 +29,8 @@ export type FakeApiMode = (typeof FAKE_API_MODES)[number];
 /** Returns canned results, or fails in the way that `mode` selects. */
 export class FakeTranslationApi implements TranslationApi {
   mode: FakeApiMode;
+  courses = [CANNED_COURSE];
+  manifests = [CANNED_MANIFEST];
 
   constructor(mode: FakeApiMode = 'success') {
     this.mode = mode;
@@ -62,6 +67,23 @@ export class FakeTranslationApi implements TranslationApi {
 
   fetchRecording(): Promise<AudioResponse | undefined> {
     return this.sendResponse(undefined);
+  }
+
+  fetchCourses(): Promise<Course[]> {
+    return this.sendResponse(this.courses, []);
+  }
+
+  async fetchCourse(courseId: string): Promise<CourseManifest> {
+    const manifests = await this.sendResponse(this.manifests, []);
+    const manifest = manifests.find(({id}) => id === courseId);
+    if (!manifest) {
+      throw new ApiError('not_found', `no course has the ID ${courseId}`);
+    }
+    return manifest;
+  }
+
+  resolveMediaUrl(relativeUrl: string): string {
+    return `/fake-api${relativeUrl}`;
   }
 
   private async sendResponse<T>(

@@ -2,6 +2,7 @@ import type {Services} from '@core/services';
 import {FakeTranslationApi} from '@dev/FakeTranslationApi';
 
 import {createFakeCamera} from './fakeCamera';
+import {FakePackageFiles} from './FakePackageFiles';
 import {FakePermissions} from './FakePermissions';
 import {FakePushGateway} from './FakePushGateway';
 import {FakeRecorder} from './FakeRecorder';
@@ -27,6 +28,7 @@ export function createTestServices(overrides: Partial<Services> = {}) {
       stopSpeaking: jest.fn(async () => {}),
     },
     files,
+    packageFiles: new FakePackageFiles(files),
     permissions: new FakePermissions(),
     push: new FakePushGateway(),
     random: Math.random,

@@ -5,6 +5,7 @@ import {FAKE_API_MODES, FakeTranslationApi} from '../FakeTranslationApi';
 import {browserVoice, createBrowserAudioPlayer} from './browserAudio';
 import {browserCamera} from './browserCamera';
 import {browserFileSystem} from './browserFileSystem';
+import {browserPackageFiles} from './browserPackageFiles';
 import {createBrowserPermissions} from './browserPermissions';
 import {createBrowserPushGateway} from './browserPushGateway';
 import {createBrowserRecorder} from './browserRecorder';
@@ -24,6 +25,7 @@ export function createBrowserServices(query: URLSearchParams): Services {
     deviceLanguageCodes: navigator.languages.map(tag => tag.slice(0, 2)),
     deviceVoice: browserVoice,
     files: browserFileSystem,
+    packageFiles: browserPackageFiles,
     permissions: createBrowserPermissions(query),
     push: createBrowserPushGateway(query.get('notifications') !== 'denied'),
     random: Math.random,

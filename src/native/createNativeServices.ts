@@ -7,6 +7,7 @@ import {createNativeAudioPlayer} from './nativeAudioPlayer';
 import {nativeCamera} from './nativeCamera';
 import {nativeClipboard} from './nativeClipboard';
 import {nativeFileSystem} from './nativeFileSystem';
+import {nativePackageFiles} from './nativePackageFiles';
 import {nativePermissions} from './nativePermissions';
 import {createNativePushGateway} from './nativePushGateway';
 import {createNativeRecorder} from './nativeRecorder';
@@ -24,6 +25,7 @@ export function createNativeServices(): Services {
     deviceLanguageCodes: getDeviceLanguageCodes(),
     deviceVoice: createNativeVoice(),
     files: nativeFileSystem,
+    packageFiles: nativePackageFiles,
     permissions: nativePermissions,
     push: createNativePushGateway(),
     random: Math.random,

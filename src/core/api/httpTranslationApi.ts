@@ -65,5 +65,15 @@ export function createHttpTranslationApi(baseUrl: string): TranslationApi {
         ? undefined
         : readAudio(result);
     },
+
+    fetchCourses: async () =>
+      (await fetchJson(signal => client.GET('/courses', {signal}))).courses,
+
+    fetchCourse: id =>
+      fetchJson(signal =>
+        client.GET('/courses/{id}', {params: {path: {id}}, signal}),
+      ),
+
+    resolveMediaUrl: relativeUrl => baseUrl + relativeUrl,
   };
 }

@@ -1,4 +1,5 @@
 export * from './apiError';
+export * from './courses';
 export * from './httpTranslationApi';
 export {REQUEST_TIMEOUT_MS} from './sendRequest';
 export * from './translationApi';

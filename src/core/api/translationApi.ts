@@ -1,3 +1,4 @@
+import type {Course, CourseManifest} from './courses';
 import type {components} from './generated/schema';
 
 export type ApiSchemas = components['schemas'];
@@ -79,4 +80,9 @@ export interface TranslationApi {
   ): Promise<AudioResponse>;
   /** Resolves to `undefined` when no human recording exists. Its timeout is short. */
   fetchRecording(request: AudioRequest): Promise<AudioResponse | undefined>;
+  /** Ordered by category. */
+  fetchCourses(): Promise<Course[]>;
+  fetchCourse(courseId: string): Promise<CourseManifest>;
+  /** Makes a media URL of the catalogue or a manifest absolute. */
+  resolveMediaUrl(relativeUrl: string): string;
 }

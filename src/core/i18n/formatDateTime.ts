@@ -23,3 +23,10 @@ export function formatDateTime(
 ): string {
   return `${formatDay(t, date, nowMs)} ${moment(date).format('HH:mm')}`;
 }
+
+/** Formats as minutes and seconds, such as "2:48". */
+export function formatDuration(totalSeconds: number): string {
+  const minutes = Math.floor(totalSeconds / 60);
+  const seconds = Math.floor(totalSeconds % 60);
+  return `${minutes}:${String(seconds).padStart(2, '0')}`;
+}

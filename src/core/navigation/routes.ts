@@ -12,22 +12,35 @@ export type TabParamList = {
   Me: undefined;
 };
 
+export interface UnitParams {
+  courseId: string;
+  unitId: string;
+}
+
 export type RootStackParamList = {
   About: undefined;
   Camera: undefined;
   Conversation: undefined;
   Correction: {text: string; direction: Direction};
+  /** Opens scrolled to `unitId`. */
+  Course: {courseId: string; unitId?: string};
   DailyGoal: undefined;
+  Dialogue: UnitParams;
   DictionaryEntry: {entryId: string};
+  Downloads: undefined;
   Favourites: undefined;
   FullScreenText: {direction: Direction; source: string; target: string};
   History: undefined;
+  LevelPlay: {courseId: string; levelId: string};
   PhraseTopic: {topic: PhraseTopic};
   Practice: undefined;
   Progress: undefined;
   SavedPhoto: {translationId: string};
   Settings: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Video: UnitParams & {videoId: string};
+  WordCard: UnitParams & {wordId: string};
+  WordList: UnitParams;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> =

@@ -3,6 +3,7 @@ export * from './camera';
 export * from './context';
 export * from './fileSystem';
 export * from './keyValueStorage';
+export * from './packageFiles';
 export * from './permissions';
 export * from './pushGateway';
 export * from './recorder';

@@ -4,6 +4,7 @@ import type {AudioPlayer, DeviceVoice} from './audio';
 import type {Camera} from './camera';
 import type {FileSystem} from './fileSystem';
 import type {KeyValueStorage} from './keyValueStorage';
+import type {PackageFiles} from './packageFiles';
 import type {Permissions} from './permissions';
 import type {PushGateway} from './pushGateway';
 import type {AudioRecorder} from './recorder';
@@ -28,6 +29,7 @@ export interface Services {
   deviceLanguageCodes: string[];
   deviceVoice: DeviceVoice;
   files: FileSystem;
+  packageFiles: PackageFiles;
   permissions: Permissions;
   push: PushGateway;
   random: RandomSource;

@@ -1,0 +1,7 @@
+export {
+  type DownloadedCourse,
+  findPackageClip,
+  loadDownloadedCourse,
+  loadDownloadedCourses,
+} from './logic/downloadedCourse';
+export {getDownloadsStore, useDownloads} from './logic/downloadsStore';

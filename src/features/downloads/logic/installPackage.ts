@@ -1,0 +1,74 @@
+import type {Course} from '@core/api';
+import type {Services} from '@core/services';
+
+import {
+  calculateRequiredBytes,
+  type DownloadFailure,
+  type InstalledPackage,
+} from './download';
+import {
+  getPackageDirectory,
+  getPackagesDirectory,
+  readManifest,
+} from './packageDirectory';
+import {transferArchive, type TransferOptions} from './transferArchive';
+
+class ChecksumError extends Error {}
+
+async function hasFreeSpace(
+  {packageFiles}: Services,
+  course: Course,
+): Promise<boolean> {
+  return (await packageFiles.getFreeBytes()) >= calculateRequiredBytes(course);
+}
+
+/** Downloads, verifies and extracts a package beside the installed one, which it never touches. */
+export async function installPackage(
+  services: Services,
+  course: Course,
+  options: TransferOptions,
+): Promise<InstalledPackage> {
+  const {api, files, packageFiles} = services;
+  const {id, version, packageUrl, packageBytes, packageSha256} = course;
+  if (!packageUrl || !packageSha256) {
+    throw new Error(`course ${id} has no package`);
+  }
+  if (!(await hasFreeSpace(services, course))) {
+    throw new Error(
+      `course ${id} needs ${calculateRequiredBytes(course)} free bytes`,
+    );
+  }
+
+  const directory = getPackageDirectory(files, id, packageSha256);
+  const archivePath = `${directory}.zip`;
+  await packageFiles.createNoBackupDirectory(getPackagesDirectory(files));
+  await transferArchive(services, {
+    ...options,
+    url: api.resolveMediaUrl(packageUrl),
+    path: archivePath,
+    totalBytes: packageBytes,
+  });
+
+  const sha256 = await packageFiles.hashFile(archivePath);
+  if (sha256 !== packageSha256) {
+    await files.removePath(archivePath);
+    throw new ChecksumError(`SHA-256 is ${sha256}; expected ${packageSha256}`);
+  }
+  await packageFiles.extractArchive(archivePath, directory);
+  await readManifest(files, directory);
+  await files.removePath(archivePath);
+  return {version, sha256, bytes: packageBytes};
+}
+
+/** Native errors have no portable code for a full disk, so the remaining space decides. */
+export async function classifyFailure(
+  services: Services,
+  course: Course,
+  error: unknown,
+): Promise<DownloadFailure> {
+  if (error instanceof ChecksumError) {
+    return 'corrupt';
+  }
+  const hasSpace = await hasFreeSpace(services, course).catch(() => true);
+  return hasSpace ? 'interrupted' : 'noSpace';
+}
