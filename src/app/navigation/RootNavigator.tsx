@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 
 import {useAudio} from '@features/audio';
 import {CameraScreen, SavedPhotoScreen} from '@features/camera';
+import {ConversationScreen} from '@features/conversation';
 import {DictionaryEntryScreen, PhraseTopicScreen} from '@features/dictionary';
 import {FavouritesScreen} from '@features/favourites';
 import {HistoryScreen} from '@features/history';
@@ -36,6 +37,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Camera" component={CameraScreen} />
+        <Stack.Screen name="Conversation" component={ConversationScreen} />
         <Stack.Screen name="Correction" component={CorrectionScreen} />
         <Stack.Screen name="DailyGoal" component={DailyGoalScreen} />
         <Stack.Screen

@@ -6,7 +6,7 @@ function subscribeToAppState(onChange: () => void): () => void {
   return () => subscription.remove();
 }
 
-function isAppActive(): boolean {
+export function isAppActive(): boolean {
   const state = AppState.currentState;
   return state !== 'background' && state !== 'inactive';
 }

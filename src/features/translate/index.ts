@@ -1,3 +1,4 @@
+export {markUnknownWords} from './logic/markUnknownWords';
 export {translateText} from './logic/translateText';
 export {CorrectionScreen} from './screens/CorrectionScreen';
 export {FullScreenTextScreen} from './screens/FullScreenTextScreen';

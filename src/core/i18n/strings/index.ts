@@ -2,6 +2,7 @@ export {about} from './about';
 export {audio} from './audio';
 export {camera} from './camera';
 export {common} from './common';
+export {conversation} from './conversation';
 export {courses} from './courses';
 export {dictionary} from './dictionary';
 export {errors} from './errors';

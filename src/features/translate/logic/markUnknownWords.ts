@@ -1,9 +1,11 @@
 import type {TextSpan} from '@ui/components';
+import type {ColorName} from '@ui/theme';
 
 /** Splits `text` so that each occurrence of an unknown word is its own highlighted span. */
 export function markUnknownWords(
   text: string,
   unknownWords: string[],
+  color: ColorName = 'accent',
 ): TextSpan[] {
   const [word, ...otherWords] = [...unknownWords].sort(
     (first, second) => second.length - first.length,
@@ -13,13 +15,13 @@ export function markUnknownWords(
   }
   const markedSpan: TextSpan = {
     text: word,
-    color: 'accent',
+    color,
     isUnderlined: true,
   };
   return text
     .split(word)
     .flatMap((part, index) => [
       ...(index > 0 ? [markedSpan] : []),
-      ...markUnknownWords(part, otherWords),
+      ...markUnknownWords(part, otherWords, color),
     ]);
 }

@@ -1,0 +1,40 @@
+import type {StringTable} from '../stringTable';
+
+export const conversation = {
+  alternativesTitle: {
+    zh: '你说的是哪一句？',
+    en: 'Which did you say?',
+    lo: 'ເຈົ້າເວົ້າອັນໃດ?',
+  },
+  compose: {
+    zh: '打字或选常用语',
+    en: 'Type or pick a phrase',
+    lo: 'ພິມ ຫຼື ເລືອກປະໂຫຍກ',
+  },
+  emptyHint: {
+    zh: '按住按钮说话，或点一下开始、再点一下结束。',
+    en: 'Hold the button and talk, or tap to start and to finish.',
+    lo: 'ກົດປຸ່ມຄ້າງໄວ້ແລ້ວເວົ້າ ຫຼື ແຕະເພື່ອເລີ່ມ ແລະ ຈົບ.',
+  },
+  emptyTitle: {zh: '请说中文', en: 'Speak your language', lo: 'ເຊີນເວົ້າພາສາລາວ'},
+  noneOfThese: {zh: '都不是', en: 'None of these', lo: 'ບໍ່ແມ່ນຈັກອັນ'},
+  noSpeechHint: {
+    zh: '请靠近一点再说，或点键盘按钮打字、选常用语。',
+    en: 'Move closer and say it again, or use the keyboard button.',
+    lo: 'ຫຍັບເຂົ້າໃກ້ແລ້ວເວົ້າໃໝ່ ຫຼື ກົດປຸ່ມແປ້ນພິມເພື່ອເລືອກປະໂຫຍກ.',
+  },
+  otherIsTalking: {
+    zh: '对方正在说话…',
+    en: 'They are talking…',
+    lo: 'ອີກຝ່າຍກຳລັງເວົ້າ…',
+  },
+  phrasesOnly: {
+    zh: '能听懂日常用语',
+    en: 'Knows everyday phrases',
+    lo: 'ຟັງອອກສະເພາະປະໂຫຍກທົ່ວໄປ',
+  },
+  recognizing: {zh: '正在识别', en: 'Recognising', lo: 'ກຳລັງຟັງ'},
+  replay: {zh: '重播上一句', en: 'Replay the last turn', lo: 'ຟັງຄືນ'},
+  send: {zh: '翻译并播放', en: 'Translate and play', lo: 'ແປ ແລະ ອ່ານອອກສຽງ'},
+  swapSides: {zh: '交换上下两边', en: 'Swap sides', lo: 'ສະຫຼັບເບື້ອງ'},
+} satisfies StringTable;

@@ -1,0 +1,97 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Notice, RoundButton, TextInput} from '@ui/components';
+import {
+  BORDER_WIDTH,
+  createStyleHook,
+  radius,
+  SCREEN_GUTTER,
+  spacing,
+} from '@ui/theme';
+import {
+  countCodePoints,
+  isBlank,
+  type Language,
+  MAX_TEXT_CODE_POINTS,
+} from '@core/text';
+
+interface DraftFieldProps {
+  language: Language;
+  draft: string;
+  onChangeDraft: (draft: string) => void;
+  onFocus: () => void;
+  onSubmit: (text: string) => void;
+}
+
+export function DraftField({
+  language,
+  draft,
+  onChangeDraft,
+  onFocus,
+  onSubmit,
+}: DraftFieldProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const excess = countCodePoints(draft) - MAX_TEXT_CODE_POINTS;
+  const isValid = !isBlank(draft) && excess <= 0;
+  const submitDraft = (): void => {
+    if (isValid) {
+      onSubmit(draft);
+    }
+  };
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.field}>
+        <TextInput
+          accessibilityLabel={t('translate.inputLabel')}
+          onChangeText={onChangeDraft}
+          onFocus={onFocus}
+          onSubmitEditing={submitDraft}
+          placeholder={t(`translate.placeholder_${language}`)}
+          returnKeyType="send"
+          style={styles.input}
+          testID="draft"
+          value={draft}
+        />
+        <RoundButton
+          disabled={!isValid}
+          icon="send"
+          label={t('conversation.send')}
+          variant="primary"
+          onPress={submitDraft}
+        />
+      </View>
+      {excess > 0 && (
+        <Notice
+          icon="error"
+          tone="danger"
+          message={t('translate.tooLong', {
+            maximum: MAX_TEXT_CODE_POINTS,
+            excess,
+          })}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({colors}) => ({
+  container: {
+    gap: spacing.sm,
+    paddingBottom: spacing.sm,
+    paddingHorizontal: SCREEN_GUTTER,
+  },
+  field: {
+    alignItems: 'center',
+    backgroundColor: colors.surface,
+    borderColor: colors.primary,
+    borderRadius: radius.tile,
+    borderWidth: BORDER_WIDTH,
+    flexDirection: 'row',
+    padding: spacing.xs,
+  },
+  input: {flex: 1, marginHorizontal: spacing.md},
+}));

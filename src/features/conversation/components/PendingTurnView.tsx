@@ -1,0 +1,113 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+
+import {Button, Notice, RaisedPressable, Text} from '@ui/components';
+import {radius, spacing, useTheme} from '@ui/theme';
+
+import type {PendingTurn} from '../logic/turn';
+import {type Side, SIDE_COLORS} from './sides';
+
+interface PendingTurnViewProps {
+  pendingTurn: PendingTurn;
+  side: Side;
+  onChoose: (text: string) => void;
+  onRejectAlternatives: () => void;
+}
+
+function PendingTurnStatus({
+  pendingTurn,
+  side,
+  onChoose,
+  onRejectAlternatives,
+}: PendingTurnViewProps): ReactElement {
+  const {t} = useTranslation();
+  const theme = useTheme();
+  const colors = SIDE_COLORS[side];
+
+  const renderProgress = (label: string): ReactElement => (
+    <View style={styles.progress}>
+      <ActivityIndicator color={theme.colors[colors.highlight]} />
+      <Text color={colors.mutedText}>{`${label}…`}</Text>
+    </View>
+  );
+  const renderTitle = (title: string): ReactElement => (
+    <Text variant="subheading" color={colors.text}>
+      {title}
+    </Text>
+  );
+
+  switch (pendingTurn.status) {
+    case 'recognizing':
+      return renderProgress(t('conversation.recognizing'));
+    case 'translating':
+      return renderProgress(t('translate.translating'));
+    case 'unrecognized':
+      return (
+        <>
+          {renderTitle(t('recording.noSpeech'))}
+          <Text color={colors.mutedText}>{t('conversation.noSpeechHint')}</Text>
+        </>
+      );
+    case 'untranslated':
+      return <Notice message={t('translate.untranslatedTitle')} />;
+    case 'failed':
+      return (
+        <Notice
+          icon="error"
+          message={t(pendingTurn.messageKey)}
+          action={{
+            icon: 'refresh',
+            label: t('common.retry'),
+            onPress: pendingTurn.retryTurn,
+          }}
+        />
+      );
+    case 'uncertain':
+      return (
+        <>
+          {renderTitle(t('conversation.alternativesTitle'))}
+          {pendingTurn.alternatives.map(text => (
+            <RaisedPressable
+              key={text}
+              borderRadius={radius.tile}
+              contentStyle={styles.choice}
+              onPress={() => onChoose(text)}
+            >
+              <Text variant="subheading">{text}</Text>
+            </RaisedPressable>
+          ))}
+          <Button
+            label={t('conversation.noneOfThese')}
+            variant="secondary"
+            isCompact
+            onPress={onRejectAlternatives}
+          />
+        </>
+      );
+  }
+}
+
+export function PendingTurnView(props: PendingTurnViewProps): ReactElement {
+  const {pendingTurn, side} = props;
+  return (
+    <View aria-live="polite" style={styles.container}>
+      {pendingTurn.text !== undefined && (
+        <Text variant="subheading" color={SIDE_COLORS[side].text}>
+          {pendingTurn.text}
+        </Text>
+      )}
+      <PendingTurnStatus {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {gap: 6},
+  progress: {alignItems: 'center', flexDirection: 'row', gap: spacing.sm},
+  choice: {
+    justifyContent: 'center',
+    minHeight: 52,
+    paddingHorizontal: spacing.md,
+  },
+});
