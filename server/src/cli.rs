@@ -6,6 +6,7 @@ use std::path::{Path, PathBuf};
 use anyhow::{Context, Result};
 use clap::{Parser, Subcommand};
 
+use crate::audio::recordings::RecordingCommand;
 use crate::config::Config;
 use crate::content::{Content, read_content};
 use crate::db::content::{ImportOutcome, replace_content};
@@ -29,6 +30,8 @@ enum Command {
     CheckContent,
     /// Validate the content files and store them, creating and migrating the database if needed
     ImportContent,
+    #[command(flatten)]
+    Recordings(RecordingCommand),
     /// Write the OpenAPI document; needs no database
     ExportOpenapi { file: PathBuf },
     /// Write the first unit, which the app bundles; needs no database
@@ -47,6 +50,7 @@ impl Cli {
             }
             Command::CheckContent => check_content(&config),
             Command::ImportContent => import_content(&config).await,
+            Command::Recordings(command) => command.run(&config).await,
             Command::ExportOpenapi { file } => export_openapi(&file),
             Command::ExportStarterUnit { file } => export_starter_unit(&config, &file),
         }

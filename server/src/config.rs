@@ -5,6 +5,8 @@ use std::path::PathBuf;
 
 use clap::Args;
 
+use crate::audio::DEFAULT_GCIN_VOICE_DIRECTORY;
+
 // The default directories are relative to `server/` as the working directory.
 #[derive(Clone, Args)]
 #[command(next_help_heading = "Settings")]
@@ -34,6 +36,10 @@ pub struct Config {
     /// Fonts and illustrations of the narrated lessons
     #[arg(long, env, global = true, default_value = "../assets")]
     pub asset_directory: PathBuf,
+
+    /// Recorded Mandarin syllables; espeak-ng is used where they are missing
+    #[arg(long, env, global = true, default_value = DEFAULT_GCIN_VOICE_DIRECTORY)]
+    pub gcin_voice_directory: PathBuf,
 
     /// Text detection and recognition models
     #[arg(long, env, global = true, default_value = "models/ocr")]

@@ -1,5 +1,6 @@
 //! Translation, photo, speech and course API of the Champa app.
 
+pub mod audio;
 pub mod cli;
 pub mod config;
 pub mod content;

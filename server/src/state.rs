@@ -6,6 +6,8 @@ use anyhow::Result;
 use sqlx::PgPool;
 use tokio::sync::watch;
 
+use crate::audio::Synthesizer;
+use crate::audio::recordings::RecordingStore;
 use crate::config::Config;
 use crate::db;
 use crate::job_queue::JobQueue;
@@ -18,6 +20,10 @@ pub struct AppState {
     /// Subscribe to be notified of each import.
     pub content_channel: watch::Sender<Arc<ContentSnapshot>>,
     pub job_queue: JobQueue,
+    /// Separate from `job_queue`, so that a short synthesis never waits behind photos.
+    pub audio_queue: JobQueue,
+    pub synthesizer: Synthesizer,
+    pub recordings: RecordingStore,
 }
 
 impl AppState {
@@ -27,6 +33,9 @@ impl AppState {
         Ok(Self {
             content_channel: watch::Sender::new(Arc::new(snapshot)),
             job_queue: JobQueue::default(),
+            audio_queue: JobQueue::default(),
+            synthesizer: Synthesizer::new(&config.gcin_voice_directory),
+            recordings: RecordingStore::new(&config.media_directory),
             config: Arc::new(config),
             pool,
         })

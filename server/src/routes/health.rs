@@ -8,6 +8,7 @@ use utoipa::ToSchema;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
+use crate::audio;
 use crate::db;
 use crate::engine_health::{EngineHealth, EngineStatus};
 use crate::language::Language;
@@ -51,7 +52,7 @@ struct Engines {
 impl Engines {
     fn from_state(_state: &AppState) -> Self {
         Self {
-            audio: EngineHealth::from_missing(find_missing_programs(&["ffmpeg", "espeak-ng"])),
+            audio: EngineHealth::from_missing(find_missing_programs(&audio::REQUIRED_PROGRAMS)),
 
             photo: EngineHealth::from_missing(find_missing_programs(&["tesseract"])),
 

@@ -1,7 +1,7 @@
 use proptest::prelude::*;
-use proptest::test_runner::RngSeed;
 
 use super::*;
+use crate::test_support::create_property_config;
 
 fn split_syllables(text: &str) -> Vec<String> {
     parse_lao_syllables(text)
@@ -155,7 +155,7 @@ fn romanization_keeps_other_scripts() {
 }
 
 proptest! {
-    #![proptest_config(ProptestConfig { rng_seed: RngSeed::Fixed(1), failure_persistence: None, ..ProptestConfig::default() })]
+    #![proptest_config(create_property_config())]
 
     #[test]
     fn syllables_of_any_text_are_ordered_substrings(text in "([\u{0E80}-\u{0EDF}]{0,8}\\PC?){0,6}") {

@@ -3,6 +3,7 @@
 use std::fs;
 use std::path::Path;
 
+use champa_server::audio::DEFAULT_GCIN_VOICE_DIRECTORY;
 use champa_server::cli::import_content;
 use champa_server::config::Config;
 use champa_server::db::content::get_content_hash;
@@ -36,6 +37,7 @@ impl TestEnvironment {
             content_directory: directory.path().join("content"),
             media_directory: directory.path().join("media"),
             asset_directory: "../assets".into(),
+            gcin_voice_directory: DEFAULT_GCIN_VOICE_DIRECTORY.into(),
             ocr_model_directory: directory.path().join("ocr"),
             speech_model_directory: directory.path().join("speech"),
         };

@@ -1,0 +1,62 @@
+//! Splits a monotone syllable from espeak-ng into its voiceless onset and its glottal pulses.
+
+use itertools::Itertools;
+
+use super::phonemes::has_carrier_vowel;
+use super::pulse::{Pulse, SOURCE_PERIOD, extract_pulse};
+use crate::audio::waveform::{count_samples, measure_rms, normalize_loudness};
+
+const CARRIER_VOWEL_LENGTH: usize = count_samples(32);
+const MAX_NOISE_LENGTH: usize = count_samples(95);
+/// The correlation between consecutive periods above which they are voiced.
+const VOICING_THRESHOLD: f32 = 0.7;
+
+pub struct SyllableUnit {
+    /// The burst, friction or aspiration before voicing starts.
+    pub onset_noise: Vec<f32>,
+    pub pulses: Vec<Pulse>,
+}
+
+impl SyllableUnit {
+    /// Drops what follows the voiced part, because Lao does not release a final stop.
+    pub fn from_monotone(phonemes: &str, mut samples: Vec<f32>) -> Self {
+        if has_carrier_vowel(phonemes) {
+            samples.drain(..CARRIER_VOWEL_LENGTH.min(samples.len()));
+        }
+        normalize_loudness(&mut samples);
+        let period_pairs: Vec<(&[f32], &[f32])> = samples
+            .chunks_exact(SOURCE_PERIOD)
+            .tuple_windows()
+            .collect();
+        let voiced_start = period_pairs.iter().position(is_voiced).unwrap_or(0);
+        Self {
+            onset_noise: trim_onset_noise(&samples[..voiced_start * SOURCE_PERIOD]).to_vec(),
+            pulses: period_pairs[voiced_start..]
+                .iter()
+                .take_while(|(_, next_period)| measure_rms(next_period) > 0.0)
+                .map(|(period, next_period)| extract_pulse(period, next_period))
+                .collect(),
+        }
+    }
+}
+
+fn is_voiced(&(period, next_period): &(&[f32], &[f32])) -> bool {
+    let covariance = period
+        .iter()
+        .zip(next_period)
+        .map(|(sample, next_sample)| sample * next_sample)
+        .sum::<f32>()
+        / SOURCE_PERIOD as f32;
+    covariance > VOICING_THRESHOLD * measure_rms(period) * measure_rms(next_period)
+}
+
+/// Ends the noise at the silence that espeak-ng leaves after /k/ and /p/, which would sound like
+/// aspiration.
+fn trim_onset_noise(noise: &[f32]) -> &[f32] {
+    const SILENCE: [f32; count_samples(5)] = [0.0; _];
+    let length = noise
+        .windows(SILENCE.len())
+        .position(|window| window == SILENCE)
+        .unwrap_or(noise.len());
+    &noise[..length.min(MAX_NOISE_LENGTH)]
+}

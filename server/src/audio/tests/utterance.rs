@@ -1,0 +1,77 @@
+use proptest::prelude::*;
+
+use super::create_utterance;
+use crate::audio::utterance::Segment;
+use crate::language::Language::{self, Lo, Zh};
+use crate::test_support::create_property_config;
+
+#[track_caller]
+fn assert_same_speech(language: Language, text: &str, expected: &str) {
+    assert_eq!(
+        create_utterance(language, text),
+        create_utterance(language, expected)
+    );
+}
+
+#[test]
+fn a_lao_price_is_read_as_words_without_pauses() {
+    assert_same_speech(Lo, "ລາຄາ 25.000 ກີບ", "ລາຄາຊາວຫ້າພັນກີບ");
+}
+
+#[test]
+fn a_chinese_price_is_read_as_words() {
+    assert_same_speech(Zh, "35,000基普", "三万五千基普");
+}
+
+#[test]
+fn typing_variants_sound_like_clean_text() {
+    assert_same_speech(Lo, "\u{200B}ເເມ່ນ ໕", "ແມ່ນຫ້າ");
+    assert_same_speech(Zh, "銀行，謝謝！", "银行,谢谢");
+}
+
+#[test]
+fn a_detached_repetition_mark_repeats_its_word() {
+    assert_same_speech(Lo, "ຊ້າ ໆ", "ຊ້າໆ");
+}
+
+#[test]
+fn adjacent_punctuation_gives_one_pause() {
+    assert_same_speech(Lo, "... ມາ , !!\n\nໄປ?", "ມາ.ໄປ");
+}
+
+#[test]
+fn latin_letters_lose_their_diacritics() {
+    assert_same_speech(Lo, "Café", "Cafe");
+}
+
+#[test]
+fn each_script_is_read_in_its_own_language() {
+    let segments = create_utterance(Lo, "ຫາ王明WiFi").segments;
+    assert!(matches!(
+        segments[..],
+        [Segment::Lao(_), Segment::Mandarin(_), Segment::LatinWord(_)]
+    ));
+}
+
+#[test]
+fn emoji_and_punctuation_alone_are_empty() {
+    assert!(create_utterance(Zh, "🙂 ?!").is_empty());
+}
+
+#[test]
+fn espeak_commands_are_reduced_to_their_letters() {
+    assert_same_speech(Lo, "[[hello]] \u{1}S <break>", "hello S break");
+}
+
+proptest! {
+    #![proptest_config(create_property_config())]
+
+    #[test]
+    fn only_ascii_letters_of_the_text_are_kept(text in "([ -~\u{1}]{0,6}\\PC?){0,8}") {
+        for segment in create_utterance(Lo, &text).segments {
+            if let Segment::LatinWord(word) = segment {
+                prop_assert!(word.bytes().all(|byte| byte.is_ascii_alphabetic()));
+            }
+        }
+    }
+}
