@@ -8,10 +8,10 @@ use clap::{Parser, Subcommand};
 
 use crate::audio::recordings::RecordingCommand;
 use crate::config::Config;
-use crate::content::{Content, read_content};
+use crate::content::{Content, read_content, read_language_content};
 use crate::db::content::{ImportOutcome, replace_content};
 use crate::server::{Server, listen_for_shutdown_signal};
-use crate::{db, routes};
+use crate::{db, dictionary_export, routes};
 
 #[derive(Parser)]
 #[command(version, about)]
@@ -34,6 +34,8 @@ enum Command {
     Recordings(RecordingCommand),
     /// Write the OpenAPI document; needs no database
     ExportOpenapi { file: PathBuf },
+    /// Write the dictionary and phrasebook, which the app bundles; needs no database
+    ExportDictionary { file: PathBuf },
     /// Write the first unit, which the app bundles; needs no database
     ExportStarterUnit { file: PathBuf },
 }
@@ -52,6 +54,7 @@ impl Cli {
             Command::ImportContent => import_content(&config).await,
             Command::Recordings(command) => command.run(&config).await,
             Command::ExportOpenapi { file } => export_openapi(&file),
+            Command::ExportDictionary { file } => export_dictionary(&config, &file),
             Command::ExportStarterUnit { file } => export_starter_unit(&config, &file),
         }
     }
@@ -87,6 +90,11 @@ fn summarize_content(content: &Content) -> String {
 
 fn export_openapi(path: &Path) -> Result<()> {
     write_export(path, &routes::create_openapi_document().to_pretty_json()?)
+}
+
+fn export_dictionary(config: &Config, path: &Path) -> Result<()> {
+    let content = read_language_content(&config.content_directory)?;
+    write_export(path, &dictionary_export::export_dictionary(&content)?)
 }
 
 fn export_starter_unit(config: &Config, path: &Path) -> Result<()> {

@@ -6,6 +6,8 @@ pub mod config;
 pub mod content;
 pub mod courses;
 pub mod db;
+pub mod dictionary_export;
+pub mod display_phrase;
 pub mod engine_health;
 pub mod error;
 pub mod hashing;

@@ -1,5 +1,6 @@
 //! The in-memory copy of the database content, which follows each import.
 
+use std::collections::HashMap;
 use std::sync::Arc;
 use std::time::Duration;
 
@@ -10,6 +11,8 @@ use tokio::sync::watch;
 use crate::content::LanguageContent;
 use crate::courses::manifest::CourseManifest;
 use crate::db::content::{StoredContent, get_content_hash, load_content};
+use crate::display_phrase::DisplayPhrase;
+use crate::translation::Translator;
 
 /// Polling, unlike `LISTEN`, misses no import during a database outage.
 const POLL_INTERVAL: Duration = Duration::from_secs(1);
@@ -19,6 +22,9 @@ pub struct ContentSnapshot {
     pub language: LanguageContent,
     /// Without media, in catalogue order.
     pub courses: Vec<CourseManifest>,
+    pub translator: Translator,
+    /// By phrase ID.
+    pub display_phrases: HashMap<String, DisplayPhrase>,
 }
 
 impl ContentSnapshot {
@@ -34,8 +40,14 @@ impl ContentSnapshot {
     }
 
     fn new(StoredContent { hash, content }: StoredContent) -> Self {
+        let translator = Translator::new(&content.language);
+        let phrases = content.language.phrases.iter();
         Self {
             hash,
+            display_phrases: phrases
+                .map(|phrase| (phrase.id.clone(), DisplayPhrase::new(phrase, &translator)))
+                .collect(),
+            translator,
             language: content.language,
             courses: content.courses,
         }

@@ -4,6 +4,7 @@ mod courses;
 pub mod extract;
 pub mod health;
 mod middleware;
+mod translate;
 
 use axum::Router;
 use tower_http::services::ServeDir;
@@ -37,4 +38,5 @@ fn create_api_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::with_openapi(ApiDocument::openapi())
         .merge(courses::create_router())
         .merge(health::create_router())
+        .merge(translate::create_router())
 }

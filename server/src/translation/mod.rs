@@ -134,7 +134,12 @@ impl Translator {
             .collect()
     }
 
-    fn translate_phrase(&self, phrase_index: usize, target: Language) -> Translation {
+    /// Returns the index of the stored phrase that `text` is a wording of.
+    pub fn find_phrase_index(&self, language: Language, text: &str) -> Option<usize> {
+        self.get_source(language).phrases.find_text(text)
+    }
+
+    pub fn translate_phrase(&self, phrase_index: usize, target: Language) -> Translation {
         let phrase = &self.phrases[phrase_index];
         let target_text = &phrase.wordings(target)[0];
         let source_text = phrase
