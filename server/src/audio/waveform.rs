@@ -32,6 +32,16 @@ pub fn measure_rms(samples: &[f32]) -> f32 {
     (energy / samples.len().max(1) as f32).sqrt()
 }
 
+/// Returns the normalised correlation of two signals of equal length; 0 if either is silent.
+pub fn measure_correlation(first: &[f32], second: &[f32]) -> f32 {
+    let product: f32 = first
+        .iter()
+        .zip(second)
+        .map(|(left, right)| left * right)
+        .sum();
+    product / (first.len() as f32 * measure_rms(first) * measure_rms(second)).max(f32::EPSILON)
+}
+
 /// Returns the RMS of the speech in `samples`, without its pauses.
 pub fn measure_speech_level(samples: &[f32]) -> f32 {
     let (mut levels, max_level) = measure_frame_levels(samples);

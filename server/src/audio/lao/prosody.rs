@@ -5,8 +5,8 @@ use crate::audio::waveform::count_samples;
 use crate::phonology::{Coda, Consonant, LaoSyllable, LaoTone};
 
 // Factors on the duration that espeak-ng gives the voiced part of a syllable.
-const SHORT_VOWEL_SCALE: f32 = 0.92;
-const LONG_VOWEL_SCALE: f32 = 1.15;
+const SHORT_VOWEL_SCALE: f32 = 0.84;
+const LONG_VOWEL_SCALE: f32 = 1.18;
 const PHRASE_FINAL_SCALE: f32 = 1.35;
 const SLOW_RATE_SCALE: f32 = 1.4;
 

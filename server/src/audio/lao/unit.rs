@@ -4,10 +4,12 @@ use itertools::Itertools;
 
 use super::phonemes::has_carrier_vowel;
 use super::pulse::{Pulse, SOURCE_PERIOD, extract_pulse};
-use crate::audio::waveform::{count_samples, measure_rms, normalize_loudness};
+use crate::audio::waveform::{count_samples, measure_correlation, measure_rms, normalize_loudness};
 
 const CARRIER_VOWEL_LENGTH: usize = count_samples(32);
 const MAX_NOISE_LENGTH: usize = count_samples(95);
+/// 16 dB below the vowel
+const MIN_NOISE_RMS: f32 = 0.02;
 /// The correlation between consecutive periods above which they are voiced.
 const VOICING_THRESHOLD: f32 = 0.7;
 
@@ -18,7 +20,7 @@ pub struct SyllableUnit {
 }
 
 impl SyllableUnit {
-    /// Drops what follows the voiced part, because Lao does not release a final stop.
+    /// Ends at the silent closure of a final stop, which Lao does not release.
     pub fn from_monotone(phonemes: &str, mut samples: Vec<f32>) -> Self {
         if has_carrier_vowel(phonemes) {
             samples.drain(..CARRIER_VOWEL_LENGTH.min(samples.len()));
@@ -30,7 +32,9 @@ impl SyllableUnit {
             .collect();
         let voiced_start = period_pairs.iter().position(is_voiced).unwrap_or(0);
         Self {
-            onset_noise: trim_onset_noise(&samples[..voiced_start * SOURCE_PERIOD]).to_vec(),
+            onset_noise: amplify_onset_noise(trim_onset_noise(
+                &samples[..voiced_start * SOURCE_PERIOD],
+            )),
             pulses: period_pairs[voiced_start..]
                 .iter()
                 .take_while(|(_, next_period)| measure_rms(next_period) > 0.0)
@@ -41,13 +45,7 @@ impl SyllableUnit {
 }
 
 fn is_voiced(&(period, next_period): &(&[f32], &[f32])) -> bool {
-    let covariance = period
-        .iter()
-        .zip(next_period)
-        .map(|(sample, next_sample)| sample * next_sample)
-        .sum::<f32>()
-        / SOURCE_PERIOD as f32;
-    covariance > VOICING_THRESHOLD * measure_rms(period) * measure_rms(next_period)
+    measure_correlation(period, next_period) > VOICING_THRESHOLD
 }
 
 /// Ends the noise at the silence that espeak-ng leaves after /k/ and /p/, which would sound like
@@ -59,4 +57,13 @@ fn trim_onset_noise(noise: &[f32]) -> &[f32] {
         .position(|window| window == SILENCE)
         .unwrap_or(noise.len());
     &noise[..length.min(MAX_NOISE_LENGTH)]
+}
+
+/// Removes the DC offset of espeak-ng's consonants and raises its faint aspiration, which
+/// distinguishes words in Lao.
+fn amplify_onset_noise(noise: &[f32]) -> Vec<f32> {
+    let offset = noise.iter().sum::<f32>() / noise.len() as f32;
+    let centered = noise.iter().map(|sample| sample - offset).collect_vec();
+    let gain = MIN_NOISE_RMS / measure_rms(&centered).clamp(f32::EPSILON, MIN_NOISE_RMS);
+    centered.iter().map(|sample| sample * gain).collect()
 }
