@@ -19,6 +19,7 @@ pub mod process;
 pub mod routes;
 pub mod server;
 pub mod snapshot;
+pub mod speech;
 pub mod state;
 #[cfg(test)]
 mod test_support;

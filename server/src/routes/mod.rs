@@ -4,6 +4,7 @@ mod courses;
 pub mod extract;
 pub mod health;
 mod middleware;
+pub mod speech;
 mod translate;
 
 use axum::Router;
@@ -39,4 +40,5 @@ fn create_api_router() -> OpenApiRouter<AppState> {
         .merge(courses::create_router())
         .merge(health::create_router())
         .merge(translate::create_router())
+        .merge(speech::create_router())
 }

@@ -1,0 +1,5 @@
+//! Speech recognition. `docs/speech.md` explains its design.
+
+mod recognition;
+
+pub use recognition::{Recognition, RecognitionStatus};
