@@ -1,5 +1,6 @@
 //! The HTTP API: one module for each resource.
 
+mod audio;
 mod courses;
 pub mod extract;
 pub mod health;
@@ -37,6 +38,7 @@ pub fn create_openapi_document() -> utoipa::openapi::OpenApi {
 
 fn create_api_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::with_openapi(ApiDocument::openapi())
+        .merge(audio::create_router())
         .merge(courses::create_router())
         .merge(health::create_router())
         .merge(translate::create_router())

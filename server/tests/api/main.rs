@@ -2,5 +2,7 @@
 //!
 //! `DATABASE_URL` names the PostgreSQL server; the default is the local one, as the current user.
 
+mod audio;
 mod health;
+mod recordings;
 mod support;

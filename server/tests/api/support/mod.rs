@@ -1,5 +1,7 @@
 mod app;
 mod database;
+pub mod media;
+pub mod server_process;
 
 use std::time::{Duration, Instant};
 
