@@ -6,6 +6,7 @@ import {FakePackageFiles} from './FakePackageFiles';
 import {FakePermissions} from './FakePermissions';
 import {FakePushGateway} from './FakePushGateway';
 import {FakeRecorder} from './FakeRecorder';
+import {createFakeVideoView} from './fakeVideoView';
 import {createMemoryFileSystem} from './memoryFileSystem';
 import {createMemoryStorage} from './memoryStorage';
 
@@ -38,6 +39,7 @@ export function createTestServices(overrides: Partial<Services> = {}) {
       shareFile: jest.fn(async () => {}),
     },
     storage: createMemoryStorage(),
+    VideoView: createFakeVideoView(),
     ...overrides,
   } satisfies Services;
 }

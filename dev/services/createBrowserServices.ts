@@ -10,6 +10,7 @@ import {createBrowserPermissions} from './browserPermissions';
 import {createBrowserPushGateway} from './browserPushGateway';
 import {createBrowserRecorder} from './browserRecorder';
 import {browserShare} from './browserShare';
+import {BrowserVideoView} from './BrowserVideoView';
 
 /** `?api=success|empty|timeout|500` replaces the server with `FakeTranslationApi`. */
 export function createBrowserServices(query: URLSearchParams): Services {
@@ -37,5 +38,6 @@ export function createBrowserServices(query: URLSearchParams): Services {
       remove: key => localStorage.removeItem(key),
       getAllKeys: () => Object.keys(localStorage),
     },
+    VideoView: BrowserVideoView,
   };
 }

@@ -13,6 +13,7 @@ import {createNativePushGateway} from './nativePushGateway';
 import {createNativeRecorder} from './nativeRecorder';
 import {nativeShare} from './nativeShare';
 import {createNativeStorage} from './nativeStorage';
+import {NativeVideoView} from './NativeVideoView';
 import {createNativeVoice} from './nativeVoice';
 
 export function createNativeServices(): Services {
@@ -32,5 +33,6 @@ export function createNativeServices(): Services {
     recorder: createNativeRecorder(),
     share: nativeShare,
     storage: createNativeStorage(),
+    VideoView: NativeVideoView,
   };
 }

@@ -5,6 +5,7 @@ import {
 import type {ReactElement} from 'react';
 
 import {useAudio} from '@features/audio';
+import {LearnScreen} from '@features/courses';
 import {DictionaryScreen} from '@features/dictionary';
 import {MeScreen} from '@features/me';
 import {TranslateScreen} from '@features/translate';
@@ -27,6 +28,7 @@ export function TabNavigator(): ReactElement {
       tabBar={renderTabBar}
     >
       <Tab.Screen name="Translate" component={TranslateScreen} />
+      <Tab.Screen name="Learn" component={LearnScreen} />
       <Tab.Screen name="Dictionary" component={DictionaryScreen} />
       <Tab.Screen name="Me" component={MeScreen} />
     </Tab.Navigator>

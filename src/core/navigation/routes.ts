@@ -39,7 +39,7 @@ export type RootStackParamList = {
   Settings: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Video: UnitParams & {videoId: string};
-  WordCard: UnitParams & {wordId: string};
+  WordCard: UnitParams & {wordIndex: number};
   WordList: UnitParams;
 };
 

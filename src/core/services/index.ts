@@ -9,3 +9,4 @@ export * from './pushGateway';
 export * from './recorder';
 export * from './services';
 export * from './sharing';
+export * from './video';

@@ -1,3 +1,5 @@
+import type {ComponentType} from 'react';
+
 import type {TranslationApi} from '@core/api';
 
 import type {AudioPlayer, DeviceVoice} from './audio';
@@ -9,6 +11,7 @@ import type {Permissions} from './permissions';
 import type {PushGateway} from './pushGateway';
 import type {AudioRecorder} from './recorder';
 import type {Clipboard, SystemShare} from './sharing';
+import type {VideoViewProps} from './video';
 
 export interface Clock {
   /** Milliseconds since the Unix epoch. */
@@ -36,4 +39,5 @@ export interface Services {
   recorder: AudioRecorder;
   share: SystemShare;
   storage: KeyValueStorage;
+  VideoView: ComponentType<VideoViewProps>;
 }

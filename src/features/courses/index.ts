@@ -1,5 +1,8 @@
+export {CourseStars} from './components/CourseStars';
 export {CourseUnavailable} from './components/CourseUnavailable';
+export {SentenceTexts} from './components/SentenceTexts';
 export {Star, StarRow} from './components/StarRow';
+export {type LoadedUnit, UnitLoader} from './components/UnitLoader';
 export {getCatalogueStore} from './logic/catalogueStore';
 export {
   createExampleUtterance,
@@ -13,3 +16,9 @@ export {
   STARTER_COURSE,
 } from './logic/loadCourse';
 export {useCourse} from './logic/useCourse';
+export {getVideoProgressStore} from './logic/videoProgressStore';
+export {CourseScreen} from './screens/CourseScreen';
+export {DialogueScreen} from './screens/DialogueScreen';
+export {LearnScreen} from './screens/LearnScreen';
+export {WordCardScreen} from './screens/WordCardScreen';
+export {WordListScreen} from './screens/WordListScreen';

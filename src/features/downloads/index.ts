@@ -1,7 +1,10 @@
+export {DownloadBadge} from './components/DownloadBadge';
+export {DownloadCard} from './components/DownloadCard';
+export {DownloadsMenuRow} from './components/DownloadsMenuRow';
 export {
-  type DownloadedCourse,
   findPackageClip,
   loadDownloadedCourse,
   loadDownloadedCourses,
 } from './logic/downloadedCourse';
 export {getDownloadsStore, useDownloads} from './logic/downloadsStore';
+export {DownloadsScreen} from './screens/DownloadsScreen';

@@ -1,3 +1,4 @@
+export * from './AutoScrollList';
 export * from './BottomSheet';
 export * from './Button';
 export * from './Card';
@@ -5,6 +6,7 @@ export * from './ChoiceChips';
 export * from './CircularProgress';
 export * from './ConfirmSheet';
 export * from './CopyButton';
+export * from './CoursePicture';
 export * from './DirectionToggle';
 export * from './FlatPressable';
 export * from './Flower';

@@ -1,10 +1,14 @@
 import type {StringTable} from '../stringTable';
 
 export const courses = {
-  category_business: {zh: '商务', en: 'Business', lo: 'ທຸລະກິດ'},
-  category_medical: {zh: '医疗', en: 'Medical', lo: 'ການແພດ'},
-  category_pronunciation: {zh: '发音', en: 'Pronunciation', lo: 'ການອອກສຽງ'},
-  category_travel: {zh: '旅行', en: 'Travel', lo: 'ການທ່ອງທ່ຽວ'},
+  category_business: {zh: '商务工作', en: 'For business', lo: 'ສຳລັບທຸລະກິດ'},
+  category_medical: {zh: '看病就医', en: 'For medical care', lo: 'ສຳລັບການປິ່ນປົວ'},
+  category_pronunciation: {
+    zh: '发音入门',
+    en: 'For pronunciation',
+    lo: 'ສຳລັບການອອກສຽງ',
+  },
+  category_travel: {zh: '出门旅行', en: 'For travel', lo: 'ສຳລັບການເດີນທາງ'},
   consonant_high: {zh: '高辅音', en: 'High consonant', lo: 'ອັກສອນສູງ'},
   consonant_low: {zh: '低辅音', en: 'Low consonant', lo: 'ອັກສອນຕ່ຳ'},
   consonant_mid: {zh: '中辅音', en: 'Middle consonant', lo: 'ອັກສອນກາງ'},
@@ -60,7 +64,6 @@ export const courses = {
     lo: 'ວິດີໂອ ແລະ ຊຸດດາວໂຫຼດກຳລັງກະກຽມ. ຄຳສັບ ແລະ ດ່ານຮຽນໄດ້ເລີຍ.',
   },
   previousWord: {zh: '上一个', en: 'Previous', lo: 'ກ່ອນໜ້າ'},
-  reviewLevel: {zh: '单元复习', en: 'Review', lo: 'ທວນຄືນ'},
   stars: {
     zh: '{{earned}} 颗星，共 {{total}} 颗',
     en: '{{earned}} of {{total}} stars',
@@ -72,6 +75,7 @@ export const courses = {
     en: 'You’re offline, so only the first unit is here. Connect to see the rest.',
     lo: 'ຕອນນີ້ບໍ່ມີເນັດ ຈຶ່ງມີແຕ່ບົດທຳອິດ. ເຊື່ອມຕໍ່ເນັດເພື່ອເບິ່ງທັງໝົດ.',
   },
+  studyCards: {zh: '用卡片学习', en: 'Study as cards', lo: 'ຮຽນດ້ວຍບັດຄຳ'},
   teaches: {zh: '这个词教你', en: 'This word teaches', lo: 'ຄຳນີ້ສອນ'},
   teaches_final: {zh: '尾辅音', en: 'Final consonant', lo: 'ຕົວສະກົດ'},
   teaches_numeral: {zh: '老挝数字', en: 'Lao numeral', lo: 'ຕົວເລກລາວ'},
@@ -89,6 +93,7 @@ export const courses = {
   },
   video_narrated: {zh: '配音视频课', en: 'Narrated lesson', lo: 'ວິດີໂອບັນຍາຍ'},
   video_teacher: {zh: '老师视频课', en: 'Teacher’s lesson', lo: 'ວິດີໂອຂອງຄູ'},
+  watched: {zh: '已看完', en: 'Watched', lo: 'ເບິ່ງແລ້ວ'},
   wordCount_one: {zh: '{{count}} 词', en: '{{count}} word', lo: '{{count}} ຄຳ'},
   wordCount_other: {
     zh: '{{count}} 词',

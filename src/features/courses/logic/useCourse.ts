@@ -1,10 +1,11 @@
 import {useEffect, useState} from 'react';
 
 import {useDownloads} from '@features/downloads';
+import type {CourseSummary} from '@core/api';
 import {defineSingleton, useServices} from '@core/services';
 
 import {useCatalogueEntry} from './catalogueStore';
-import {loadCourse, type LoadedCourse} from './loadCourse';
+import {loadCourse, type LoadedCourse, STARTER_COURSE} from './loadCourse';
 
 export interface CourseQuery {
   /** `undefined` while loading and after a failure. */
@@ -54,4 +55,13 @@ export function useCourse(courseId: string): CourseQuery {
   }, [services, courseId, installedSha256, serverSha256, retryCount]);
 
   return {course, hasFailed, retry: () => setRetryCount(retryCount + 1)};
+}
+
+/** Returns what is known of a course without loading its manifest. */
+export function useCourseSummary(courseId: string): CourseSummary | undefined {
+  const {manifest} = STARTER_COURSE;
+  return (
+    useCatalogueEntry(courseId) ??
+    (courseId === manifest.id ? manifest : undefined)
+  );
 }

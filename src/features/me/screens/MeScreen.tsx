@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {DownloadsMenuRow} from '@features/downloads';
 import {useFavourites} from '@features/favourites';
 import {StreakCard, useGoal} from '@features/progress';
 import {CardList, MenuRow, Screen, TabTopBar} from '@ui/components';
@@ -41,6 +42,7 @@ export function MeScreen(): ReactElement {
           detail={reminderTime ? `${goalText} · ${reminderTime}` : goalText}
           onPress={() => navigation.navigate('DailyGoal')}
         />
+        <DownloadsMenuRow />
         <MenuRow
           icon="settings"
           label={t('settings.title')}

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {CourseStars} from '@features/courses';
 import {
   isDue,
   MinutesChart,
@@ -44,6 +45,7 @@ export function ProgressScreen(): ReactElement {
       />
       <MinutesChart />
       <StudyCalendar />
+      <CourseStars />
       <WeakWords />
     </Screen>
   );

@@ -39,7 +39,11 @@ export function ResultCard({result, onUse}: ResultCardProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {direction, source, target, roman, translationMethod} = result;
-  const utterance = {language: getTargetLanguage(direction), text: target};
+  const utterance = {
+    language: getTargetLanguage(direction),
+    text: target,
+    packageClip: result.packageClip,
+  };
 
   return (
     <HeroCard style={styles.card} testID="result-card">

@@ -1,19 +1,15 @@
 import {useEffect, useState} from 'react';
 
-import {
-  type ErrorMessageKey,
-  getErrorMessageKey,
-  type TranslateResponse,
-} from '@core/api';
+import {type ErrorMessageKey, getErrorMessageKey} from '@core/api';
 import {useServices} from '@core/services';
 import {type Direction, isBlank, isTooLong, type TextPair} from '@core/text';
 
 import type {HistoryWriter} from './historyWriter';
-import {translateText} from './translateText';
+import {type TextTranslation, translateText} from './translateText';
 
 export const DEBOUNCE_MS = 600;
 
-export interface TranslationResult extends TranslateResponse, TextPair {
+export interface TranslationResult extends TextTranslation, TextPair {
   translationId: string;
 }
 
@@ -56,7 +52,7 @@ export function useLiveTranslation(
     const abortController = new AbortController();
     const {signal} = abortController;
 
-    const showResponse = (response: TranslateResponse): void => {
+    const showResponse = (response: TextTranslation): void => {
       if (isBlank(response.target)) {
         setState({status: 'untranslated'});
         return;

@@ -1,0 +1,80 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {PlayButton, type Utterance, VoiceTag} from '@features/audio';
+import {
+  FlatPressable,
+  IllustrationTile,
+  isIllustrationName,
+  Text,
+} from '@ui/components';
+import {spacing, useIsSingleColumn} from '@ui/theme';
+import type {Word} from '@core/api';
+import {useUiLanguage} from '@core/i18n';
+
+import {SymbolTile} from './SymbolTile';
+
+const PICTURE_SIZE = 52;
+
+function WordPicture({word}: {word: Word}): ReactElement {
+  const {teaches, illustration, zh} = word;
+  if (teaches && teaches.kind !== 'tone') {
+    return <SymbolTile symbol={teaches.symbol} size={PICTURE_SIZE} />;
+  }
+  return isIllustrationName(illustration) ? (
+    <IllustrationTile name={illustration} size={PICTURE_SIZE} />
+  ) : (
+    <SymbolTile symbol={zh.charAt(0)} size={PICTURE_SIZE} />
+  );
+}
+
+interface WordRowProps {
+  word: Word;
+  utterance: Utterance;
+  onPress: () => void;
+  onPlay: () => void;
+}
+
+export function WordRow({
+  word,
+  utterance,
+  onPress,
+  onPlay,
+}: WordRowProps): ReactElement {
+  const isSingleColumn = useIsSingleColumn();
+  const isEnglishShown = useUiLanguage() === 'en';
+  return (
+    <View style={styles.row} testID="word-row">
+      <FlatPressable onPress={onPress} style={[styles.row, styles.link]}>
+        {!isSingleColumn && <WordPicture word={word} />}
+        <View style={styles.texts}>
+          <View style={styles.headword}>
+            <Text variant="subheading" size={19}>
+              {word.lao}
+            </Text>
+            <Text variant="caption" color="primary" isPhonetic>
+              {word.roman}
+            </Text>
+          </View>
+          <Text size={15} color="textMuted">
+            {isEnglishShown ? `${word.zh} · ${word.en}` : word.zh}
+          </Text>
+          <VoiceTag utterance={utterance} />
+        </View>
+      </FlatPressable>
+      <PlayButton utterance={utterance} onPress={onPlay} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {alignItems: 'center', flexDirection: 'row', gap: spacing.md},
+  link: {flex: 1, paddingVertical: 10},
+  texts: {flex: 1},
+  headword: {
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
+});

@@ -1,0 +1,78 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useAudio} from '@features/audio';
+import {AutoScrollList, Button, Screen, TopBar} from '@ui/components';
+import {getTitles} from '@core/api';
+import {useUiLanguage} from '@core/i18n';
+import type {RootScreenProps} from '@core/navigation';
+
+import {DialogueBubble} from '../components/DialogueBubble';
+import {type LoadedUnit, UnitLoader} from '../components/UnitLoader';
+import {createWordUtterance} from '../logic/courseContent';
+import {useSequentialPlayback} from '../logic/useSequentialPlayback';
+import {useWordStudyTimer} from '../logic/useWordStudyTimer';
+
+function Dialogue({course, unit}: LoadedUnit): ReactElement {
+  const {t} = useTranslation();
+  const language = useUiLanguage();
+  const markActivity = useWordStudyTimer(unit);
+  const stopAudio = useAudio(state => state.stopAudio);
+  const {activeIndex, playSequence, endSequence} = useSequentialPlayback();
+  const isPlaying = activeIndex !== undefined;
+
+  const interruptDialogue = (): void => {
+    markActivity();
+    endSequence();
+  };
+  const toggleDialogue = (): void => {
+    interruptDialogue();
+    if (isPlaying) {
+      stopAudio();
+    } else {
+      playSequence(
+        unit.dialogue.map(line => createWordUtterance(course, line)),
+      );
+    }
+  };
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<TopBar title={getTitles(unit)[language]} />}
+      footer={
+        <Button
+          icon={isPlaying ? 'stop' : 'play-arrow'}
+          label={t(isPlaying ? 'audio.stop' : 'courses.playDialogue')}
+          onPress={toggleDialogue}
+        />
+      }
+    >
+      <AutoScrollList activeIndex={activeIndex}>
+        {unit.dialogue.map((line, index) => (
+          <DialogueBubble
+            key={index}
+            line={line}
+            utterance={createWordUtterance(course, line)}
+            isSecondSpeaker={index % 2 === 1}
+            isActive={index === activeIndex}
+            onPlay={interruptDialogue}
+          />
+        ))}
+      </AutoScrollList>
+    </Screen>
+  );
+}
+
+export function DialogueScreen({
+  route,
+}: RootScreenProps<'Dialogue'>): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <UnitLoader
+      {...route.params}
+      title={t('courses.dialogue')}
+      renderScreen={loadedUnit => <Dialogue {...loadedUnit} />}
+    />
+  );
+}
