@@ -4,7 +4,6 @@ import {createI18n} from '../src/core/i18n/createI18n';
 import {
   disconnectServer,
   openApp,
-  openTab,
   pressButton,
   readRecords,
   test,
