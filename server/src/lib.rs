@@ -13,6 +13,7 @@ pub mod error;
 pub mod hashing;
 pub mod job_queue;
 pub mod language;
+pub mod ocr;
 pub mod phonology;
 pub mod priority;
 pub mod process;

@@ -1,7 +1,7 @@
 //! The in-memory copy of the database content, which follows each import.
 
 use std::collections::HashMap;
-use std::sync::Arc;
+use std::sync::{Arc, OnceLock};
 use std::time::Duration;
 
 use anyhow::Result;
@@ -12,6 +12,7 @@ use crate::content::LanguageContent;
 use crate::courses::manifest::CourseManifest;
 use crate::db::content::{StoredContent, get_content_hash, load_content};
 use crate::display_phrase::DisplayPhrase;
+use crate::ocr::LaoLanguageModel;
 use crate::translation::Translator;
 
 /// Polling, unlike `LISTEN`, misses no import during a database outage.
@@ -25,6 +26,7 @@ pub struct ContentSnapshot {
     pub translator: Translator,
     /// By phrase ID.
     pub display_phrases: HashMap<String, DisplayPhrase>,
+    lao_language_model: OnceLock<LaoLanguageModel>,
 }
 
 impl ContentSnapshot {
@@ -39,6 +41,12 @@ impl ContentSnapshot {
         Ok(snapshot)
     }
 
+    /// Built on first use, so that it does not delay the first text translation.
+    pub fn get_lao_language_model(&self) -> &LaoLanguageModel {
+        self.lao_language_model
+            .get_or_init(|| LaoLanguageModel::new(&self.language))
+    }
+
     fn new(StoredContent { hash, content }: StoredContent) -> Self {
         let translator = Translator::new(&content.language);
         let phrases = content.language.phrases.iter();
@@ -50,6 +58,7 @@ impl ContentSnapshot {
             translator,
             language: content.language,
             courses: content.courses,
+            lao_language_model: OnceLock::new(),
         }
     }
 }

@@ -11,6 +11,7 @@ use crate::audio::recordings::RecordingStore;
 use crate::config::Config;
 use crate::db;
 use crate::job_queue::JobQueue;
+use crate::ocr::OcrService;
 use crate::snapshot::ContentSnapshot;
 
 #[derive(Clone)]
@@ -20,6 +21,7 @@ pub struct AppState {
     /// Subscribe to be notified of each import.
     pub content_channel: watch::Sender<Arc<ContentSnapshot>>,
     pub job_queue: JobQueue,
+    pub ocr: OcrService,
     /// Separate from `job_queue`, so that a short synthesis never waits behind photos.
     pub audio_queue: JobQueue,
     pub synthesizer: Synthesizer,
@@ -33,6 +35,7 @@ impl AppState {
         Ok(Self {
             content_channel: watch::Sender::new(Arc::new(snapshot)),
             job_queue: JobQueue::default(),
+            ocr: OcrService::load(&config.ocr_model_directory).await,
             audio_queue: JobQueue::default(),
             synthesizer: Synthesizer::new(&config.gcin_voice_directory),
             recordings: RecordingStore::new(&config.media_directory),

@@ -50,11 +50,11 @@ struct Engines {
 }
 
 impl Engines {
-    fn from_state(_state: &AppState) -> Self {
+    fn from_state(state: &AppState) -> Self {
         Self {
             audio: EngineHealth::from_missing(find_missing_programs(&audio::REQUIRED_PROGRAMS)),
 
-            photo: EngineHealth::from_missing(find_missing_programs(&["tesseract"])),
+            photo: state.ocr.health.clone(),
 
             speech: EngineHealth::from_missing(find_missing_programs(&["ffmpeg"])),
 

@@ -6,6 +6,7 @@ pub mod extract;
 pub mod health;
 mod middleware;
 pub mod speech;
+mod photo;
 mod translate;
 
 use axum::Router;
@@ -41,6 +42,7 @@ fn create_api_router() -> OpenApiRouter<AppState> {
         .merge(audio::create_router())
         .merge(courses::create_router())
         .merge(health::create_router())
+        .merge(photo::create_router())
         .merge(translate::create_router())
         .merge(speech::create_router())
 }

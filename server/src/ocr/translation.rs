@@ -1,0 +1,118 @@
+//! Translates a block according to the scripts in it.
+
+use itertools::Itertools;
+use serde::Serialize;
+use utoipa::ToSchema;
+
+use super::UNREADABLE_MARK;
+use super::layout::is_price;
+use super::script_runs::{Script, ScriptRun, split_script_runs};
+use crate::language::{Direction, Language};
+use crate::translation::{Translation, Translator};
+
+/// `unsupported` is text that could not be read, or that is in another language, such as Thai.
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, ToSchema)]
+#[serde(rename_all = "lowercase")]
+pub enum SourceLanguage {
+    Zh,
+    Lo,
+    En,
+    Unsupported,
+}
+
+#[derive(Debug)]
+pub struct BlockTranslation {
+    pub source_language: SourceLanguage,
+    pub target_language: Language,
+    /// Empty when no word could be translated.
+    pub target_text: String,
+    pub unknown_words: Vec<String>,
+}
+
+/// Lao becomes Chinese and Chinese becomes Lao. English, and a block that mixes Lao and Chinese,
+/// become `reader_language`.
+pub fn translate_block(
+    translator: &Translator,
+    text: &str,
+    reader_language: Language,
+) -> BlockTranslation {
+    let runs = split_script_runs(text);
+    let (source_language, target_language) = choose_languages(text, &runs, reader_language);
+    let mut block = BlockTranslation {
+        source_language,
+        target_language,
+        target_text: String::new(),
+        unknown_words: Vec::new(),
+    };
+    if source_language == SourceLanguage::Unsupported {
+        return block;
+    }
+    let mut parts = Vec::new();
+    let mut has_translation = false;
+    for run in &runs {
+        let mut part = run.text.trim().to_owned();
+        if let Some(translation) = translate_run(translator, run, target_language) {
+            block.unknown_words.extend(translation.unknown_words);
+            if !translation.target.is_empty() {
+                (part, has_translation) = (translation.target, true);
+            }
+        }
+        parts.push(part);
+    }
+    if runs.is_empty() {
+        block.target_text = text.to_owned();
+    } else if has_translation {
+        block.target_text = join_without_repeats(parts);
+    } else if source_language == SourceLanguage::En {
+        block.source_language = SourceLanguage::Unsupported;
+    }
+    block
+}
+
+fn choose_languages(
+    text: &str,
+    runs: &[ScriptRun],
+    reader_language: Language,
+) -> (SourceLanguage, Language) {
+    let has_script = |script| runs.iter().any(|run| run.script == script);
+    let is_unreadable = text.contains(UNREADABLE_MARK) && (runs.is_empty() || is_price(text));
+    let is_only_thai = has_script(Script::Thai) && !has_script(Script::Latin);
+    match (
+        has_script(Script::Lao),
+        has_script(Script::Han),
+        reader_language,
+    ) {
+        _ if is_unreadable => (SourceLanguage::Unsupported, reader_language),
+        (true, false, _) | (true, true, Language::Zh) => (SourceLanguage::Lo, Language::Zh),
+        (_, true, _) => (SourceLanguage::Zh, Language::Lo),
+        _ if is_only_thai => (SourceLanguage::Unsupported, reader_language),
+        _ => (SourceLanguage::En, reader_language),
+    }
+}
+
+/// Returns `None` for a run that is kept as it is.
+fn translate_run(
+    translator: &Translator,
+    run: &ScriptRun,
+    target: Language,
+) -> Option<Translation> {
+    let text = run.text.trim();
+    match (run.script, target) {
+        (Script::Lao, Language::Zh) => Some(translator.translate(Direction::LoZh, text)),
+        (Script::Han, Language::Lo) => Some(translator.translate(Direction::ZhLo, text)),
+        (Script::Latin, _) => Some(translator.translate_english(text, target)),
+        _ => None,
+    }
+}
+
+/// A bilingual line names the same thing twice.
+fn join_without_repeats(parts: Vec<String>) -> String {
+    let drop_repeat = |left: String, right: String| {
+        if right.starts_with(&left) {
+            Ok(right)
+        } else {
+            Err((left, right))
+        }
+    };
+    parts.into_iter().coalesce(drop_repeat).join(" ")
+}
