@@ -9,6 +9,7 @@ use clap::{Parser, Subcommand};
 use crate::audio::recordings::RecordingCommand;
 use crate::config::Config;
 use crate::content::{Content, read_content, read_language_content};
+use crate::courses::teacher_video::VideoImport;
 use crate::db::content::{ImportOutcome, replace_content};
 use crate::server::{Server, listen_for_shutdown_signal};
 use crate::{db, dictionary_export, routes};
@@ -30,6 +31,8 @@ enum Command {
     CheckContent,
     /// Validate the content files and store them, creating and migrating the database if needed
     ImportContent,
+    /// Replace a unit's narrated lesson with a teacher's video
+    ImportVideo(VideoImport),
     #[command(flatten)]
     Recordings(RecordingCommand),
     /// Write the OpenAPI document; needs no database
@@ -52,6 +55,7 @@ impl Cli {
             }
             Command::CheckContent => check_content(&config),
             Command::ImportContent => import_content(&config).await,
+            Command::ImportVideo(import) => import.run(&config).await,
             Command::Recordings(command) => command.run(&config).await,
             Command::ExportOpenapi { file } => export_openapi(&file),
             Command::ExportDictionary { file } => export_dictionary(&config, &file),

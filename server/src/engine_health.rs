@@ -21,6 +21,11 @@ pub struct EngineHealth {
 }
 
 impl EngineHealth {
+    pub const INITIALIZING: Self = Self {
+        status: EngineStatus::Initializing,
+        missing: Vec::new(),
+    };
+
     pub fn from_missing(missing: Vec<String>) -> Self {
         let status = if missing.is_empty() {
             EngineStatus::Ready

@@ -10,6 +10,7 @@ pub mod dictionary_export;
 pub mod display_phrase;
 pub mod engine_health;
 pub mod error;
+pub mod files;
 pub mod hashing;
 pub mod job_queue;
 pub mod language;

@@ -11,6 +11,8 @@ use tokio::signal::unix::{SignalKind, signal};
 use tokio::task::JoinSet;
 
 use crate::config::Config;
+use crate::courses::builder::run_course_builder;
+use crate::courses::cleanup::start_cleanup_schedule;
 use crate::routes;
 use crate::snapshot::poll_content;
 use crate::state::AppState;
@@ -42,6 +44,7 @@ impl Server {
     pub async fn run(self, shutdown: impl Future<Output = ()> + Send + 'static) -> Result<()> {
         routes::health::log_missing_prerequisites(&self.state);
         let _background_tasks = spawn_background_tasks(&self.state);
+        let mut scheduler = start_cleanup_schedule(self.state.clone()).await?;
         let listener = self.listener.tap_io(|stream| {
             // Failure means that the peer has already closed the connection.
             stream.set_nodelay(true).ok();
@@ -56,7 +59,7 @@ impl Server {
                 tracing::warn!("closed the connections still open after {SHUTDOWN_TIMEOUT:?}");
             }
         }
-        Ok(())
+        Ok(scheduler.shutdown().await?)
     }
 }
 
@@ -67,6 +70,7 @@ fn spawn_background_tasks(state: &AppState) -> JoinSet<()> {
         state.pool.clone(),
         state.content_channel.clone(),
     ));
+    tasks.spawn(run_course_builder(state.clone()));
     tasks
 }
 

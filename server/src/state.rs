@@ -10,6 +10,7 @@ use crate::audio::Synthesizer;
 use crate::audio::recordings::RecordingStore;
 use crate::config::Config;
 use crate::db;
+use crate::engine_health::EngineHealth;
 use crate::job_queue::JobQueue;
 use crate::ocr::OcrService;
 use crate::snapshot::ContentSnapshot;
@@ -20,6 +21,8 @@ pub struct AppState {
     pub pool: PgPool,
     /// Subscribe to be notified of each import.
     pub content_channel: watch::Sender<Arc<ContentSnapshot>>,
+    /// Written by the course builder.
+    pub lesson_health: watch::Sender<EngineHealth>,
     pub job_queue: JobQueue,
     pub ocr: OcrService,
     /// Separate from `job_queue`, so that a short synthesis never waits behind photos.
@@ -34,6 +37,7 @@ impl AppState {
         let snapshot = ContentSnapshot::load(&pool).await?;
         Ok(Self {
             content_channel: watch::Sender::new(Arc::new(snapshot)),
+            lesson_health: watch::Sender::new(EngineHealth::INITIALIZING),
             job_queue: JobQueue::default(),
             ocr: OcrService::load(&config.ocr_model_directory).await,
             audio_queue: JobQueue::default(),

@@ -151,7 +151,7 @@ async fn run_encoder(clips: &[impl AsRef<[f32]>]) -> Result<Vec<Vec<u8>>> {
     Ok(files)
 }
 
-fn create_ffmpeg_command() -> Command {
+pub fn create_ffmpeg_command() -> Command {
     let mut command = Command::new(PROGRAM);
     command.args(["-nostdin", "-loglevel", "error"]);
     command

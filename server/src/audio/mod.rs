@@ -13,7 +13,10 @@ mod utterance;
 mod voice;
 mod waveform;
 
-pub use codec::{DecodeError, decode_audio, decode_audio_file, encode_m4a, encode_m4a_batch};
+pub use codec::{
+    DecodeError, create_ffmpeg_command, decode_audio, decode_audio_file, encode_m4a,
+    encode_m4a_batch,
+};
 pub use resampling::resample;
 pub use synthesizer::Synthesizer;
 pub use utterance::Utterance;

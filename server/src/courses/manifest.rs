@@ -1,9 +1,11 @@
 //! The course manifest: the body of `GET /courses/{id}` and a package's `manifest.json`.
 
+use std::collections::BTreeSet;
+
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-use super::word::{Narration, Sentence, Voice, Word};
+use super::word::{Narration, Sentence, VoiceKind, Word};
 
 #[derive(Debug, Clone, PartialEq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -86,7 +88,7 @@ pub struct Video {
     pub title: String,
     pub kind: VideoKind,
     /// `synthetic` if any Lao in the video is synthesised.
-    pub voice: Voice,
+    pub voice: VoiceKind,
     /// The teacher, for a teacher video.
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
@@ -159,6 +161,22 @@ impl CourseManifest {
         words
             .chain(lines.map(|line| line.sentence.clone()))
             .collect()
+    }
+
+    /// Lists each file that the manifest refers to once, in sorted order.
+    pub fn list_media_urls(&self) -> Vec<String> {
+        let mut urls: BTreeSet<&String> = BTreeSet::new();
+        for word in &self.words {
+            urls.extend(&word.narration.audio_url);
+            urls.extend(&word.example_audio_url);
+        }
+        for line in self.units.iter().flat_map(|unit| &unit.dialogue) {
+            urls.extend(&line.narration.audio_url);
+        }
+        for video in &self.videos {
+            urls.extend([&video.file.url, &video.file.poster_url]);
+        }
+        urls.into_iter().cloned().collect()
     }
 
     /// Drops everything after the first unit. The summary still describes the whole course.

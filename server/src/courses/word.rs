@@ -38,7 +38,7 @@ pub struct Word {
     #[schema(required)]
     pub example_audio_url: Option<String>,
     #[schema(required)]
-    pub example_voice: Option<Voice>,
+    pub example_voice: Option<VoiceKind>,
 }
 
 impl Word {
@@ -68,12 +68,13 @@ pub struct Narration {
     #[schema(required)]
     pub audio_url: Option<String>,
     #[schema(required)]
-    pub voice: Option<Voice>,
+    pub voice: Option<VoiceKind>,
 }
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-pub enum Voice {
+#[schema(as = Voice)]
+pub enum VoiceKind {
     Recorded,
     Synthetic,
 }

@@ -4,6 +4,8 @@ pub mod content;
 pub mod courses;
 mod lexicon;
 mod phrases;
+pub mod releases;
+pub mod teacher_videos;
 mod templates;
 
 use std::time::Duration;

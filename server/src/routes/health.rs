@@ -58,7 +58,7 @@ impl Engines {
 
             speech: EngineHealth::from_missing(find_missing_programs(&["ffmpeg"])),
 
-            lessons: EngineHealth::from_missing(find_missing_programs(&["ffmpeg"])),
+            lessons: state.lesson_health.borrow().clone(),
         }
     }
 

@@ -3,13 +3,14 @@
 
 use std::fmt;
 use std::fs;
-use std::io::{self, ErrorKind};
+use std::io::ErrorKind;
 use std::path::{Path, PathBuf};
 use std::time::{Duration, SystemTime};
 
 use anyhow::{Context, Result};
 
 use crate::audio::decode_audio;
+use crate::files::write_atomically;
 use crate::hashing::hash_bytes;
 use crate::language::Language;
 use crate::text::create_match_key;
@@ -108,10 +109,4 @@ impl RecordingStore {
     fn get_path(&self, id: &RecordingId, extension: &str) -> PathBuf {
         self.directory.join(format!("{id}.{extension}"))
     }
-}
-
-fn write_atomically(path: &Path, bytes: &[u8]) -> io::Result<()> {
-    let partial_path = path.with_extension("partial");
-    fs::write(&partial_path, bytes)?;
-    fs::rename(partial_path, path)
 }
