@@ -1,5 +1,9 @@
 //! A word or phrase in the middle of its translation.
 
+use std::hash::BuildHasher;
+
+use rustc_hash::FxBuildHasher;
+
 use super::segmentation::{Word, WordKind};
 use super::tags::{Category, Feature, TagSet};
 use super::vocabulary::Sense;
@@ -72,10 +76,20 @@ impl<'a> Piece<'a> {
     }
 }
 
+/// The hash of a source word. Rules compare words thousands of times in a sentence.
+#[derive(Clone, Copy, Default, PartialEq, Eq, Hash)]
+pub struct WordKey(u64);
+
+impl WordKey {
+    pub fn new(word: &str) -> Self {
+        Self(FxBuildHasher.hash_one(word))
+    }
+}
+
 #[derive(Clone, Default)]
 pub struct Chunk<'a> {
     /// The source word of the head.
-    pub lemma: &'a str,
+    pub word: WordKey,
     pub tags: TagSet,
     /// Every sense of the head.
     pub senses: &'a [Sense],
@@ -91,7 +105,7 @@ impl<'a> Chunk<'a> {
             _ => &[],
         };
         Self {
-            lemma: word.lemma(),
+            word: WordKey::new(word.lemma()),
             tags: word.tags(),
             senses,
             pieces: vec![Piece::from_word(word)],
@@ -169,9 +183,8 @@ impl<'a> Chunk<'a> {
         }
     }
 
-    /// Adds `tag`, with the sense that has it. `unknown` also undoes the translation.
+    /// The tag `unknown` also undoes the translation.
     pub fn add_tag(&mut self, tag: TagSet) {
-        self.prefer_sense(tag);
         if tag == Category::Unknown.into() {
             self.pieces[self.head_index].restore_source(PieceKind::Unknown);
         }

@@ -6,7 +6,7 @@ use super::clauses::{Clause, create_clause_key, split_clauses};
 use super::grammar::get_rules;
 use super::output::create_translation;
 use super::rules::Boundaries;
-use super::segmentation::{Word, WordKind};
+use super::segmentation::{Word, WordKind, regroup_verb_objects};
 use super::tags::Feature;
 use super::{Translation, TranslationMethod, Translator};
 use crate::language::{Direction, Language};
@@ -14,7 +14,8 @@ use crate::language::{Direction, Language};
 impl Translator {
     pub(super) fn translate_clauses(&self, direction: Direction, words: &[Word]) -> Translation {
         let vocabulary = &self.get_source(direction.target()).vocabulary;
-        let clauses = split_clauses(words);
+        let words = regroup_verb_objects(&self.get_source(direction.source()).vocabulary, words);
+        let clauses = split_clauses(&words);
         if let [Clause { words: [word], .. }] = clauses.as_slice()
             && matches!(word.kind, WordKind::Known(_))
         {

@@ -40,6 +40,8 @@ pub enum Feature {
     Embedded,
     /// Made of several words.
     Merged,
+    /// One Chinese character.
+    Short,
     /// A number in digits.
     Digits,
     /// A number that can be a year.
@@ -55,6 +57,8 @@ pub enum Feature {
     Interrogative,
     #[strum(serialize = "neg")]
     Negative,
+    /// A verb whose 了 is yet to be placed.
+    Perfective,
     /// "Can", which follows the Lao verb phrase.
     Ability,
     /// Waits for a later rule to move it.

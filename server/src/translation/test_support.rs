@@ -45,3 +45,9 @@ pub fn assert_chinese(lao: &str, expected: &str) {
         expected
     );
 }
+
+#[track_caller]
+pub fn assert_equivalent(chinese: &str, lao: &str) {
+    assert_lao(chinese, lao);
+    assert_chinese(lao, chinese);
+}

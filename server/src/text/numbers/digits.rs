@@ -33,6 +33,9 @@ pub fn parse_clock_time(text: &str) -> Option<ClockTime> {
 /// Reads the digits and separators at the start of `text`.
 pub(super) fn parse_digits(text: &str, language: Language) -> Option<Numeral> {
     let run = take_separated_digits(text);
+    if run.is_empty() {
+        return None;
+    }
     interpret_run(run, language).or_else(|| {
         // The commas separate the items of a list.
         let (first_item, _) = run.split_once(',')?;

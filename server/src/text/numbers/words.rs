@@ -42,10 +42,11 @@ struct Accumulator {
 /// Returns every prefix of `text` that is a number and has a number word, shortest first.
 pub(super) fn parse_number_words(text: &str, language: Language) -> Vec<Numeral> {
     let mut numerals = parse_integers(text, language);
-    let decimal = numerals
-        .last()
-        .and_then(|&integer| parse_decimal(text, integer, language));
-    numerals.extend(decimal.or_else(|| parse_sequence(text, language)));
+    if let Some(&integer) = numerals.last() {
+        numerals.extend(
+            parse_decimal(text, integer, language).or_else(|| parse_sequence(text, language)),
+        );
+    }
     numerals
 }
 

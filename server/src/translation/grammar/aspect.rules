@@ -1,20 +1,30 @@
 # Aspect. 了 and 已经 become one final ແລ້ວ, 过 becomes ເຄີຍ, and 正在 becomes ກຳລັງ.
 
+PAST = ມື້ວານ|ມື້ວານນີ້|ມື້ຊືນ|ມື້ຄືນນີ້|ມື້ກີ້ນີ້|ມື້ເຊົ້ານີ້|ອາທິດແລ້ວ|ເດືອນແລ້ວ|ປີກາຍ|ປີກາຍນີ້|ໄດ້&adv
+
 == zh-lo words
+(已经|已 ANY* v) 过 => $1=+symbol
+(从来|从&adv|从未|从不|不曾 ANY* v) 过 => $1=+symbol
+(吃|洗|看|问|付|交) 过 (NOUN? 了) => $1=+symbol
 曾经|曾 (ANY* v 过) => $1=+adv
-v&!要 过 (!马路&!桥&!河&!来&!去) => $2=ເຄີຍ+adv $1                        # 去过
+v&!要&!mental|喜欢|学|爱|想|见 过&motion (!马路&!桥&!河&!来&!去) => $2=ເຄີຍ+adv $1                        # 去过
 正 在? (v) => $1=ກຳລັງ+adv
 正在 (LOCATION) => $1 ຢູ່+prep
 已经|已 => $1+closed+movable
+v 了&part (NOMINAL|num|det|adj|degree|个|多久|多长时间|一会儿|symbol) => @1+perfective
+v 个&clf => $1
 
 == zh-lo predicates
 已经|已 (ANY* 了) => $1=+aux
-(v) 了 (ANY* 了) => $1=+symbol
-(v) 了 (OBJECT* quantity|determined|wh|num) => $1=+symbol              # 买了两个
-(v) 了&part OBJECT+ => $2 $1                                          # 吃了药
 
 == zh-lo particles
+(start !time*) perfective [OBJECT&!quantity&!determined&!wh&!num+] (end|吗|PREVERB|v|conj) => $1 $2 ແລ້ວ   # 吃了药
 已经&closed|已&closed [!part&!conj+] => $2 $1
+
+== lo-zh words
+(v|adj OBJECT*) ມາ ໄດ້? (num duration ແລ້ວ) => $1=+symbol   # ເປັນໄຂ້ມາສາມມື້
+(v|adj OBJECT*) ມາ ໄດ້? (ດົນ|ດົນປານໃດ) => $1=+symbol
+ກຳລັງ ຊິ|ຈະ => $1=正 $2=要+aux
 
 == lo-zh predicates
 ບໍ່ເຄີຍ v => $1=没+adv $2 过+symbol
@@ -22,4 +32,11 @@ v&!要 过 (!马路&!桥&!河&!来&!去) => $2=ເຄີຍ+adv $1              
 ເຄີຍ v => $2 $1=过+symbol                                             # ເຄີຍໄປ
 (ຍັງ|ກຳລັງ|ພວມ|adj|ມີ|ໄດ້ ANY*) ຢູ່&v (FINAL) => $1=+part
 (ຍັງ) ຢູ່&part => $1=在+v
-[v&!ຢູ່ OBJECT*] ຢູ່&v (FINAL) => $2=在+adv $1
+[v&!ຢູ່&!ແມ່ນ&!ເປັນ&!mental OBJECT*] ຢູ່&v (END|part) => $2=在+adv $1
+(v&!ຢູ່&!motion&!ມັກ OBJECT*) ຢູ່&v (FINAL) => $1=+part
+
+== lo-zh modals
+(PAST !neg&!aux&!mental*) v&!mental&!motion&!speech&!ແມ່ນ&!ເປັນ&!ມີ&!neg (determined|quantity) => $1 了   # ມື້ວານນີ້ຊື້ປຶ້ມສອງຫົວ
+
+== lo-zh particles
+(!neg) ເສຍ|ເພ|ຕາຍ|ແຕກ|ຫັກ|ໝົດ&v|ລືມ|ມາຊ້າ (END) => $1 了

@@ -2,10 +2,10 @@
 
 == zh-lo categories
 (num) ~clf&!clf => $1+clf                                    # 三包
-(num 多|个) ~duration => $1+duration                         # 两个月
+(num 多|个) ~duration => $1+clf                         # 两个月
 (这|那|哪|每|各|整) ~clf&!对&!点&!块 (~n|adj|name) => $1+clf   # 这家饭店
-(!num&!det&!个&!多&!上&!下&!本) clf&~n&!个 => $1+n             # 洗碗
-(!num&!det&!个&!多) clf&~v => $1+v
+(!num&!det&!个&!多&!上&!下&!本&!百分之) clf&~n&!个 => $1+n             # 洗碗
+(!num&!det&!个&!多) clf&~v&!点 => $1+v
 (的|clf&!MEASURE&!次|什么|任何|没有|有) ~n&v|~n&adj (FINAL|PREDICATE|adv|conj|prep|loc) => $1+n   # 我的工作
 (的) ~n&v => $1+n
 (start|pron|n) ~n&v (degree&adv|是|怎么样|不太) => $1+n        # 工作很忙
@@ -18,4 +18,4 @@
 (num) ~clf&!clf => $1+clf                                     # ສອງແກ້ວ
 (n) ~clf&!clf&!ຄົນ&!ຫ້ອງ&!ເຄື່ອງ&!ໄມ້&!ເພງ (ນີ້|ນັ້ນ|ໃດ|ລະ|ດຽວ|ໜຶ່ງ|ນຶ່ງ) => $1+clf   # ປຶ້ມຫົວນີ້
 ~clf (ລະ) => $1+clf
-(aux|ບໍ່|ຢ່າ|ຫ້າມ|ບໍ່ໄດ້|ກຳລັງ|ເຄີຍ|ຫາກໍ|ຍັງບໍ່ທັນ|ຈຶ່ງ) ~v&!v&!aux&!adj&!adv&!pron&!time => $1+v   # ຢາກລົມ
+(aux|ບໍ່|ຢ່າ|ຫ້າມ|ບໍ່ໄດ້|ກຳລັງ|ເຄີຍ|ຫາກໍ|ຍັງບໍ່ທັນ|ຈຶ່ງ) ~v&!v&!aux&!adj&!adv&!pron&!time&!part => $1+v   # ຢາກລົມ

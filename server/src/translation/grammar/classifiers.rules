@@ -1,16 +1,22 @@
 # Quantities. Lao counts as noun, numeral, classifier, and the noun selects the classifier.
 
 == zh-lo words
-百分之 num => @2 $1=%
+百分之 num => @2+quantity %
 num % => @1+quantity $2
 num -|~|/ num => @1 $2 $3
 num 到|至 num (clf) => @1 $2=ຫາ $3
-num&!digits num&!digits&!一&!半 => @1 $2                              # 两三天
+num&!digits&short num&!digits&!一&!半 => @1 $2                             # 两三天
 0.5 (片|粒|颗|包|袋|勺|瓶|支) => $1=ເຄິ່ງ                                 # A dose of 0,5 is misread as 5.
 好 几 => $2=ຫຼາຍ
 (这|那|前|过|有|了) 几 (clf ANY* end&!question) => $1=ສອງສາມ
+是|成为|当|做 一 个|名|位 (role) => $1
+(只有|只 v?) 一 (clf&!unit&!currency&!duration) => $1=ດຽວ
 
 == zh-lo quantities
+(我们|你们|他们|咱们) num 个 (!NOUN) => $1 @2=ຄົນ+closed
+(closed&movable) 是|要? 多少 钱 => $2+quantity
+多少 钱 ONE 个? clf|人 => $5+closed $3=ລະ+closed $1+quantity   # 多少钱一个
+(!v) 是|要|卖? 多少 钱 => $3=ລາຄາ @2+quantity
 第 ONE 次 => @3+n $2=ທຳອິດ
 第 num clf NOUN => @4+determined $3~4 $1 $2
 第 num clf|NOUN => @3+n $1 $2
@@ -32,10 +38,8 @@ num foreign => $1 @2+quantity+unit
 quantity 半 => @1 $2
 quantity&MEASURE 多 (!adj) => @1 $2=ກວ່າ
 quantity&currency 钱|人民币 => $1
-(!num&!quantity) 基普|美元|泰铢 => ເງິນ @1+n+money
-(!岁) 岁&quantity => ອາຍຸ @1
-每 个? clf|人 (quantity|num|多少钱) => @3+closed $1=ລະ                   # 每天三次
-每 个? clf|人 [v NOUN?] quantity => $4 $3+closed $1=ລະ+closed $5          # 每次吃两片
+基普&clf|美元&clf|泰铢&clf => ເງິນ @1+n+money
+(!adj) 岁&quantity&!determined => ອາຍຸ @1+determined
 每 隔? quantity => $1 @3+pp
 每 次 => $1 @2+time
 
@@ -47,20 +51,26 @@ quantity&!MEASURE&!person HUMAN&n&!determined => @2+determined $1=ຄົນ
 quantity&!MEASURE&!person NOUN&!determined => @2+determined $1~2       # 两个芒果
 num NOUN&!determined => @2+determined $1
 
+== zh-lo predicates
+closed&movable&!已经&!已&!wh [PREVERB* v NOUN?] (quantity) => $2 $1+symbol   # 每次吃两片
+
 == lo-zh words
+n ຕື່ມ? ອີກ|ຕື່ມ [num ~clf] => $1 $4 $3   # ເບຍອີກສອງແກ້ວ
 num % => @1+quantity $2
-num ເປີເຊັນ|ສ່ວນຮ້ອຍ => $1 @2=%+quantity
+num ເປີເຊັນ|ສ່ວນຮ້ອຍ => @1+quantity %
 num -|~|/ num => @1 $2 $3
 num ຫາ|ເຖິງ num (clf) => @1 $2=到 $3
 ຈັກ num&!ພັນ&!ແສນ&!ລ້ານ&!ຮ້ອຍ => $2                                    # ຈັກ 2 ມື້ is "about two days".
-num&!digits num&!digits => @1 $2
 ພັນ&!merged|ຮ້ອຍ&!merged|ລ້ານ&!merged (clf) => 一 @1
 (!num) ~clf&!ເຄິ່ງ|ຄົນ ໜຶ່ງ|ນຶ່ງ|ດຽວ (!clf) => $2=一+num $1+clf          # ໝູ່ຄົນໜຶ່ງ
+ສອງ|ສາມ|ສີ່|ຫ້າ|ຫົກ|ເຈັດ|ແປດ|ຈັກ num&!digits => @1 $2   # ສອງສາມມື້
 (neg ANY*) ຈັກ (clf|ຄົນ) => $1=一
 
 == lo-zh quantities
+ເທື່ອ|ຄັ້ງ|ມື້|ຖ້ຽວ|ອັນ ສຸດທ້າຍ => $2 一 @1+n
+n|clf ຕໍ່ໄປ => $2=下一 个~1 @1+n+determined
 ທີ|ທີ່ num (!clf) => $1=第 @2+det
-ທຳອິດ => $1=第一+det+merged
+ທຳອິດ&!conj => $1=第一+det+merged
 ຊັ້ນ det&merged|num&!wh (!clf) => $2 @1=楼+n+place
 ເທື່ອ|ຄັ້ງ|ມື້|ປີ det&merged => $2 @1+n
 n ~clf det&merged => $3 $2=个~1 @1+determined
@@ -78,8 +88,7 @@ num clf => $1 @2+quantity
 num foreign => $1 @2+quantity+unit
 quantity ເຄິ່ງ => @1 $2
 ຫຼາຍ ~duration|ເທື່ອ|ຄັ້ງ|ຢ່າງ|ແນວ|ຊະນິດ => $1=很多 @2+clf+quantity
-ປະມານ|ເກືອບ|ພຽງ|ພຽງແຕ່ quantity|clock|num => $1 @2
-ຫຼາຍກວ່າ quantity => $1=超过 @2
+ປະມານ|ເກືອບ|ພຽງ|ພຽງແຕ່|ກວ່າ&adv quantity|clock|num => $1 @2
 ເງິນ currency&clf => @2+n+money
 ທຸກ|ທຸກໆ quantity => $1 @2+time
 ຄົນ|ຜູ້ ລະ => $2=每 @1=人+pp+movable
@@ -92,3 +101,4 @@ n&!determined&!money quantity&unit|quantity&container|ຄູ່&quantity|ຊຸ�
 n&!determined quantity&!MEASURE&!person&!ເທື່ອ&!ຄັ້ງ => $2~1 @1+determined    # ໝາກມ່ວງສອງໜ່ວຍ
 (v) n&!determined ເທົ່າໃດ => $2 @1+determined
 n&!determined ໜຶ່ງ|ນຶ່ງ => $2 个~1 @1+determined
+num n&!determined (!quantity) => $1 个~2 @2+determined

@@ -1,1 +1,30 @@
-pub(super) const RULES: super::RuleFile = super::include_rules!("comparison.rules");
+//! Comparisons.
+
+use super::{RuleFile, include_rules};
+
+pub(super) const RULES: RuleFile = include_rules!("comparison.rules");
+
+#[cfg(test)]
+mod tests {
+    use crate::translation::test_support::assert_equivalent;
+
+    #[test]
+    fn moves_the_standard_across_the_adjective() {
+        assert_equivalent("鱼比鸡蛋贵", "ປາແພງກວ່າໄຂ່ໄກ່");
+    }
+
+    #[test]
+    fn keeps_the_difference_last() {
+        assert_equivalent("他比我高5厘米", "ລາວສູງກວ່າຂ້ອຍ 5 ຊັງຕີແມັດ");
+    }
+
+    #[test]
+    fn translates_a_negative_comparison() {
+        assert_equivalent("他没有我高", "ລາວບໍ່ສູງເທົ່າຂ້ອຍ");
+    }
+
+    #[test]
+    fn translates_equality() {
+        assert_equivalent("他跟我一样高", "ລາວສູງຄືກັບຂ້ອຍ");
+    }
+}

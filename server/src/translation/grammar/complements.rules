@@ -1,12 +1,13 @@
 # What follows a verb: results, directions, manner and a second object.
 
-RESULT = 到|完|好|懂|见|清|清楚|开|动|起|下|上|住|着|了|出|出来|起来|进|进去|掉|惯|及
-GIVING = 给|送|还|递
 
 == zh-lo words
-v 一|了? same => $1 ເບິ່ງ+closed+movable                                # 试一试
-看|等|休息|坐|聊|走|玩 closed&movable => $1 $2=
-v closed&movable => @1 $2
+唱歌|跳舞|说话|开车|做饭|做菜|写字|画画|跑步|游泳|走路|睡觉|吃饭 唱|跳|说|开|做|写|画|跑|游|走|睡|吃 得 => $1 $3
+长 得 => $2=+adv
+(穿|戴) 着 => $1=+symbol
+(v) 点|点儿|些 (什么) => $1=+symbol
+看|等|休息|坐|聊|走|玩|谢 一|了? same => $1
+v 一|了? same => @1 ເບິ່ງ   # 试一试
 v&!是&!有 不 了|起|动|到|着|下|上|住|开|出|出来|掉|进|进去|起来|惯 => $2 $3=ໄດ້+aux+ability $1   # 去不了
 v&!是&!有 得 了|起|动|到|着|下|上|住|开|惯 => $3=ໄດ້+aux+ability $1
 ability (找) => $1=ເຫັນ
@@ -29,21 +30,28 @@ v|adj 起来 => @1 $2=ຂຶ້ນ
 v&!是&!要&!mental 成 => @1 $2=ເປັນ
 拿|带|搬|取|开|偷|抢|运|拉|送 走 => @1 $2=ໄປ
 v&!是&!要&!mental 过来 => @1 $2=ມາ
-(PERSONAL|adv|START|time) 得 (v|prep|adv&!degree) => $1=ຕ້ອງ+aux
+(PERSONAL|adv|START|time) 得&part (v|prep|adv&!degree) => $1=ຕ້ອງ+aux
 v OBJECT same 得 => $1 $2 $4
 (v|OBJECT) 得&part (degree* neg? 好|不错) => $1=ໄດ້+v
 (v|OBJECT) 得&part (!多) => $1=+v
 (adj) 得&part (!多&!很) => $1=ຈົນ+v
 adj 得 很 => $3 $1
+请 [num -|到? num? 个? duration] 的? 假 => $1=ຂໍລາພັກ+v $2   # 请两天假
+
+== zh-lo prepositions
+(!v|要|mental) 给 HUMAN NOMINAL&!HUMAN|quantity (FINAL|conj|closed) => ເອົາ+v $3 $1=ໃຫ້+v $2   # 给我一杯水
 
 == zh-lo predicates
-v closed&movable OBJECT+ => $1 $3 $2+adj
+v 好&movable OBJECT+ => $1 $3 $2+adj
 v 完 OBJECT+ => $1 $3 $2=ແລ້ວ+closed                                  # 吃完饭
 body&n [PREVERB|degree*] 疼|痛|痒|麻 => $2 $3 $1                       # 肚子很疼
-(!v|要|mental) 给 HUMAN NOMINAL&!HUMAN|quantity (FINAL|conj|closed) => ເອົາ+v $3 $1=ໃຫ້+v $2   # 给我一杯水
-(!v) 给 了 HUMAN NOMINAL|quantity => ເອົາ+v $4 $1=ໃຫ້+v $3
-v 给 HUMAN NOMINAL&!HUMAN|quantity => $1 $4 $2 $3
-去|来|回 LOCATION&!located&n (v) => $1 $2
+v&!是&!要&!mental 给 HUMAN NOMINAL&!HUMAN|quantity => $1 $4 $2 $3
+(搬|送|拿|带|运|拉|寄|开|抬|转|汇|发|打|快|start|aux OBJECT*) 到 LOCATION 去 => $1=ໄປ $2
+(搬|送|拿|带|运|拉|寄|开|抬|转|汇|发|打 OBJECT*) 到 (NOMINAL) => $1=ໄປ
+(HUMAN) language|NOUN&!HUMAN&!body v (得) => $2 $1   # 她老挝语说得很好
+去|来|到 LOCATION&NOMINAL&!wh [v&!是&!有&!要&!需要&!neg&!mental&!motion OBJECT*] (FINAL) => $1 $3 ຢູ່+v $2   # 去市场买菜
+去|来|到 哪里|哪儿|哪 [v&!motion OBJECT*] => $1 $3 ຢູ່+v $2
+提前 DURATION => @1 $2
 
 == lo-zh words
 ຊອກ|ຫາ|ຊອກຫາ [OBJECT*] ບໍ່ ເຫັນ|ພົບ|ພໍ້ => $1=找 $3=不+v $4=到+v $2
@@ -69,3 +77,8 @@ v ໄວ້ (prep|LOCATION) => $1 $2=在+v
 == lo-zh predicates
 [PREVERB*] ເຈັບ|ປວດ|ຄັນ body => $3 $1 $2+adj                           # ເຈັບຂາ
 ເຈັບ&adj|ປວດ&adj => $1=疼+adj
+ໄປທ່ຽວ|ໄປຫຼິ້ນ LOCATION|nature|name => 去+v $2 $1=玩
+ມາທ່ຽວ|ມາຫຼິ້ນ LOCATION|nature|name => 来+v $2 $1=玩
+ກັບມາ|ກັບໄປ (LOCATION) => $1=回
+v&!ເອົາ&!motion&!mental&!ມີ NOUN ໃສ່&v object|document|machine|vehicle => 把 $2 $1 $3=在+v $4 里
+(speech|v OBJECT*) ໃຫ້ ຟັງ|ເບິ່ງ|ກິນ (FINAL) => $1=给+closed 我+pron $2

@@ -1,1 +1,30 @@
-pub(super) const RULES: super::RuleFile = super::include_rules!("conjunctions.rules");
+//! Coordination, paired conjunctions and reported speech.
+
+use super::{RuleFile, include_rules};
+
+pub(super) const RULES: RuleFile = include_rules!("conjunctions.rules");
+
+#[cfg(test)]
+mod tests {
+    use crate::translation::test_support::{assert_equivalent, assert_lao};
+
+    #[test]
+    fn translates_both_and() {
+        assert_equivalent("鱼又大又贵", "ປາທັງໃຫຍ່ທັງແພງ");
+    }
+
+    #[test]
+    fn introduces_a_lao_report_with_wa() {
+        assert_equivalent("我知道他喜欢猫", "ຂ້ອຍຮູ້ວ່າລາວມັກແມວ");
+    }
+
+    #[test]
+    fn moves_a_final_condition_marker_to_the_start() {
+        assert_lao("下雨的话", "ຖ້າຝົນຕົກ");
+    }
+
+    #[test]
+    fn uses_haishi_in_a_question() {
+        assert_equivalent("你买鱼还是猫？", "ເຈົ້າຊື້ປາ ຫຼື ແມວ?");
+    }
+}

@@ -1,9 +1,12 @@
 # 是 is ແມ່ນ for identity, ເປັນ for a role, and nothing in 是…的.
 
 == zh-lo predicates
+(密码|号码|电话号码|手机号|电话|号|地址) 是 多少 => $1 $2=ຫຍັງ
+是 什么 做 的 => $3 ດ້ວຍ $2
+是 LOCATION&NOMINAL v 的 (FINAL) => $3 ຢູ່+v $2
 (!neg) 是 [ADJUNCT|time|PREVERB* v|adj TAIL*] 的 (FINAL) => $2          # 我是坐车来的
 (neg) 是 [ADJUNCT|time* v TAIL*] 的 (FINAL) => $1=ໄດ້+aux $2
-(HUMAN PREVERB&!neg*) 是 (role|人&!determined|朋友) => $1=ເປັນ            # 我是医生
+(HUMAN PREVERB&!neg*) 是 (role|n&person&!determined) => $1=ເປັນ            # 我是医生
 (!neg) 是 (v|adj|pp|prep|aux|多少|多少钱) => $1=+adv
 
 == lo-zh predicates
@@ -11,7 +14,7 @@
 ເປັນ (symptom) => $1=有
 (ຢາກ|ຊິ|ຈະ|ເຮັດວຽກ|ມາ|ໄປ) ເປັນ (role) => $1=当
 (ປ່ຽນ|ແລກ|ແປ|ແບ່ງ|ຕັດ OBJECT*) ເປັນ => $1=成
-(NOMINAL) ຄື (NOMINAL|quantity|v) => $1=是
+(NOMINAL) ຄື&v (NOMINAL|quantity|v) => $1=是
 (NOMINAL) ຂອງ&movable (FINAL) => 是+v $1                              # ປຶ້ມນີ້ຂອງໃຜ
 ລາຄາ ເທົ່າໃດ|ທໍ່ໃດ => $2=多少钱
 (GOODS&!money&!document|ອັນນີ້|ອັນນັ້ນ|pp&movable|ທັງໝົດ) ເທົ່າໃດ (FINAL) => $1=多少钱

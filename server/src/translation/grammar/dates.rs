@@ -1,1 +1,35 @@
-pub(super) const RULES: super::RuleFile = super::include_rules!("dates.rules");
+//! Dates and times of day.
+
+use super::{RuleFile, include_rules};
+
+pub(super) const RULES: RuleFile = include_rules!("dates.rules");
+
+#[cfg(test)]
+mod tests {
+    use crate::translation::test_support::{assert_equivalent, assert_lao};
+
+    #[test]
+    fn reverses_a_date() {
+        assert_equivalent("2027年3月15号", "ວັນທີ 15 ເດືອນ 3 ປີ 2027");
+    }
+
+    #[test]
+    fn reverses_the_hour_and_the_part_of_the_day() {
+        assert_equivalent("早上7点半", "7 ໂມງເຄິ່ງເຊົ້າ");
+    }
+
+    #[test]
+    fn moves_a_time_of_day_across_the_verb_phrase() {
+        assert_equivalent("他8点吃饭", "ລາວກິນເຂົ້າ 8 ໂມງ");
+    }
+
+    #[test]
+    fn reads_yidian_after_a_part_of_the_day_as_an_hour() {
+        assert_lao("下午一点", "ບ່າຍໜຶ່ງໂມງ");
+    }
+
+    #[test]
+    fn tells_a_duration_from_a_month() {
+        assert_equivalent("3个月", "3 ເດືອນ");
+    }
+}

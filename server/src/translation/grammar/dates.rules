@@ -5,6 +5,8 @@ DAY_PART = 早上|上午|中午|下午|晚上|凌晨|早晨|傍晚|夜里|半夜
 WEEKDAY = 星期一|星期二|星期三|星期四|星期五|星期六|星期天|星期日|周一|周二|周三|周四|周五|周六|周日|周末
 LAO_PERIOD = ເດືອນ|ອາທິດ|ເທື່ອ|ຄັ້ງ|ພາກຮຽນ|ສະຖານີ|ຖ້ຽວ
 LAO_DAY_PART = ຕອນເຊົ້າ|ຕອນສວາຍ|ຕອນທ່ຽງ|ຕອນບ່າຍ|ຕອນແລງ|ຕອນຄ່ຳ|ກາງຄືນ|ຕອນກາງຄືນ
+MONTH = ມັງກອນ|ກຸມພາ|ມີນາ|ເມສາ|ພຶດສະພາ|ມິຖຸນາ|ກໍລະກົດ|ສິງຫາ|ກັນຍາ|ຕຸລາ|ພະຈິກ|ທັນວາ
+MONTH_NAME = 一月|二月|三月|四月|五月|六月|七月|八月|九月|十月|十一月|十二月
 
 == zh-lo words
 (DAY_PART) 一点 => $1=ໜຶ່ງໂມງ+time+clock
@@ -24,34 +26,42 @@ clock num (!clf) => @1 $2
 上 个? WEEKDAY => @3 $1=ແລ້ວ
 这个|这|本 WEEKDAY => @2 $1=ນີ້
 星期|周|礼拜 几 => @1=ວັນ+time $2=ຫຍັງ
+几 月 几 号|日 => @4=ວັນທີ+time $3=ເທົ່າໃດ $2 $1=ໃດ
 num 月|月份 num 号|日 => @4=ວັນທີ+time $3 $2=ເດືອນ $1                    # 5月3日
 几 月|月份 => @2=ເດືອນ+time $1=ໃດ
 num 月|月份 => @2=ເດືອນ+time $1
 year 年 => @2+time $1
 几 号 (!NOUN) => @2=ວັນທີ+time $1=ເທົ່າໃດ
 num 号|日 (!NOUN) => @2=ວັນທີ+time $1
-每 个? 天|月|年|周|星期|晚|DAY_PART|WEEKDAY (!num&!工资&!租金&!房租) => $1 @3+time+determined
+每 个? clf|人 (num|最多|最少|至少|大约|不) => @3+closed+movable $1=ລະ   # 每天三次
+每 个? clf|人 (PREVERB* v|money num 个? MEASURE&!点&!container|次|片|粒|顿|班|勺) => @3+closed+movable $1=ລະ
+ONE 个? clf&!点|人 (多少|num currency|次|片|粒|钱|END) => @3+closed+movable $1=ລະ   # 一公斤多少钱
+ONE 个? duration|次 (PREVERB* v num 个? 次|片|粒|小时|currency|钱) => @3+closed+movable $1=ລະ
+每 个? 天|月|年|周|星期|晚|DAY_PART|WEEKDAY => $1 @3+time+determined
 
 == zh-lo times
+MONTH_NAME&!一月 => ເດືອນ @1
 早上|上午|早晨|凌晨 clock => @2 $1=ເຊົ້າ                                  # 早上七点
 晚上|傍晚 clock => @2 $1=ແລງ
 下午 clock => $1=ບ່າຍ @2
 天&determined 早上|上午|早晨 => @1=ເຊົ້າ
 天&determined 晚上 => @1=ແລງ
 time clock => $1 $2
-年&time 的? 月&time|号&time|日&time|月份&time => @3 $1                    # 2026年5月
-今年|明年|去年|月&time 的? 月&time|号&time|日&time|月份&time => @3 $1
+今年|明年|去年|年&time|月&time|这个月|下个月|上个月|MONTH_NAME 的? 月&time|号&time|日&time|月份&time|MONTH_NAME => @3 $1
 time&!clock 的? time&!clock => @1 $3
 time|quantity 左右 => $2=ປະມານ @1
 大约|大概|约|差不多 clock|quantity => $1=ປະມານ @2
 
 == zh-lo predicates
-(start|conj) NOMINAL time&!clock&!wh&!determined (ANY* PREDICATE) => $2 $1     # 我明天去
+(start|conj|closed) HUMAN time&!clock&!wh&!determined&!天天 (ANY* PREDICATE) => $2 $1     # 我明天去
 (start|conj) time NOMINAL time&!clock&!wh (ANY* PREDICATE) => $1 $3 $2
 clock|time&wh (PREVERB|ADJUNCT* v&!是|ability) => $1+pp
 (NOMINAL) time&determined (PREVERB|ADJUNCT* v) => $1+pp
+(aux|mental) time&!wh (PREVERB|ADJUNCT* v) => $1+pp
+(NOMINAL&!HUMAN|是) time&merged&!wh (PREVERB|ADJUNCT* v&!是) => $1+pp
 
 == lo-zh words
+ເດືອນ MONTH => $2
 num ໂມງ => $1 @2=点+time+clock
 clock&digits ໂມງ => $1
 clock ເຄິ່ງ => @1 $2
@@ -82,12 +92,15 @@ time&!clock ໜ້າ => $2=下 @1
 ທຸກ|ທຸກໆ|ແຕ່ລະ ແລງ|ຄືນ => $1=每天 @2=晚上+time
 ທຸກ|ທຸກໆ|ແຕ່ລະ ເດືອນ|ອາທິດ|time => $1=每个 @2+time
 ທຸກ|ທຸກໆ|ແຕ່ລະ ມື້|ວັນ|ປີ => $1=每 @2+time
+ປີ ທີ? num&!year&!ໜຶ່ງ&!wh (!clf) => $3 @1=年级+n
 
 == lo-zh times
+clock -|~ clock => @1 $2 $3
 ວັນທີ&time time&!clock&!LAO_DAY_PART => $2 @1                         # ວັນທີ 3 ເດືອນ 5
 time&!clock year => $2 年 @1
 time ປີ&time|ປີນີ້|ປີໜ້າ|ປີກາຍ|ອາທິດ&time => $2 @1
 clock|LAO_DAY_PART ຂອງ? time&!clock => $3 @1
+time ທຸກມື້ => $2 @1
 time time => $1 @2
 time&!merged ນີ້ => $2=这个 @1
 ໃນ|ເມື່ອ|ຕອນ|ເວລາ|ຍາມ time => $2

@@ -9,13 +9,17 @@ A_LITTLE = 一点|一点儿|点|点儿|一些|些
 (!degree&!不&!num&!clf) 多 (v&!了&!~n) => $1=ຫຼາຍໆ+adv+manner            # 多喝水
 (!degree&!不) 少 (v) => $1=ໜ້ອຍໆ+adv+manner
 
+== zh-lo words
+有点|有点儿 NOUN => $1=ມີ+v $2 ໜ້ອຍໜຶ່ງ+adj
+(v) 点&clf|点儿 (!NOUN) => $1=ແດ່+part
+
 == zh-lo adjectives
 很|非常 多 => $2
 adj same 的|地? => @1 ໆ                                               # 慢慢
 快|慢|早|晚|小心|轻 A_LITTLE (v) => @1+adv+manner ໆ $2=ແດ່                # 快点走
 快|慢 (v&!了 !了) => @1+adv+manner ໆ
-太 adj 了 => @2 $1+movable
-(start|NOMINAL) 好&merged|棒&merged|好吃&merged|漂亮&merged|美&merged|高兴&merged (end) => $1
+太 好|棒|好吃|漂亮|美|高兴|开心|可爱|好看|厉害|好玩 了 => @2 $1=ຫຼາຍ
+太 adj 了 => @2 $1
 DEGREE&!A_LITTLE adj => @2 $1                                         # 很贵
 DEGREE&!A_LITTLE 不 adj => $2 @3 $1
 DEGREE&!A_LITTLE adj => @2 $1
@@ -28,15 +32,25 @@ DEGREE&!A_LITTLE [PREVERB* v TAIL*] => $2 $1                          # 很喜�
 == lo-zh senses
 ຫຼາຍ => $1=很+adv+degree
 (start|prep|conj|ມີ) ຫຼາຍ (n) => $1=很多+det+movable
-(ບໍ່|ຢ່າ v? NOUN?) ຫຼາຍ (DEGREE) => $1=多+adj
+(ຢ່າ v NOUN?) ຫຼາຍ (FINAL) => $1=太多+adj+merged
 (n|v&!mental) ຫຼາຍ (DEGREE|ກວ່າ|ຂຶ້ນ) => $1=多+adj
 (ບໍ່) ຫຼາຍ => $1=多+adj
+ຫຼາຍໆ (clf|n) => $1=很多+det+movable
+ຫຼາຍ (clf) => $1=很多+det+movable
+ຫຼາຍ|ຫຼາຍໆ (ຄົນ|ບ່ອນ|ແບບ|ສີ|ປະເທດ) => $1=很多+det+movable
+
+== lo-zh words
+(ມີ|ຂາຍ|ຊື້|ເຫັນ) n adj ຫຼາຍ (FINAL) => $3=很多 $2 的 @1+determined   # ມີຕຶກສູງຫຼາຍ
 
 == lo-zh adjectives
+(mental ANY*) ຫຼາຍ ທີ່ສຸດ => $2
 det&movable n => $1 @2
+n det&movable clf&!duration|ຄົນ => $2 $3= @1+determined
+det&movable clf => $1 @2+quantity
 adj ດີ (FINAL|conj) => $2=很 @1+degree                                 # ແຊບດີ
 adj ໂພດ|ເກີນໄປ ແລ້ວ? => $2 @1+degree 了
-(v|start) adj ໜ້ອຍໜຶ່ງ|ແດ່ => @1+degree $2=一点
+(v|aux|ໃຫ້) adj ໜ້ອຍໜຶ່ງ|ແດ່ => @1+degree $2=一点
+(start) adj ແດ່ => @1+degree $2=一点
 ບໍ່ adj ໜ້ອຍໜຶ່ງ => $3=有点 $1 @2+degree
 adj ໜ້ອຍໜຶ່ງ => $2=有点 @1+degree
 adj ຫຼາຍ ແທ້|ແທ້ໆ|ອີ່ຫຼີ => $3=真的 $2 @1+degree
@@ -46,9 +60,17 @@ adj&!degree DEGREE => $2 @1+degree                                    # ແພ�
 == lo-zh predicates
 adj&!degree ໜ້ອຍໜຶ່ງ => $2=有点 @1
 adj&!degree DEGREE => $2 @1
-[mental|ຢາກ|ຂອບໃຈ|symptom&v TAIL*] DEGREE&!ໜ້ອຍໜຶ່ງ => $2+closed $1       # ມັກອາຫານລາວຫຼາຍ
+[mental|ຢາກ|ຂອບໃຈ TAIL&!ມີ*] DEGREE&!ໜ້ອຍໜຶ່ງ => $2+closed $1       # ມັກອາຫານລາວຫຼາຍ
+ເຈັບ|ປວດ DEGREE => $2 @1
+symptom&v ຫຼາຍ|ຫຼາຍໆ|ແຮງ => @1 $2=得厉害
 symptom&v ໜ້ອຍໜຶ່ງ => $2=有点 $1
 (v) n ຫຼາຍ|ຫຼາຍໆ => $2=很多 @1                                         # ມີຄົນຫຼາຍ
 (v) n ໜ້ອຍໜຶ່ງ|ໜ້ອຍດຽວ => $2 @1
+[v pron|name] ຫຼາຍ&adv|ຫຼາຍໆ&adv => $2+closed $1
 (n|v) ຫຼາຍ&adv|ຫຼາຍໆ&adv => $1=很多+adj
+ຂໍໂທດ ຫຼາຍ&adv|ຫຼາຍໆ&adv => $2=非常 $1
 [PREVERB* v OBJECT*] ແທ້|ແທ້ໆ|ອີ່ຫຼີ => $2=真的+closed $1
+
+== lo-zh particles
+ຫຼາຍ&adv|ຫຼາຍໆ&adv (FINAL) => $1=很多
+ໂພດ&adv|ເກີນໄປ&adv (FINAL) => $1=太多了

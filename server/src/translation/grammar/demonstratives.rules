@@ -3,6 +3,12 @@
 DEMONSTRATIVE = 这|那|哪
 LAO_DEMONSTRATIVE = ນີ້&det|ນັ້ນ&det|ໃດ
 
+== zh-lo words
+DEMONSTRATIVE 一 (clf) => $1
+下 一 clf NOUN => @4+determined $3~4 $1=ຕໍ່ໄປ
+下 一 clf|NOUN => @3+n $1=ຕໍ່ໄປ
+另|另外 一 clf NOUN => @4+determined $1=ອີກ $3~4 $2
+
 == zh-lo quantities
 这个|那个|哪个 (adj|degree* 的? NOUN) => $1+det
 这个&det => $1=ນີ້
@@ -25,6 +31,7 @@ det NOUN => @2+determined $1
 这些 => $1=ສິ່ງເຫຼົ່ານີ້
 别的|其他 => $1=ອັນອື່ນ
 det (!PREDICATE&!prep|是|有|adj|aux) => $1+pron
+多&adj|不少|许多|好多 的? NOUN => @3+determined $1
 
 == lo-zh determiners
 n ຄົນ|ຜູ້ LAO_DEMONSTRATIVE => $3 $2=个 @1+determined
@@ -33,7 +40,8 @@ n clf&!duration LAO_DEMONSTRATIVE => $3 $2~1 @1+determined               # ປ�
 n ອັນນີ້ => $2=这 个~1 @1+determined
 n ແບບນີ້|ແນວນີ້ => $2=这种 @1+determined
 n&determined|quantity LAO_DEMONSTRATIVE => $2 @1
-n LAO_DEMONSTRATIVE => $2 个~1 @1+determined                            # ຫ້ອງນີ້
+medicine|food|drink LAO_DEMONSTRATIVE => $2 个 @1+determined
+n LAO_DEMONSTRATIVE => $2 个~1 @1+determined                             # ຫ້ອງນີ້
 ໂຕ|ຕົວ|ຜູ້ LAO_DEMONSTRATIVE => $2 @1=个+pron
 duration&clf|ເທື່ອ|ຄັ້ງ LAO_DEMONSTRATIVE => $2 @1+time
 clf LAO_DEMONSTRATIVE => $2 @1+pron

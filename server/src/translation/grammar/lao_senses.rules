@@ -7,22 +7,22 @@ SUBJECT_START = start|conj|time|adv&sentence
 (START) ແມ່ນ|ເຈົ້າ|ໂດຍ (END) => $1=是的+intj
 
 # ລາວ is "he" or "Laos".
-(EDIBLE|ຄົນ|ເພງ|ເງິນ|ວັດທະນະທຳ|ລັດຖະບານ|ປະຊາຊົນ|ປີໃໝ່|ສາວ|ໜັງສື|ຊາວ|ປະເພນີ|ປະຫວັດສາດ|ເສດຖະກິດ|ກຳມະກອນ|ແຮງງານ|ນັກສຶກສາ|ສິນຄ້າ|ເມືອງ|ແບບ) ລາວ (!PREVERB&!mental) => $1=老挝+name+country
+(EDIBLE|ຄົນ|ເພງ|ເງິນ|ວັດທະນະທຳ|ລັດຖະບານ|ປະຊາຊົນ|ປີໃໝ່|ສາວ|ໜັງສື|ຊາວ|ປະເພນີ|ປະຫວັດສາດ|ເສດຖະກິດ|ກຳມະກອນ|ແຮງງານ|ນັກສຶກສາ|ສິນຄ້າ|ເມືອງ|ແບບ|ຜູ້ຊາຍ|ຜູ້ຍິງ|ແມ່ຍິງ|ວັນນະຄະດີ|ນັກຮຽນ|ຕົວໜັງສື|ດົນຕີ|ໜັງສືພິມ|ສະຖານທູດ|ຮ້ານອາຫານ) ລາວ => $1=老挝+name+country
 (ໄປ|ມາ|ຢູ່|ຮອດ|ທ່ຽວ|ໄປທ່ຽວ|ໃນ|ມາຈາກ|ເຂົ້າ|ທົ່ວ|ມາຮອດ|ອອກຈາກ|ແຫ່ງ) ລາວ => $1=老挝+name+country
 (loc|nature|ນະຄອນຫຼວງ|ພາກເໜືອ|ພາກໃຕ້|ເສດຖະກິດ|ວັດທະນະທຳ|ປະເພນີ|ອາກາດ ຂອງ) ລາວ => $1=老挝+name+country
 (country conj|-|ກັບ) ລາວ => $1=老挝+name+country
-ລາວ (conj|-|ກັບ? country) => $1=老挝+name+country
+ລາວ (conj|-? country) => $1=老挝+name+country
 
 # ຖືກ is "cheap", "correct" or the passive marker.
 ຖືກ => $1=对+adj
 (GOODS|ລາຄາ|ເຄື່ອງ|ອັນນີ້|ອັນນັ້ນ|ອັນ|ອັນໃດ|ຂາຍ|ຊື້|ຮ້ານ|ຫ້ອງ|ໂຮງແຮມ|ແຊບ|ຕະຫຼາດ ANY*) ຖືກ => $1=便宜+adj
 ຖືກ (ກວ່າ|ຫຼາຍ|ທີ່ສຸດ|ແທ້) => $1=便宜+adj
-ຖືກ (NOMINAL* v) => $1=被+closed
+ຖືກ (NOMINAL* ~v|ຮ້າຍ) => $1=被+closed
 
 # ຄືນ is "night", "give back" or "again".
-(v OBJECT*) ຄືນ => $1=回+v
+(v&!ມາ&!ໄປ OBJECT*) ຄືນ => $1=回+v
 (speech|ກວດ|ເຮັດ|ຂຽນ|ນັບ|ອ່ານ|ໄລ່ OBJECT*) ຄືນ => $1=重新+adv+manner
-(ເອົາ|ສົ່ງ|aux OBJECT*) ຄືນ => $1=还+v
+(ເອົາ|ສົ່ງ|aux OBJECT|ມາ|ໄປ*) ຄືນ => $1=还+v
 ຄືນ (GOODS|ຫ້ອງ) => $1=退+v
 (num|ທຸກ) ຄືນ => $1=晚+clf+duration
 ຄືນ (ລະ|ໜຶ່ງ|ດຽວ) => $1=晚+clf+duration
@@ -33,6 +33,7 @@ SUBJECT_START = start|conj|time|adv&sentence
 
 # ເຂົ້າ is "rice" or "enter".
 ເຂົ້າ (LOCATION|ໄປ|ມາ|ໄດ້|ບໍ່ໄດ້) => $1=进+v+motion
+(start|HUMAN|motion) ເຂົ້າ (v&!ໝົດ&!neg|abstract|event|organization) => $1=进+v+motion
 (ກິນ|ແຕ່ງ|ຫຸງ|ຕື່ມ|ເອົາ|ຂໍ) ເຂົ້າ => $1=饭+n+food
 (ປູກ|ກ່ຽວ) ເຂົ້າ => $1=水稻+n+plant
 (ຊື້|ຂາຍ|ລາຄາ|ສົ່ງອອກ) ເຂົ້າ => $1=大米+n+food
@@ -40,8 +41,10 @@ SUBJECT_START = start|conj|time|adv&sentence
 # ກັບ is "with", "return" or a box.
 (SUBJECT_START|PREVERB|PERSONAL|ເດີນທາງ|ບິນ|ສົ່ງ) ກັບ (LOCATION) => $1=回+v+motion
 (!num) ກັບ (FINAL|time|adv|ກ່ອນ|ໄດ້|ຈັກ|ມື້|ວັນທີ|adj) => $1=回去+v+motion
-(SUBJECT_START NOMINAL+) ກັບ&prep (NOMINAL) => $1=和+conj
+(SUBJECT_START NOMINAL|det|clf+) ກັບ&prep (NOMINAL) => $1=和+conj
 (GOODS num? clf?) ກັບ&prep (GOODS) => $1=和+conj
+(num) ກັບ (NOMINAL) => $1=和+conj
+(time) ກັບ (time) => $1=和+conj
 ນຳ (!NOMINAL) => $1=也+adv+manner
 (SUBJECT_START|PREVERB|ໄດ້) ນຳ (NOMINAL) => $1=带+v
 
@@ -56,14 +59,14 @@ SUBJECT_START = start|conj|time|adv&sentence
 (v) ແຕ່&conj (NOUN|num clf? FINAL|ເທົ່ານັ້ນ) => $1=只+adv+manner
 (time|num|clf|LOCATION|ນີ້) ຫາ|ເຖິງ (time|num|LOCATION|ວັນທີ) => $1=到+prep
 (SUBJECT_START) ເຖິງ (ANY* ແຕ່|ກໍ|ກໍ່) => $1=虽然+conj
-(start) ຄັນ (PERSONAL|PREVERB|v) => $1=如果+conj
 (start) ພໍ (PERSONAL? v) => $1=一+adv
 
+(start|conj|time) ຄັນ (PERSONAL|PREVERB|v) => $1=如果+conj
 # ຢູ່ is "at", "stay" or the continuous aspect.
-ຢູ່ (NOMINAL|loc|ນີ້|ນັ້ນ|~loc) => $1=在+prep
-ຢູ່ (!NOMINAL&!~loc&!det) => $1=在+v
+ຢູ່ => $1=在+v
+ຢູ່ (NOMINAL|~loc|ນີ້|ນັ້ນ|ຊັ້ນ|ໃກ້|ເບື້ອງ) => $1=在+prep
 ຢູ່ (ກັບ|ນຳ|ນຳກັນ|ຄົນດຽວ|num|ດົນ|ດົນປານໃດ|ໄດ້) => $1=住+v
-(ຢູ່|ມາ|ໄປ|ຈາກ|ແຕ່|ຮອດ|ໄວ້|ໃກ້|ແຖວ) ນີ້ => $1=这里+pron+place
+(ຢູ່|ມາ|ໄປ|ຈາກ|ແຕ່|ຮອດ|ໄວ້|ໃກ້|ແຖວ|ຈອດ|ນັ່ງ|ລົງ|ວາງ|ໃສ່) ນີ້ => $1=这里+pron+place
 (ຢູ່|ມາ|ໄປ|ຮອດ|ໄວ້|ໃກ້|ແຖວ) ນັ້ນ => $1=那里+pron+place
 
 # Position words that are also nouns or adjectives
@@ -104,3 +107,77 @@ SUBJECT_START = start|conj|time|adv&sentence
 (!num&!det&!n) ໂມງ => $1=手表+n+object
 (v) ຂອງ (FINAL|v|prep) => $1=东西+n+object
 (neg ANY*) ດອກ (end) => $1=+part
+(PREVERB|ອັນນີ້|start) ຫຼຸດ (ໃຫ້|ໄດ້|ບໍ່ໄດ້|ແດ່|ອີກ) => $1=便宜
+ບອກ (ວ່າ) => $1=说
+(ລົມ|ຝົນ|ຝົນຕົກ|ແດດ|ສຽງ !NOUN*) ແຮງ|ໜັກ|ດັງ => $1=大+adj
+(ຝົນ|ຫິມະ !NOUN*) ຕົກ => $1=下
+(ເປີດ|ມອດ|ປິດ|ໄຕ້) ໄຟ => $1=灯
+(ເຮັດວຽກ|ວຽກ det?) ໜັກ => $1=辛苦
+(ເຊົ່າ|ຊື້|ຂາຍ|ປຸກ|ສ້າງ) ເຮືອນ => $1=房子
+ເຮືອນ (ທີ່|ຫຼັງ|adj) => $1=房子
+(ເຮືອນ|ຕຶກ|ອາຄານ) ຫຼັງ (!LOCATION) => $1+clf
+(ເບີ|ຮັບ|ໄດ້ຮັບ|ຕູ້|ລົມ) ໂທລະສັບ => $1=电话
+(ຂໍ|ຢຸດ) ພັກ => $1=休息
+ເມົາ (vehicle) => $1=晕+v
+(vehicle ANY?) ແລ່ນ => $1=行驶
+ແລ່ນ (adj|motion|ໄດ້|ໜີ|num) => $1=跑
+ຕໍ່ (!NOMINAL&!clf&!time) => $1=继续+adv+manner
+(PREVERB|start|ໄປ|ມາ) ຕໍ່ (document) => $1=续+v
+(ANY) ລະ|ດ້ວຍ (END) => $1=+part
+(ຍັງ|ຍັງບໍ່ທັນ|ບໍ່ທັນ ANY*) ເທື່ອ (FINAL) => $1=+part
+(num|ໜຶ່ງ) ເທື່ອ => $1=次+clf
+(ຢາກ) ເປັນຫຍັງ => $1=当什么+v
+(HUMAN) ເປັນຫຍັງ (FINAL|ບໍ່) => $1=怎么了+v
+ທັງໝົດ (num|ເທົ່າໃດ|ມີ|ແມ່ນ|ລາຄາ) => $1=一共+adv
+(start) ທຳອິດ => $1=首先+conj
+(start) ສຸດທ້າຍ => $1+conj
+(ກິນ|ທາ) ເບີ => $1=黄油
+(clothing|start|ມີ|ເອົາ|ໃສ່) ເບີ (ໃຫຍ່|ນ້ອຍ) => $1=号
+(ໃສ່|ນຸ່ງ) ສູດ => $1=西装
+(tool) ບາດ => $1=划伤
+(ໄປ|ມາ) ເອົາ (NOUN) => $1=取
+(ໄປ|ມາ|aux) ຂໍໂທດ => $1=道歉
+(ເບິ່ງ) ດຸ => $1=+part
+ແກ້ (clothing) => $1=脱
+(clothing ANY*) ຂາດ => $1=破
+(ບ່ອນ|ຫ້ອງ|ໄຟ) ແຈ້ງ => $1=亮
+(ສາຍຄໍ|ແຫວນ|ຕຸ້ມຫູ|ກ້ອງແຂນ|ສາຍແຂນ|ຫຼຽນ|ເຄື່ອງ) ເງິນ => $1=银
+ຄຳ (ວ່າ|ນີ້|ນັ້ນ|ໃດ) => $1=词+n
+ບ້ານ (unknown|name|ໃດ) => $1=村
+(ໜັງ|ລະຄອນ|ນິທານ) ເລື່ອງ => $1+clf
+(drink ANY*) ກິນ (!food) => $1=喝
+(ຢູ່|ກິນ|ຫຼິ້ນ|ເວົ້າ|ເຫັນ|ຮັບ|ຂາຍ|ເຫຼືອ|ເອົາ) ແຕ່&conj (NOUN|num) => $1=只+adv+manner
+ເກັ່ງ (NOUN) => $1=擅长+v
+ຟ້າວ (v) => $1=赶快+adv
+ຖ້ວຍ|ຈອກ|ຈານ|ຖົງ|ກ່ອງ (clf&!MEASURE) => $1+n
+(ເຈົ້າ|ຂ້ອຍ|HUMAN) ສະບາຍດີ (ບໍ່|ຢູ່) => $1=好+adj
+(ຂ້ອຍ|kin|ລາວ|ເພິ່ນ|ກໍ|ທຸກຄົນ) ສະບາຍດີ (!ບໍ່) => $1=很好+adj+merged
+(ຂຽນ|ເວົ້າ OBJECT*) ເປັນ (language) => $1=用+prep
+(ສົ່ງ|ຂຽນ|ໂອນ OBJECT*) ຫາ (HUMAN) => $1=给+v
+ສົ່ງ (ອີເມວ|ຂໍ້ຄວາມ|ຮູບ|ຂໍ້ມູນ|ໄຟລ໌) => $1=发
+ສົ່ງ (ຈົດໝາຍ|ພັດສະດຸ|ເງິນ) => $1=寄
+ຈັດ (ງານ|event) => $1=举办
+(event|ງານ ANY*) ຈັດ => $1=举行
+(ມີ) ປະຊຸມ => $1=会议+n
+ເກີດ (event|abstract|nature) => $1=发生+v
+(!num&!n) ດອກ (end) => $1=+part
+(v&!ມີ&!ບໍ່ມີ&!ໃຊ້&!ໝົດ|medicine|drink) ແຮງ&n => $1=厉害+adj
+(money ANY*) ຄິດ => $1=算
+ຄິດ (money|ລາຄາ|ເປັນ|ເທົ່າໃດ) => $1=算
+(ເງິນເດືອນ ANY*) ອອກ => $1=发
+(v ANY*) ແນ່ນອນ (FINAL) => $1=一定+adv+manner
+(v) ຕໍ່ໄປ (FINAL) => $1=继续+adv+manner
+(v&!motion&!mental&!ຂໍ&!ໃຫ້&!ລອງ&!ຊ່ວຍ&!ມີ OBJECT*) ເບິ່ງ (FINAL|ກ່ອນ) => $1=看看+symbol
+(ຂາຍ|ຊື້|ເຊົ່າ) ດິນ => $1=地
+(start) ອຸ່ນ (NOUN|ໃຫ້) => $1=加热
+(ດີໃຈ|ຍິນດີ ANY*) ຮູ້ => $1=认识
+ຂໍໃຫ້ (!HUMAN) => $1=祝你
+ດີໃຈ|ຍິນດີ (ທີ່) => $1=很高兴+adj+merged
+ໄດ້ຮັບ (abstract|event|symptom) => $1=得到
+ໄດ້ຮັບ (ຜົນກະທົບ|ຄວາມເສຍຫາຍ|ບາດເຈັບ) => $1=受到
+ເສຍ (ຄ່າປັບໃໝ|ຄ່າປັບໄໝ|ພາສີ|ຄ່າທຳນຽມ) => $1=交+v
+(ຮ້ອງເພງ|ເພງ|ສຽງ|ດົນຕີ ANY*) ມ່ວນ => $1=好听
+(ລາຄາ|money ANY*) ເພີ່ມຂຶ້ນ => $1=上涨
+ຮຽນ (NOUN|v) => $1=学
+(ໄປ|ມາ) ຮຽນ (FINAL) => $1=上课
+(ບໍ່) ຮັບ (v|money|document) => $1=接受

@@ -59,7 +59,7 @@ struct RuleFile {
 
 macro_rules! include_rules {
     ($name:literal) => {
-        super::RuleFile {
+        RuleFile {
             name: $name,
             text: include_str!($name),
         }

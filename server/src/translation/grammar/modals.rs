@@ -1,1 +1,40 @@
-pub(super) const RULES: super::RuleFile = super::include_rules!("modals.rules");
+//! Ability, obligation and the future.
+
+use super::{RuleFile, include_rules};
+
+pub(super) const RULES: RuleFile = include_rules!("modals.rules");
+
+#[cfg(test)]
+mod tests {
+    use crate::translation::test_support::{assert_equivalent, assert_lao};
+
+    #[test]
+    fn moves_can_across_the_verb_phrase() {
+        assert_equivalent("他可以卖车", "ລາວຂາຍລົດໄດ້");
+    }
+
+    #[test]
+    fn moves_cannot_with_its_negator() {
+        assert_equivalent("他不能卖车", "ລາວຂາຍລົດບໍ່ໄດ້");
+    }
+
+    #[test]
+    fn reads_hui_before_a_skill_as_ability() {
+        assert_equivalent("他会游泳", "ລາວລອຍນ້ຳເປັນ");
+    }
+
+    #[test]
+    fn reads_hui_before_other_verbs_as_future() {
+        assert_equivalent("他会卖车", "ລາວຈະຂາຍລົດ");
+    }
+
+    #[test]
+    fn reads_yao_as_an_obligation_of_the_listener() {
+        assert_lao("你要洗手", "ເຈົ້າຕ້ອງລ້າງມື");
+    }
+
+    #[test]
+    fn reads_yao_as_an_intention_of_the_speaker() {
+        assert_lao("我要洗手", "ຂ້ອຍຊິລ້າງມື");
+    }
+}

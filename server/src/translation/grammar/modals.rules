@@ -1,13 +1,13 @@
 # "Can" follows the Lao verb phrase as ໄດ້ or ເປັນ. The future is ຈະ or ຊິ.
 
-SKILL = 说|讲|写|读|开|开车|做|做饭|做菜|用|使用|游泳|唱|唱歌|跳舞|骑|修|修理|操作|弹|打|踢|画|画画|喝酒|焊|language
+SKILL = 说|讲|写|读|开|开车|做|做饭|做菜|用|使用|游泳|唱|唱歌|跳舞|骑|修|修理|操作|弹|打|踢|画|画画|喝酒|电焊|弄|算|language
 FUTURE = 明天|后天|明年|明晚|明早|改天|将来|下次|待会儿|一会儿
 
 == zh-lo senses
 能|可以 => $1+aux+ability
 会 (不 会? SKILL|FINAL|一点|一点儿) => $1=ເປັນ+aux+ability
 会 (SKILL|FINAL&!的|一点|一点儿) => $1=ເປັນ+aux+ability                   # 会开车
-(time ANY*) 会&ability => $1=ຈະ+adv
+(FUTURE ANY*) 会&ability => $1=ຈະ+adv
 会&ability (说|讲? language) => $1=ໄດ້
 (可能|也许|将) 会 => $1=+adv
 想要 (v) => $1=ຢາກ+aux
@@ -16,6 +16,7 @@ FUTURE = 明天|后天|明年|明晚|明早|改天|将来|下次|待会儿|一�
 (我|我们|他|她|他们|咱们 time|也|还|就|clf|num|上|下*) 要&aux => $1=ຊິ
 要&aux (ANY* 了 end) => $1=ຊິ
 (你|你们|您 time*) 要&aux (ANY* wh|吗|还是) => $1=ຊິ
+(听说|如果|知道 PERSONAL? time*) 要&aux => $1=ຊິ
 (一定|必须|千万) 要&aux => $1=ຕ້ອງ
 要|需要 (多久|多长时间) => $1=ໃຊ້ເວລາ+v
 要|需要 (num 个? 半|多? duration) => $1=ໃຊ້ເວລາ+v
@@ -28,8 +29,9 @@ FUTURE = 明天|后天|明年|明晚|明早|改天|将来|下次|待会儿|一�
 
 == zh-lo modals
 (FUTURE 我|我们|他|她|他们) v&!是&!有&!mental&!neg => ຊິ+aux $1
-[不|不太?] ability&aux [PREVERB* PREDICATE|language 一下? TAIL|一下*] => $3 $1 $2+closed    # 不能去
-能够|无法 [v TAIL*] => $1 $2 ໄດ້
+(!neg) ability&aux [PREVERB* PREDICATE TAIL&!wh&!degree*] (wh&!NOMINAL|一点|一点儿) => $2 $1+closed   # 几点可以入住
+[不|不太?] ability&aux [PREVERB* PREDICATE|language TAIL|一下*] => $3 $1 $2+closed   # 不能去
+能够|无法|没法|没办法|未能 [v TAIL*] => $1 $2 ໄດ້
 
 == lo-zh senses
 ໄດ້ (v|ຖືກ) => $1=+adv
@@ -38,8 +40,8 @@ FUTURE = 明天|后天|明年|明晚|明早|改天|将来|下次|待会儿|一�
 (v OBJECT*) ໄດ້ (adj) => $1=得+closed+movable
 (v OBJECT* ບໍ່|ບໍ່ຄ່ອຍ?) ເປັນ (FINAL|ບໍ່|ໜ້ອຍໜຶ່ງ|conj) => $1=会+aux+ability
 ຊິ|ຈະ => $1=会+aux
-(PERSONAL|start|time) ຊິ|ຈະ (motion|ກິນ|ຊື້|ເຮັດ|ພັກ|ນອນ|ຈ່າຍ|ສັ່ງ|ຮຽນ|ຢູ່) => $1=要+aux
-(aux|ຄື|ຄືຊິ|ກຳລັງ|ເກືອບ|ທີ່|ວ່າ) ຊິ|ຈະ => $1=+adv
+(HUMAN|start|time|ໄດ້ຍິນວ່າ|ກໍ) ຊິ|ຈະ (motion|ຮຽນຈົບ|ແຕ່ງງານ|ແຕ່ງດອງ|ກິນ|ຊື້|ເຮັດ|ພັກ|ນອນ|ຈ່າຍ|ສັ່ງ|ຮຽນ|ຢູ່) => $1=要+aux
+(aux|ຄື|ຄືຊິ|ເກືອບ|ທີ່|ເຖິງວ່າ) ຊິ|ຈະ => $1=+adv
 
 == lo-zh words
 ຊິ|ຈະ ເອົາ|ຕ້ອງ|ຕ້ອງໄດ້ => $2
@@ -53,5 +55,5 @@ v OBJECT* closed&movable&ໄດ້ => $2 $1 $3
 (ເວົ້າ|ອ່ານ|ຂຽນ language) ບໍ່ໄດ້ => $1=不会+aux+ability
 ໄດ້&aux => $1+ability
 ບໍ່ໄດ້&!ability (!v&!ADJUNCT&!closed) => $1=不能+aux+ability
-[ADJUNCT|closed* v|adj TAIL|ແດ່|closed*] [ບໍ່|ບໍ່ຄ່ອຍ? ability&aux] => $2 $1        # ໄປບໍ່ໄດ້
+[ADJUNCT|ເອົາ|ໃຫ້|v|adj TAIL|ແດ່|ເອົາ|ໃຫ້*] [ບໍ່|ບໍ່ຄ່ອຍ? ability&aux] => $2 $1   # ໄປບໍ່ໄດ້
 (!v) ບໍ່ໄດ້&ability (FINAL) => $1=不行

@@ -1,1 +1,30 @@
-pub(super) const RULES: super::RuleFile = super::include_rules!("positions.rules");
+//! Position words of place and time.
+
+use super::{RuleFile, include_rules};
+
+pub(super) const RULES: RuleFile = include_rules!("positions.rules");
+
+#[cfg(test)]
+mod tests {
+    use crate::translation::test_support::assert_equivalent;
+
+    #[test]
+    fn moves_a_position_word_across_its_noun() {
+        assert_equivalent("猫在房间里", "ແມວຢູ່ໃນຫ້ອງ");
+    }
+
+    #[test]
+    fn opens_a_lao_statement_of_existence_with_yu() {
+        assert_equivalent("桌子上有猫", "ຢູ່ເທິງໂຕະມີແມວ");
+    }
+
+    #[test]
+    fn moves_before_across_its_clause() {
+        assert_equivalent("吃饭之前必须洗手", "ກ່ອນກິນເຂົ້າຕ້ອງລ້າງມື");
+    }
+
+    #[test]
+    fn moves_when_across_its_clause() {
+        assert_equivalent("开车的时候不要喝酒", "ເວລາຂັບລົດຢ່າກິນເຫຼົ້າ");
+    }
+}

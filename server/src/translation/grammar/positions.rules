@@ -6,8 +6,8 @@ AFTER = 后|之后|以后
 EVENT = v&!是|OBJECT|prep|了|adj|neg|closed
 
 == zh-lo senses
-(NOUN&!HUMAN) 上 (!vehicle&!楼&!了&!来&!去&!个&!PERIOD) => $1=ເທິງ+loc
-(NOUN&!HUMAN) 下 (!vehicle&!楼&!了&!来&!去&!个&!PERIOD) => $1=ກ້ອງ+loc
+(NOUN&!HUMAN) 上 (!大学&!夜班&!厕所&!vehicle&!楼&!了&!来&!去&!个&!PERIOD) => $1=ເທິງ+loc
+(NOUN&!HUMAN&!雨&!雪) 下 (!vehicle&!楼&!了&!来&!去&!个&!PERIOD) => $1=ກ້ອງ+loc
 (NOUN) 里|中|内|外|边|旁 => $1+loc
 (document|abstract|machine|event|organization|世界|市场|网|书) 上&loc => $1=ໃນ
 (NOMINAL 的?) 里面|里边 => $1=ໃນ
@@ -52,6 +52,7 @@ DURATION ກ່ອນ|ຜ່ານມາ|ທີ່ຜ່ານມາ => $1 @2=�
 ຫຼັງ|ຫຼັງຈາກ DURATION|time => $2 @1=以后+time
 ກ່ອນ time => $2 @1=以前+time
 ພາຍໃນ|ໃນ DURATION|time => $2 @1=内+time
+(motion|ອອກ|ເລີ່ມ) ອີກ DURATION (FINAL) => $2 @1=后+time
 
 == lo-zh coordination
 ໃກ້&loc|ໃກ້ໆ|ກົງກັນຂ້າມ|ຂ້າງ ກັບ => $1
@@ -63,11 +64,11 @@ loc&!ຫຼັງ&!ຫຼັງຈາກ&!ກ່ອນ&!ເມື່ອ&!ຕອ�
 ຫຼັງ&loc LOCATION|vehicle|object => @2+located $1
 
 == lo-zh subordinates
-ເວລາ|ຕອນ|ເມື່ອ|ກ່ອນ|ຫຼັງຈາກ|ຫຼັງ|ພາຍຫຼັງ ທີ່? ຈະ|ຊິ? (v|PERSONAL|EDIBLE|NOUN) => $1+movable
+ເວລາ|ຕອນ|ເມື່ອ|ກ່ອນ|ຫຼັງຈາກ|ຫຼັງ|ພາຍຫຼັງ ທີ່? ຈະ|ຊິ? (v|PREVERB|NOMINAL) => $1+movable
 (v&!motion|det) ເວລາ&movable => $1+n+determined
 ເວລາ&movable&!determined|ຕອນ&movable|ເມື່ອ&movable => $1=的时候+loc
 ກ່ອນ&movable => $1=之前+loc
 ຫຼັງຈາກ&movable|ຫຼັງ&movable|ພາຍຫຼັງ&movable => $1=以后+loc
-(start|conj) loc&movable [NOMINAL? neg? v|adj+ NOUN*] ແລ້ວ? (PERSONAL|PREVERB|ໃຫ້|ຫ້າມ) => $2 @1+closed    # ກ່ອນນອນຂ້ອຍມັກ…
+(start|conj) loc&movable [NOMINAL? PREVERB* v|adj+ NOUN*] ແລ້ວ? (PERSONAL|PREVERB|ໃຫ້|ຫ້າມ) => $2 @1+closed    # ກ່ອນນອນຂ້ອຍມັກ…
 (start|conj) loc&movable [ANY+] => $2 @1+closed
 loc&movable [TAIL|prep+] => $2 @1+time

@@ -1,1 +1,35 @@
-pub(super) const RULES: super::RuleFile = super::include_rules!("prepositions.rules");
+//! Prepositional phrases and their position in the clause.
+
+use super::{RuleFile, include_rules};
+
+pub(super) const RULES: RuleFile = include_rules!("prepositions.rules");
+
+#[cfg(test)]
+mod tests {
+    use crate::translation::test_support::assert_equivalent;
+
+    #[test]
+    fn moves_a_place_across_the_verb_phrase() {
+        assert_equivalent("他在市场卖鱼", "ລາວຂາຍປາຢູ່ຕະຫຼາດ");
+    }
+
+    #[test]
+    fn keeps_the_negator_with_the_verb() {
+        assert_equivalent("他不在市场卖鱼", "ລາວບໍ່ຂາຍປາຢູ່ຕະຫຼາດ");
+    }
+
+    #[test]
+    fn moves_a_beneficiary_across_the_verb_phrase() {
+        assert_equivalent("我给妈妈买花", "ຂ້ອຍຊື້ດອກໄມ້ໃຫ້ແມ່");
+    }
+
+    #[test]
+    fn makes_the_allergen_the_lao_object() {
+        assert_equivalent("他对花生不过敏", "ລາວບໍ່ແພ້ໝາກຖົ່ວດິນ");
+    }
+
+    #[test]
+    fn keeps_a_place_after_a_verb_of_position() {
+        assert_equivalent("他坐在椅子上", "ລາວນັ່ງຢູ່ເທິງຕັ່ງ");
+    }
+}

@@ -4,32 +4,37 @@
 PLACING = ພັກ|ນັ່ງ|ວາງ|ຈອດ|ອາໄສ|ຕັ້ງ|ຢືນ|ແຂວນ|ປະ|ຕົກ|ເກີດ
 
 == zh-lo prepositions
+跟|和|与 OBJECT 没关系|无关 => $3=ບໍ່ກ່ຽວ+v $1=ກັບ+v $2
 在|到|从|离|去|来 这里|这儿 => $1 $2=ນີ້
 在|到|从|离|去 那里|那儿 => $1 $2=ຫັ້ນ
-(!prep&!v) 哪里|哪儿 (PREDICATE) => $1=ຢູ່ໃສ
+(!prep&!v) 哪里|哪儿 (PREDICATE) => $1=ຢູ່ໃສ+pp
 对 OBJECT+ [PREVERB|DEGREE*] 过敏|感兴趣|满意 => $3 $4+v $2               # 对花生过敏
 给|跟 HUMAN [PREVERB*] 打电话 => $3 $4=ໂທ $1=ຫາ+v $2
 打电话 给 => $1=ໂທ $2=ຫາ+v
 离 OBJECT [PREVERB*] 近 => $3 $4 $2
 离 OBJECT [PREVERB*] adj => $3 $4 $1+closed $2                        # 离这里很远
-离 OBJECT => $1=ຫ່າງຈາກ+v $2
+离&prep OBJECT => $1=ຫ່າງຈາກ+v $2
 从 OBJECT|time 到 OBJECT|time => @1=ແຕ່+closed $2 $3=ຫາ $4
 time 到|至 time => @1 $2=ຫາ $3
 从 time 开始|起? => @1=ຕັ້ງແຕ່+pp $2
 在&prep time => $2
-(v) 一下? 在&v|给&v|往&v OBJECT (ADJUNCT|PREVERB) => $1 $2 $3
 帮|帮忙 HUMAN [ADJUNCT* v TAIL|一下*] => $1=ຊ່ວຍ $3 ໃຫ້+v $2               # 帮我拿行李
 用 language (ADJUNCT* speech|写) => @1=ເປັນ+pp $2
+给&prep (HUMAN 看|吃|喝|用|听|尝 FINAL) => $1+v
 prep&!为了&!除了 OBJECT|time => @1+pp $2
 
 == zh-lo adjuncts
 ADJUNCT [PREVERB+] ADJUNCT (ADJUNCT|PREVERB* v) => $2 $1 $3
 跟&pp|和&pp|与&pp 一起 => $1
 ADJUNCT ADJUNCT (ADJUNCT|PREVERB* v) => $2 @1
-(START) 在&pp|根据&pp|关于&pp|对于&pp|对&pp|按照&pp (NOMINAL) => $1+closed
-ADJUNCT [PREVERB* v|adj 了|过|一下? TAIL*] => $2 $1                     # 在家吃饭
+往&pp|向&pp|朝&pp 走|去 => $1+v
+ADJUNCT [PREVERB* v|adj TAIL*] => $2 $1   # 在家吃饭
 
 == lo-zh prepositions
+[PREVERB*] ສົນໃຈ NOMINAL => 对 $3 $1 $2
+n ກ່ຽວກັບ NOMINAL => $2 $3 的 @1
+ເກີດ time => $2 $1
+ເຮັດ ດ້ວຍ|ຈາກ|ມາຈາກ NOMINAL => 是 $2=用+closed $3 $1 的
 ໂທ|ໂທລະສັບ ໄປ|ມາ? ຫາ HUMAN => $3=给+closed $4 $1=打电话+v
 ໂທຫາ HUMAN => 给 $2 $1=打电话+v
 [PREVERB*] ແພ້ NOMINAL => 对 $3 $1 $2=过敏+v
@@ -38,18 +43,20 @@ ADJUNCT [PREVERB* v|adj 了|过|一下? TAIL*] => $2 $1                     # �
 ແຕ່&prep|ຈາກ|ຕັ້ງແຕ່ OBJECT|time ຫາ|ເຖິງ|ຮອດ|ຈົນຮອດ OBJECT|time => @1=从+pp $2 $3=到 $4
 time ຫາ|ເຖິງ time => @1 $2=到 $3
 ໄປ|ມາ [v&!PLACING OBJECT*] ຢູ່&prep|ທີ່&prep NOMINAL => $1 $4 $2           # ໄປຊື້ຜັກຢູ່ຕະຫຼາດ
-(PLACING) ຢູ່&prep => $1+v
+(PLACING) ຢູ່&prep => $1=在+v
 (PLACING) ຢູ່ນີ້|ຢູ່ຫັ້ນ => 在+v $1
 (!start&!prep&!v&!conj|v&!motion&!ມັກ) ຢູ່ນີ້|ຢູ່ຫັ້ນ => 在 @1+pp
-(ບອກ|ຂໍ|ຢາກ|ສັ່ງ|ອະນຸຍາດ|ຕ້ອງການ|ຢ່າ|ບໍ່|start|ເພື່ອ|PERSONAL) ໃຫ້ (NOMINAL PREVERB* PREDICATE) => $1=让+closed
-(ບອກ|ສັ່ງ HUMAN|start|time|closed) ໃຫ້ (v) => $1=要+aux
-(start|time|closed) ໃຫ້ (v) => $1=要+aux
+(ບອກ|ຂໍ|ສັ່ງ|ອະນຸຍາດ|ຕ້ອງການ|PREVERB|start|conj|ເພື່ອ|HUMAN) ໃຫ້ (NOMINAL? PREVERB* PREDICATE) => $1=让+closed
+(ບອກ|ສັ່ງ HUMAN) ໃຫ້ (v) => $1=要+aux
+(start|time|closed|conj|mental&!ຕ້ອງການ) ໃຫ້ (v) => $1=要+aux
 (v&!ສົ່ງ&!ໂອນ&!ຈ່າຍ&!ມອບ&!ຂາຍ&!ຄືນ&!ທອນ OBJECT*) ໃຫ້&v HUMAN => @1=给+pp $2
 (v OBJECT*) ໃຫ້&v (ແດ່|ແນ່) => @1=帮+pp 我
 (v OBJECT*) ໃຫ້&v (FINAL|ໄດ້) => $1=+symbol
 prep&!ເພື່ອ&!ເຖິງ&!ຫາ&!ກວ່າ OBJECT|time => @1+pp $2
 
 == lo-zh adjuncts
+[v OBJECT*] ໄດ້ time|ADJUNCT&wh => $3+closed $2+closed $1   # ມາໄດ້ມື້ໃດ
+[v&!mental&!speech OBJECT|v*] ໃຫ້&pp => $2 $1
 ເພື່ອ (v|aux|closed) => $1=以便+conj
 [motion* v&!ແມ່ນ OBJECT|adj*] [ADJUNCT+] => $2 $1                       # ກິນເຂົ້າຢູ່ເຮືອນ
 adj ADJUNCT => $2 $1

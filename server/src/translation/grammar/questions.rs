@@ -1,1 +1,35 @@
-pub(super) const RULES: super::RuleFile = super::include_rules!("questions.rules");
+//! Yes-no questions and the position of question words.
+
+use super::{RuleFile, include_rules};
+
+pub(super) const RULES: RuleFile = include_rules!("questions.rules");
+
+#[cfg(test)]
+mod tests {
+    use crate::translation::test_support::{assert_chinese, assert_equivalent, assert_lao};
+
+    #[test]
+    fn ends_a_yes_no_question_with_its_particle() {
+        assert_equivalent("你喜欢猫吗", "ເຈົ້າມັກແມວບໍ່");
+    }
+
+    #[test]
+    fn turns_a_repeated_predicate_into_a_question() {
+        assert_lao("这条鱼贵不贵", "ປາໂຕນີ້ແພງບໍ່");
+    }
+
+    #[test]
+    fn tells_the_negator_from_the_question_particle() {
+        assert_chinese("ເຈົ້າບໍ່ມັກແມວບໍ", "你不喜欢猫吗");
+    }
+
+    #[test]
+    fn moves_when_across_the_verb_phrase() {
+        assert_equivalent("你什么时候卖车", "ເຈົ້າຂາຍລົດຕອນໃດ");
+    }
+
+    #[test]
+    fn moves_why_across_the_subject() {
+        assert_equivalent("你为什么卖车", "ເປັນຫຍັງເຈົ້າຈຶ່ງຂາຍລົດ");
+    }
+}

@@ -10,13 +10,13 @@ PREDICATE|prep 不|没 same [!呢&!啊*] => $1 $4 $2=ບໍ່+part             
 (v ANY*) 了 没有|没 (END) => $1 $2=ຫຼືຍັງ+part                          # 吃了没有
 (过 ANY*) 没有|没 (END) => $1=ບໍ່+part
 (PREDICATE OBJECT*) 不 (END) => $1+part
-(v ANY*) 好|行 (吗) => $1=ໄດ້+closed                                   # 等一下好吗
+(v !得*) 好|行 (吗) => $1=ໄດ້+closed                                   # 等一下好吗
 (START) 好|行 (吗) => $1=ໄດ້+closed
-多 (adj&!多) => $1=ປານໃດ+adv+degree+wh                                # 多远
+(!degree&!不&!好&!num&!clf&!v|有|要|需要) 多 (adj&!多&!了) => $1=ປານໃດ+adv+degree+wh   # 多远
 有 多&wh => $2
 (HUMAN time?) 多&wh 大 => $2=ອາຍຸ+v $1=ຈັກປີ+quantity
 怎么 (PERSONAL? 不|没|没有|还|还没|这么|那么|又|才|会) => $1=ເປັນຫຍັງ+closed+movable
-为什么 => $1+movable
+为什么|为啥 => $1+movable
 (去|在|到|从|住) 哪 (!clf&!num&!NOUN) => $1=ໃສ+pron+place
 (wh ANY*) 呢|啊|呀 (end) => $1=
 (PREDICATE ANY*) 呢 (end) => $1=ຢູ່
@@ -31,8 +31,9 @@ PREDICATE|prep 不|没 same [!呢&!啊*] => $1 $4 $2=ບໍ່+part             
 
 == lo-zh words
 ແລ້ວ? ຫຼື|ລະ ຍັງ (FINAL) => $3=了吗+part
-(ANY) ແມ່ນ ບໍ່ (end) => $2=是吗+part+movable
-(ANY) ຫຼື? ບໍ່ (end|ນໍ|ເດ|ລະ|ເນາະ) => $2=吗+part
+(ANY) ບໍ່ ແມ່ນ ບໍ່|ຫວາ (end) => , $1+part $2+part $3=吗+part
+(PREDICATE|num ANY*) ແມ່ນ&v ບໍ່ (end) => , $1+part $2=吗+part
+(ANY&!ວ່າ&!ຕອບ&!ແຕ່&!ກໍ&!ຍັງ&!ຄືຊິ&!ຄິດວ່າ&!intj) ຫຼື? ບໍ່ (end|ນໍ|ເດ|ລະ|ເນາະ) => $2=吗+part
 (PREDICATE ANY*) ບໍ່ (ເຈົ້າ|ອ້າຍ|ເອື້ອຍ|ນ້ອງ|time end) => $1=吗+part
 (PREDICATE ANY*) ຫຼື (END) => $1=吗+part
 (wh) ແດ່|ແນ່ => $1=+part                                              # ມີຫຍັງແດ່
@@ -40,6 +41,8 @@ PREDICATE|prep 不|没 same [!呢&!啊*] => $1 $4 $2=ບໍ່+part             
 (ເປັນຫຍັງ|ຍ້ອນຫຍັງ ANY*) ຈຶ່ງ|ຄື|ຈັ່ງ => $1=+adv
 (START PERSONAL?) ຄື (ບໍ່|adj|ມາ) => $1=怎么+adv
 (START) ແມ່ນ ໃຜ|ຫຍັງ (v) => $2
+(ຮູ້|ຮູ້ຈັກ|ຈື່|ເຫັນ|ໄດ້) ບໍ່ວ່າ [ANY+] => $2 $1=吗+part
+(adj|v) ບໍ່ (ຫຼື|ຫຼືວ່າ) => $1=吗+part
 
 == lo-zh adjectives
 (!neg) adj ປານໃດ => $2=多 @1                                          # ໄກປານໃດ
@@ -50,4 +53,3 @@ n ແບບໃດ => $2 的 @1
 
 == lo-zh particles
 (start|conj) ເປັນຫຍັງ|ຍ້ອນຫຍັງ NOMINAL => $2 $1
-ບໍ່&movable => , $1

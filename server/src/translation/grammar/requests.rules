@@ -8,7 +8,7 @@
 (我们|咱们|一起|走 ANY*) 吧 (!question) => $1=ເທາະ
 
 == zh-lo subordinates
-(START) 请? 给 我 NOMINAL|quantity (FINAL) => $2=ຂໍ+v $4 ແດ່+part         # 请给我一杯水
+(START) 请|麻烦? 再? 给 我 NOMINAL|quantity (FINAL) => $3=ຂໍ+v $5 $2 ແດ່+part         # 请给我一杯水
 (START) 请? 给|让 我 (看|看看|试|想) => $2=ຂໍ+v
 
 == zh-lo particles
@@ -32,7 +32,8 @@
 
 == lo-zh particles
 (ຂໍ|ກະລຸນາ|ເຊີນ|ໄດ້|ຢ່າ ANY*) ແດ່|ແນ່ => $1=+closed
-(START) [!PERSONAL&!wh !wh*] ແດ່&part|ແນ່&part => $2=请+closed $1        # ເປີດປະຕູແດ່
-(OBJECT) ແດ່&part|ແນ່&part => $1=
+(START time|conj?) [v&!ມີ|pp|closed|adv&manner !wh*] ແດ່&part|ແນ່&part => $2=请+closed $1        # ເປີດປະຕູແດ່
 (neg|ຂອບໃຈ|ຂໍໂທດ|ຕ້ອງ|ກະລຸນາ|ແດ່|quantity ANY*) ເດີ|ເດີ້ => $1=
 ລະ&part|ລ່ະ => $1=
+(ນຳກັນ|ກັນ ANY*) ເນາະ => $1=吧
+(!v) ແດ່&part|ແນ່&part => $1=

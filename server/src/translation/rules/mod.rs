@@ -1,5 +1,6 @@
 //! The interpreter of rewrite rules. `docs/translation.md` describes their notation.
 
+mod condition;
 mod parser;
 mod pattern;
 
@@ -7,7 +8,7 @@ use std::mem;
 
 use rustc_hash::FxHashMap;
 
-use super::chunk::Chunk;
+use super::chunk::{Chunk, WordKey};
 use super::tags::{Category, Feature, TagSet};
 use pattern::{Match, Pattern};
 
@@ -38,7 +39,7 @@ enum ItemSource {
 pub struct RuleSet {
     rules: Vec<Rule>,
     /// Source word to the indices of the rules that it can trigger.
-    lexical_rules: FxHashMap<&'static str, Vec<usize>>,
+    lexical_rules: FxHashMap<WordKey, Vec<usize>>,
     /// Indices of the rules that require no particular word.
     general_rules: Vec<usize>,
 }
@@ -83,7 +84,7 @@ impl RuleSet {
         indices.extend(
             chunks
                 .iter()
-                .filter_map(|chunk| self.lexical_rules.get(chunk.lemma))
+                .filter_map(|chunk| self.lexical_rules.get(&chunk.word))
                 .flatten(),
         );
         indices.sort_unstable();
@@ -103,7 +104,11 @@ fn apply_rules<'a>(
 ) -> Vec<Chunk<'a>> {
     chunks.insert(0, Chunk::from_tags(boundaries.start | Category::Start));
     chunks.push(Chunk::from_tags(boundaries.end | Category::End));
+    let mut clause_tags = combine_tags(&chunks);
     for (rule_index, rule) in rules.iter().enumerate() {
+        if !rule.pattern.has_required_tags_in(clause_tags) {
+            continue;
+        }
         let mut search_index = 0;
         while let Some(found) = rule.pattern.find(&chunks, search_index) {
             let range = found.get_captured_range();
@@ -116,11 +121,18 @@ fn apply_rules<'a>(
                 range.start + output.len()
             };
             chunks.splice(range, output);
+            clause_tags = combine_tags(&chunks);
         }
     }
     chunks.pop();
     chunks.remove(0);
     chunks
+}
+
+fn combine_tags(chunks: &[Chunk]) -> TagSet {
+    chunks
+        .iter()
+        .fold(TagSet::default(), |tags, chunk| tags | chunk.tags)
 }
 
 impl Rule {
@@ -177,6 +189,8 @@ impl OutputItem {
     fn modify<'a>(&self, mut chunk: Chunk<'a>, classifier: Option<&'a str>) -> Chunk<'a> {
         if let Some(translation) = classifier.or(self.translation) {
             chunk.set_translation(translation);
+        } else if let Some(&first_tag) = self.tags.first() {
+            chunk.prefer_sense(first_tag);
         }
         self.tags.iter().for_each(|&tag| chunk.add_tag(tag));
         chunk

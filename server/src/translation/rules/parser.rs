@@ -3,8 +3,10 @@
 use anyhow::{Context, Result, bail, ensure};
 use rustc_hash::FxHashMap;
 
-use super::pattern::{Condition, Element, Pattern};
+use super::condition::Condition;
+use super::pattern::{Element, Pattern};
 use super::{ItemSource, OutputItem, Rule};
+use crate::translation::chunk::WordKey;
 use crate::translation::tags::{Category, Feature, TagSet};
 
 /// Holds the named sets that earlier lines have defined.
@@ -76,7 +78,7 @@ impl RuleParser {
             has_required_capture,
             "the pattern can match without capturing a chunk"
         );
-        Ok(Pattern { elements, captures })
+        Ok(Pattern::new(elements, captures))
     }
 
     fn parse_element(&self, text: &'static str) -> Result<Element> {
@@ -91,6 +93,7 @@ impl RuleParser {
         Ok(Element {
             condition: self.parse_condition(condition_text)?,
             count,
+            excluded_tags: TagSet::default(),
         })
     }
 
@@ -101,7 +104,7 @@ impl RuleParser {
                 .collect::<Result<_>>()
         };
         Ok(if text.contains('|') {
-            combine_alternatives(parse_parts('|')?)
+            Condition::from_alternatives(parse_parts('|')?)
         } else if text.contains('&') {
             Condition::All(parse_parts('&')?)
         } else if let Some(negated) = text.strip_prefix('!') {
@@ -118,36 +121,15 @@ impl RuleParser {
         } else if text.starts_with(|character: char| character.is_ascii_lowercase()) {
             Condition::Tags(parse_tag(text)?)
         } else {
-            Condition::Words(vec![text])
+            Condition::Words(vec![WordKey::new(text)])
         })
-    }
-}
-
-/// Pools the tags and the words of `alternatives`, so that each kind is one test.
-fn combine_alternatives(mut alternatives: Vec<Condition>) -> Condition {
-    let (mut tags, mut words, mut others) = (None, Vec::new(), Vec::new());
-    while let Some(alternative) = alternatives.pop() {
-        match alternative {
-            Condition::Tags(more_tags) => tags = Some(more_tags | tags.unwrap_or_default()),
-            Condition::Words(more_words) => words.extend(more_words),
-            Condition::Any(nested) => alternatives.extend(nested),
-            other => others.push(other),
-        }
-    }
-    let mut combined = Vec::from_iter(tags.map(Condition::Tags));
-    combined.extend((!words.is_empty()).then_some(Condition::Words(words)));
-    combined.extend(others);
-    if combined.len() == 1 {
-        combined.remove(0)
-    } else {
-        Condition::Any(combined)
     }
 }
 
 /// Keeps a capture inside the clause, and lets a rule delete only single words that it names.
 fn restrict_capture(element: &mut Element, use_count: usize) -> Result<()> {
     ensure!(use_count <= 1, "the output uses it {use_count} times");
-    let mut excluded = TagSet::from(Category::Start) | Category::End;
+    element.excluded_tags = TagSet::from(Category::Start) | Category::End;
     if use_count == 0 {
         let is_named = matches!(element.condition, Condition::Repetition)
             || element.condition.find_required_words().is_some();
@@ -155,10 +137,8 @@ fn restrict_capture(element: &mut Element, use_count: usize) -> Result<()> {
             is_named,
             "the output omits it, but it is not a list of words"
         );
-        excluded = excluded | Feature::Merged;
+        element.excluded_tags = element.excluded_tags | Feature::Merged;
     }
-    let exclusion = Condition::Not(Box::new(Condition::Tags(excluded)));
-    element.condition = Condition::All(vec![element.condition.clone(), exclusion]);
     Ok(())
 }
 

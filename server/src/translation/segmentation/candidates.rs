@@ -16,10 +16,10 @@ use crate::translation::vocabulary::{Headword, Vocabulary};
 const NUMBER_COST: f32 = 10.0;
 /// High enough that two correctly spelled words win: ໄປ ຊື້ (go buy) is not ໄປຊື່ (go straight).
 const SPELLING_VARIANT_COST: f32 = 11.0;
-/// A word that can be a classifier is much more probable after a number: 三个人 is not 三 个人.
-const CLASSIFIER_AFTER_NUMBER_COST: f32 = 1.0;
-const UNKNOWN_WORD_COST: f32 = 18.0;
-const UNKNOWN_CHARACTER_COST: f32 = 4.0;
+/// A number is usually followed by a classifier: 三个人 is 三 个 人, not 三 个人.
+const MISSING_CLASSIFIER_COST: f32 = 7.0;
+const UNKNOWN_WORD_COST: f32 = 16.0;
+const UNKNOWN_CHARACTER_COST: f32 = 5.5;
 /// A stray consonant shows that the neighbouring syllable is part of the unknown word too.
 const MISSING_VOWEL_COST: f32 = 20.0;
 const MAXIMUM_LAO_SYLLABLE_LENGTH: usize = 7;
@@ -82,14 +82,14 @@ fn create_known_word<'a>(
     {
         return None;
     }
+    let mut cost = headword.cost;
+    if !is_exact {
+        cost += SPELLING_VARIANT_COST;
+    }
     let mut senses = headword.senses.iter();
-    let is_classifier =
-        follows_number && senses.any(|sense| sense.tags.intersects(PartOfSpeech::Classifier));
-    let cost = match (is_exact, is_classifier) {
-        (true, true) => CLASSIFIER_AFTER_NUMBER_COST,
-        (true, false) => headword.cost,
-        (false, _) => headword.cost + SPELLING_VARIANT_COST,
-    };
+    if follows_number && !senses.any(|sense| sense.tags.intersects(PartOfSpeech::Classifier)) {
+        cost += MISSING_CLASSIFIER_COST;
+    }
     let rest = &text[prefix.len()..];
     let rest = rest
         .trim_start_matches(' ')

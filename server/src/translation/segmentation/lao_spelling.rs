@@ -25,13 +25,8 @@ pub fn is_spelling_variant(typed: &str, standard: &str) -> bool {
     let has_same_tones = typed
         .matches(is_lao_tone_mark)
         .eq(standard.matches(is_lao_tone_mark));
-    let is_close = if typed.contains(is_lao_tone_mark) {
-        // A tone mark hides the length of the vowel under it: ຫຼີ້ນ for ຫຼິ້ນ.
-        has_same_tones
-    } else {
-        letters == get_letters(standard)
-    };
-    is_close || letters.chars().count() >= MINIMUM_LOOSE_MATCH_LENGTH
+    let omits_tones = !typed.contains(is_lao_tone_mark) && letters == get_letters(standard);
+    has_same_tones || omits_tones || letters.chars().count() >= MINIMUM_LOOSE_MATCH_LENGTH
 }
 
 /// Whether a cut at `offset` leaves every Lao vowel and mark with its consonant.

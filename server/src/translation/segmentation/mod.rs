@@ -3,6 +3,7 @@
 mod candidates;
 mod lao_spelling;
 mod unknown_words;
+mod verb_objects;
 mod verbatim;
 
 use std::ops::Range;
@@ -14,6 +15,7 @@ use candidates::{Candidate, find_candidates};
 
 pub use lao_spelling::fold_spelling;
 pub use unknown_words::{load_chinese_word_list, merge_unknown_chinese_words};
+pub use verb_objects::regroup_verb_objects;
 
 /// Includes the years of the Buddhist era, which is 543 years ahead.
 const YEARS: Range<u32> = 1001..2700;
@@ -51,6 +53,9 @@ impl<'a> Word<'a> {
 
     pub fn tags(&self) -> TagSet {
         match &self.kind {
+            WordKind::Known(headword) if self.is_one_character() => {
+                headword.senses[0].tags | Feature::Short
+            }
             WordKind::Known(headword) => headword.senses[0].tags,
             WordKind::Number(translation) => create_number_tags(self.text, translation),
             WordKind::ClockTime => {
@@ -60,6 +65,10 @@ impl<'a> Word<'a> {
             WordKind::Symbol | WordKind::Separator => Category::Symbol.into(),
             WordKind::Unknown => Category::Unknown.into(),
         }
+    }
+
+    fn is_one_character(&self) -> bool {
+        self.text.chars().count() == 1
     }
 
     pub fn is_unknown(&self) -> bool {

@@ -10,8 +10,8 @@ use super::{Word, WordKind};
 use crate::content::PartOfSpeech;
 use crate::translation::tags::{Category, TagSet};
 
-/// Jieba's tags of words that do not mean the sum of their characters: names and idioms.
-const OPAQUE_WORD_TAGS: [&str; 5] = ["nr", "nrt", "nrfg", "ns", "i"];
+/// Jieba's tags of foreign names, place names and idioms, which are not the sum of their characters.
+const OPAQUE_WORD_TAGS: [&str; 3] = ["nrt", "ns", "i"];
 
 static WORD_LIST: LazyLock<Jieba> = LazyLock::new(Jieba::new);
 
@@ -64,7 +64,7 @@ fn merge_run<'a>(merged: &mut Vec<Word<'a>>, mut run: &[Word<'a>], text: &'a str
 }
 
 fn is_fragment(word: &Word) -> bool {
-    word.is_unknown() || (matches!(word.kind, WordKind::Known(_)) && word.text.chars().count() == 1)
+    word.is_unknown() || (matches!(word.kind, WordKind::Known(_)) && word.is_one_character())
 }
 
 fn is_content_word(word: &Word) -> bool {

@@ -3,6 +3,9 @@
 mod slots;
 
 use std::cmp::Reverse;
+use std::collections::HashMap;
+
+use itertools::{Itertools, iproduct};
 
 use super::alignment::align_stored_text;
 use super::chunk::Piece;
@@ -56,6 +59,15 @@ impl Wording {
                 .sum::<usize>()
     }
 
+    fn get_outer_characters(&self) -> (Option<char>, Option<char>) {
+        (
+            self.prefix.chars().next(),
+            self.slots
+                .last()
+                .and_then(|slot| slot.suffix.chars().next_back()),
+        )
+    }
+
     /// A quick test that is true of every clause that matches.
     fn has_fixed_text_in(&self, key: &str) -> bool {
         let mut suffixes = self.slots.iter().map(|slot| slot.suffix.as_str());
@@ -77,6 +89,8 @@ pub struct TemplateIndex {
     direction: Direction,
     /// The most specific template is first.
     templates: Vec<Template>,
+    /// Template indices by the first and last character of their fixed text. `None` is a slot.
+    by_outer_characters: HashMap<(Option<char>, Option<char>), Vec<usize>>,
 }
 
 impl TemplateIndex {
@@ -117,8 +131,12 @@ impl TemplateIndex {
                 .count();
             (Reverse(source.count_fixed_bytes()), general_slot_count)
         });
+        let outer_characters = compiled
+            .iter()
+            .map(|template| template.source.get_outer_characters());
         Self {
             direction,
+            by_outer_characters: outer_characters.zip(0..).into_group_map(),
             templates: compiled,
         }
     }
@@ -130,21 +148,28 @@ impl TemplateIndex {
         target_vocabulary: &'a Vocabulary,
     ) -> Option<Vec<Piece<'a>>> {
         let key = create_clause_key(words);
-        let mut candidates = self
-            .templates
-            .iter()
-            .filter(|template| template.source.has_fixed_text_in(&key));
-        candidates.find_map(|Template { source, target }| {
-            let mut values =
-                self.match_slots(&source.slots, strip_fixed_text(words, &source.prefix)?)?;
-            let mut pieces = align_stored_text(target_vocabulary, &target.prefix, &key);
-            for slot in &target.slots {
-                let (_, value) = values.iter_mut().find(|(name, _)| *name == slot.name)?;
-                pieces.append(value);
-                pieces.extend(align_stored_text(target_vocabulary, &slot.suffix, &key));
-            }
-            Some(pieces)
-        })
+        self.find_candidates(&key)
+            .find_map(|Template { source, target }| {
+                let mut values =
+                    self.match_slots(&source.slots, strip_fixed_text(words, &source.prefix)?)?;
+                let mut pieces = align_stored_text(target_vocabulary, &target.prefix, &key);
+                for slot in &target.slots {
+                    let (_, value) = values.iter_mut().find(|(name, _)| *name == slot.name)?;
+                    pieces.append(value);
+                    pieces.extend(align_stored_text(target_vocabulary, &slot.suffix, &key));
+                }
+                Some(pieces)
+            })
+    }
+
+    /// Returns the templates whose fixed text occurs in the clause `key`, most specific first.
+    fn find_candidates(&self, key: &str) -> impl Iterator<Item = &Template> + use<'_> {
+        iproduct!([key.chars().next(), None], [key.chars().next_back(), None])
+            .filter_map(|outer_characters| self.by_outer_characters.get(&outer_characters))
+            .flatten()
+            .filter(|&&index| self.templates[index].source.has_fixed_text_in(key))
+            .sorted()
+            .map(|&index| &self.templates[index])
     }
 
     /// Divides `words` among `slots`, and returns the name and translation of each.
