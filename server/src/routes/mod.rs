@@ -5,8 +5,8 @@ mod courses;
 pub mod extract;
 pub mod health;
 mod middleware;
-pub mod speech;
 mod photo;
+pub mod speech;
 mod translate;
 
 use axum::Router;

@@ -3,13 +3,17 @@
 use super::segmentation::{Word, WordKind};
 use super::tags::TagSet;
 use crate::content::PartOfSpeech::{
-    Adjective, Adverb, Auxiliary, Conjunction, Interjection, Numeral, Particle, Preposition, Verb,
+    Adjective, Adverb, Auxiliary, Conjunction, Interjection, Numeral, Particle, Preposition,
+    Pronoun, Verb,
 };
 
 /// Bounds the work of one rule on text without punctuation, so time stays linear in its length.
 const MAXIMUM_CLAUSE_WORD_COUNT: usize = 40;
 /// Lao puts spaces around these without ending the clause.
 const SPACED_CONJUNCTIONS: [&str; 3] = ["ແລະ", "ຫຼື", "ທີ່"];
+/// A clause boundary after one of these would turn the prohibition into an order.
+const PROHIBITIONS: [&str; 5] = ["ຢ່າ", "ຫ້າມ", "别", "不要", "禁止"];
+const FINAL_FUNCTION_WORDS: [&str; 3] = ["ໄດ້", "ຢູ່", "可以"];
 
 #[derive(Clone, Copy)]
 pub struct Clause<'a> {
@@ -86,28 +90,34 @@ fn follows_interjection(left: &[Word], right: &[Word]) -> bool {
 /// A space ends a Lao clause, but it also surrounds numbers and names, and some people type one
 /// after every word. It counts only between two unspaced runs of words that each state something.
 fn is_clause_space(left: &[Word], right: &[Word]) -> bool {
-    let (Some(last), [first, following @ ..]) = (left.last(), right) else {
-        return false;
-    };
-    let is_known =
-        |word: &Word| matches!(word.kind, WordKind::Known(_)) && !word.tags().intersects(Numeral);
-    let is_interjection = |word: &Word| word.tags().intersects(Interjection);
-    let expects_more = last
-        .tags()
-        .intersects(TagSet::from(Conjunction) | Preposition);
-    let previous = left.len().checked_sub(2).map(|index| &left[index]);
-    let ends_run = previous.is_some_and(|previous| !last.follows_space || !is_known(previous));
-    let starts_run = following
-        .first()
-        .is_some_and(|next| !next.follows_space || !is_known(next));
+    let (last, first) = (&left[left.len() - 1], &right[0]);
+    let is_before_subject = first.tags().intersects(Pronoun);
     first.follows_space
-        && is_known(last)
-        && is_known(first)
-        && previous.is_none_or(|previous| previous.lemma() != "ວ່າ")
-        && !expects_more
+        && is_plain_word(last)
+        && is_plain_word(first)
+        && !expects_continuation(last)
         && !SPACED_CONJUNCTIONS.contains(&first.lemma())
-        && (is_interjection(last) || (ends_run && has_predicate(left)))
-        && (is_interjection(first) || (starts_run && has_predicate(right)))
+        && (last.tags().intersects(Interjection)
+            || (has_predicate(left) && left.last_chunk().map_or(is_before_subject, is_run)))
+        && (first.tags().intersects(Interjection)
+            || (has_predicate(right) && right.first_chunk().is_some_and(is_run)))
+}
+
+/// Whether two adjacent words have no space between them, or one that a number or name explains.
+fn is_run([left, right]: &[Word; 2]) -> bool {
+    !right.follows_space || !is_plain_word(left) || !is_plain_word(right)
+}
+
+fn is_plain_word(word: &Word) -> bool {
+    matches!(word.kind, WordKind::Known(_)) && !word.tags().intersects(Numeral)
+}
+
+fn expects_continuation(word: &Word) -> bool {
+    let is_function_word = word
+        .tags()
+        .intersects(TagSet::from(Conjunction) | Preposition | Auxiliary);
+    PROHIBITIONS.contains(&word.lemma())
+        || (is_function_word && !FINAL_FUNCTION_WORDS.contains(&word.lemma()))
 }
 
 fn has_predicate(words: &[Word]) -> bool {
@@ -144,6 +154,11 @@ mod tests {
     #[test]
     fn ignores_spaces_between_single_words() {
         assert_eq!(split_lao("ຂ້ອຍ ບໍ່ ຢາກ ໄປ ຕະຫຼາດ").len(), 1);
+    }
+
+    #[test]
+    fn keeps_a_prohibition_with_its_verb() {
+        assert_eq!(split_lao("ເຈົ້າຫ້າມ ກິນປາດິບ").len(), 1);
     }
 
     #[test]

@@ -12,6 +12,8 @@ use crate::language::{Direction, Language};
 
 /// Added to every word, so that a compound wins against its parts unless they are very frequent.
 const WORD_COST: f32 = 4.0;
+/// The cost of a word of average frequency, which every word has until the corpus is counted.
+const INITIAL_COST: f32 = 12.0;
 const ROOT_NODE: usize = 0;
 const SPLIT_COMPOUNDS: &str = include_str!("segmentation/split_compounds.txt");
 
@@ -156,7 +158,7 @@ fn group_senses(entries: &[Arc<LexiconEntry>], direction: Direction) -> Vec<Head
         .map(|(text, group)| Headword {
             text: text.to_owned(),
             senses: group.map(create_sense).collect(),
-            cost: WORD_COST,
+            cost: INITIAL_COST,
             is_split_compound: split_compounds.contains(text),
         })
         .collect()

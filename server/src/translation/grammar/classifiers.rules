@@ -7,6 +7,7 @@ num -|~|/ num => @1 $2 $3
 num 到|至 num (clf) => @1 $2=ຫາ $3
 num&!digits&short num&!digits&!一&!半 => @1 $2                             # 两三天
 0.5 (片|粒|颗|包|袋|勺|瓶|支) => $1=ເຄິ່ງ                                 # A dose of 0,5 is misread as 5.
+0.5 (end&embedded) => $1=ເຄິ່ງ
 好 几 => $2=ຫຼາຍ
 (这|那|前|过|有|了) 几 (clf ANY* end&!question) => $1=ສອງສາມ
 是|成为|当|做 一 个|名|位 (role) => $1

@@ -16,6 +16,7 @@ use crate::translation::vocabulary::{Headword, Vocabulary};
 const NUMBER_COST: f32 = 10.0;
 /// High enough that two correctly spelled words win: ໄປ ຊື້ (go buy) is not ໄປຊື່ (go straight).
 const SPELLING_VARIANT_COST: f32 = 11.0;
+const CLASSIFIER_COST: f32 = 7.5;
 /// A number is usually followed by a classifier: 三个人 is 三 个 人, not 三 个人.
 const MISSING_CLASSIFIER_COST: f32 = 7.0;
 const UNKNOWN_WORD_COST: f32 = 16.0;
@@ -82,14 +83,8 @@ fn create_known_word<'a>(
     {
         return None;
     }
-    let mut cost = headword.cost;
-    if !is_exact {
-        cost += SPELLING_VARIANT_COST;
-    }
-    let mut senses = headword.senses.iter();
-    if follows_number && !senses.any(|sense| sense.tags.intersects(PartOfSpeech::Classifier)) {
-        cost += MISSING_CLASSIFIER_COST;
-    }
+    let spelling_cost = if is_exact { 0.0 } else { SPELLING_VARIANT_COST };
+    let cost = calculate_word_cost(headword, follows_number) + spelling_cost;
     let rest = &text[prefix.len()..];
     let rest = rest
         .trim_start_matches(' ')
@@ -100,6 +95,25 @@ fn create_known_word<'a>(
         kind: WordKind::Known(headword),
         cost,
     })
+}
+
+/// The content has slots in place of most quantities, so its counts underrate their words.
+fn calculate_word_cost(headword: &Headword, follows_number: bool) -> f32 {
+    let can_be = |tag| {
+        headword
+            .senses
+            .iter()
+            .any(|sense| sense.tags.intersects(tag))
+    };
+    if can_be(PartOfSpeech::Numeral) {
+        headword.cost.min(NUMBER_COST)
+    } else if !follows_number {
+        headword.cost
+    } else if can_be(PartOfSpeech::Classifier) {
+        CLASSIFIER_COST
+    } else {
+        headword.cost + MISSING_CLASSIFIER_COST
+    }
 }
 
 fn add_numbers<'a>(

@@ -11,7 +11,7 @@ use crate::translation::test_support::get_translator;
 
 /// Words of every category, with many that trigger rules. None is a negator or a number.
 const CHINESE_WORDS: &str = "我 你 他 医生 想 要 会 能 可以 是 有 吃 买 去 修 喜欢 给 在 把 被 比 跟 对 的 了 过 着 得 \
-    很 太 也 都 还 就 先 请 这 个 本 药 芒果 机器 医院 里 明天 贵 辣 过敏 和 什么 一起 以后";
+    很 太 也 都 还 就 先 请 这 这个 本 药 芒果 机器 医院 里 明天 贵 辣 过敏 和 什么 一起 以后";
 const LAO_WORDS: &str = "ຂ້ອຍ ເຈົ້າ ລາວ ທ່ານໝໍ ຢາກ ຊິ ຕ້ອງ ໄດ້ ເປັນ ແມ່ນ ມີ ກິນ ຊື້ ໄປ ມັກ ເອົາ ໃຫ້ ຂໍ ຢູ່ ກັບ ຖືກ ກວ່າ \
     ຂອງ ທີ່ ແລ້ວ ແດ່ ເຄີຍ ຍັງ ກໍ ຫຼາຍ ນີ້ ໜ່ວຍ ຢາ ນ້ຳ ໝາກມ່ວງ ໂຮງໝໍ ໃນ ມື້ອື່ນ ແພງ ເຜັດ ແລະ ກ່ອນ";
 const UNKNOWN_CHINESE_WORD: &str = "魑魅";
