@@ -1,9 +1,16 @@
 //! Band-limited sample rate conversion in the frequency domain.
 
+use std::cell::RefCell;
+
 use realfft::RealFftPlanner;
 
 /// A block of 20 ms has a whole number of samples at 16, 22.05, 44.1 and 48 kHz.
 const BLOCKS_PER_SECOND: u32 = 50;
+
+thread_local! {
+    /// Caches plans, which cost more to make than to run.
+    static PLANNER: RefCell<RealFftPlanner<f32>> = RefCell::default();
+}
 
 /// Both rates are in hertz and must be multiples of 50.
 pub fn resample(samples: &[f32], input_rate: u32, output_rate: u32) -> Vec<f32> {
@@ -11,9 +18,12 @@ pub fn resample(samples: &[f32], input_rate: u32, output_rate: u32) -> Vec<f32> 
     let output_block_length = (output_rate / BLOCKS_PER_SECOND) as usize;
     // The extra block keeps the end from wrapping around to the start; a power of two is fast.
     let block_count = (samples.len().div_ceil(input_block_length) + 1).next_power_of_two();
-    let mut planner = RealFftPlanner::new();
-    let forward = planner.plan_fft_forward(block_count * input_block_length);
-    let inverse = planner.plan_fft_inverse(block_count * output_block_length);
+    let (forward, inverse) = PLANNER.with_borrow_mut(|planner| {
+        (
+            planner.plan_fft_forward(block_count * input_block_length),
+            planner.plan_fft_inverse(block_count * output_block_length),
+        )
+    });
 
     let mut input = forward.make_input_vec();
     input[..samples.len()].copy_from_slice(samples);
