@@ -1,9 +1,11 @@
 use std::fs;
 use std::path::Path;
 use std::process::Output;
+use std::time::Duration;
 
 use champa_server::audio::SAMPLE_RATE;
 use champa_server::audio::recordings::Recording;
+use champa_server::courses::cleanup::delete_superseded_media;
 use champa_server::language::Language;
 use serde_json::json;
 use tempfile::TempDir;
@@ -13,7 +15,7 @@ use crate::audio::request_audio;
 use crate::support::TestApp;
 use crate::support::media::probe_media;
 
-const CREDIT: &str = "Test speaker, CC0";
+pub const CREDIT: &str = "Test speaker, CC0";
 const GREETING: &str = "ສະບາຍດີ";
 
 /// Writes three seconds of stereo audio with a tone in the middle second.
@@ -34,7 +36,7 @@ async fn run_import(app: &TestApp, directory: &Path) -> Output {
     command.output().await.unwrap()
 }
 
-async fn import_file(app: &TestApp, file_name: &str, amplitude: f32) {
+pub async fn import_file(app: &TestApp, file_name: &str, amplitude: f32) {
     let directory = TempDir::new().unwrap();
     write_audio_file(&directory.path().join(file_name), amplitude).await;
     let output = run_import(app, directory.path()).await;
@@ -104,6 +106,27 @@ async fn a_recording_matches_typing_variants_of_its_text() {
 
     assert!(is_recorded(&app, "lo", " ຂອບໃຈຫຼາຍໆ!").await);
     assert!(is_recorded(&app, "zh", "謝謝。").await);
+}
+
+#[tokio::test]
+async fn a_recording_survives_a_content_import_and_media_cleanup() {
+    const LEXICON_FILE: &str = "lexicon/extra.tsv";
+    let create_lexicon = |row| format!("zh\tlao\ten\tpos\tclass\tclassifier\tpreferred\n{row}\n");
+    let app = TestApp::builder()
+        .with_content_file(LEXICON_FILE, &create_lexicon("跑\tແລ່ນ\trun\tv"))
+        .start()
+        .await;
+    import_file(&app, "ແລ່ນ.wav", 0.5).await;
+
+    app.environment
+        .write_content_file(LEXICON_FILE, &create_lexicon("坐\tນັ່ງ\tsit\tv"));
+    app.import_content().await;
+    let media_directory = &app.state.config.media_directory;
+    delete_superseded_media(&app.state.pool, media_directory, Duration::ZERO)
+        .await
+        .unwrap();
+
+    assert!(is_recorded(&app, "lo", "ແລ່ນ").await);
 }
 
 #[tokio::test]
