@@ -47,6 +47,11 @@ export default defineConfig({
     viewport: {width: 390, height: 844},
     screenshot: 'only-on-failure',
     launchOptions: {
+      // The fake camera shows menu.jpg through a link, because Chromium selects the format by extension.
+      args: [
+        '--use-fake-device-for-media-stream',
+        '--use-file-for-fake-video-capture=e2e/fixtures/menu.mjpeg',
+      ],
       executablePath:
         process.env.CHROMIUM_PATH ??
         execSync('command -v chromium', {encoding: 'utf8'}).trim(),

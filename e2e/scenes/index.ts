@@ -1,3 +1,5 @@
+import {CAMERA_SCENES} from './camera';
+import {CONVERSATION_SCENES} from './conversation';
 import {COURSE_SCENES} from './courses';
 import {DICTIONARY_SCENES} from './dictionary';
 import {ME_SCENES} from './me';
@@ -5,6 +7,8 @@ import {TRANSLATE_SCENES} from './translate';
 
 export const SCENES = [
   ...TRANSLATE_SCENES,
+  ...CAMERA_SCENES,
+  ...CONVERSATION_SCENES,
   ...COURSE_SCENES,
   ...DICTIONARY_SCENES,
   ...ME_SCENES,

@@ -40,10 +40,10 @@ export function createHttpTranslationApi(baseUrl: string): TranslationApi {
       ),
 
     translatePhoto: (request, options) =>
-      uploadForm(`${baseUrl}/photo`, {...request}, options),
+      uploadForm(`${baseUrl}/photo`, request, options),
 
     recognizeSpeech: (request, options) =>
-      uploadForm(`${baseUrl}/speech`, {...request}, options),
+      uploadForm(`${baseUrl}/speech`, request, options),
 
     fetchHealth: () => fetchJson(signal => client.GET('/health', {signal})),
 

@@ -12,40 +12,16 @@ export type AudioRequest = Pick<
 >;
 
 export type HealthResponse = ApiSchemas['HealthResponse'];
+export type PhotoResponse = ApiSchemas['PhotoResponse'];
+export type TextBlock = ApiSchemas['PhotoBlock'];
+export type SpeechResponse = ApiSchemas['SpeechResponse'];
 
-export interface PhotoRequest {
-  /** A JPEG, from `FileSystem.createUploadPart`. */
-  image: Blob;
-  direction: ApiSchemas['Direction'];
-}
+/** The generated types describe a file as a string; its value comes from `FileSystem.createUploadPart`. */
+type WithFile<Request, Field extends keyof Request> = Omit<Request, Field> &
+  Record<Field, Blob>;
 
-export interface PhotoResponse {
-  blocks: {
-    index: number;
-    box: {x: number; y: number; w: number; h: number};
-    corners: {x: number; y: number}[];
-    sourceText: string;
-    targetText: string;
-    sourceLanguage: 'zh' | 'lo' | 'en' | 'unsupported';
-    targetLanguage: 'zh' | 'lo';
-    unknownWords: string[];
-  }[];
-}
-
-export type TextBlock = PhotoResponse['blocks'][number];
-
-export interface SpeechRequest {
-  /** An `.m4a` clip, from `FileSystem.createUploadPart`. */
-  audio: Blob;
-  language: ApiSchemas['Language'];
-  expectedText?: string;
-}
-
-export interface SpeechResponse {
-  text: string;
-  status: 'recognized' | 'uncertain' | 'no_speech';
-  alternatives: string[];
-}
+export type PhotoRequest = WithFile<ApiSchemas['PhotoRequest'], 'image'>;
+export type SpeechRequest = WithFile<ApiSchemas['SpeechRequest'], 'audio'>;
 
 export interface UploadOptions {
   signal?: AbortSignal;

@@ -1,0 +1,131 @@
+import {expect, type Page} from '@playwright/test';
+
+import {
+  disconnectServer,
+  openApp,
+  openTab,
+  pressButton,
+  readRecords,
+  reconnectServer,
+  test,
+} from './support/app';
+import {pickPhoto} from './support/camera';
+import {waitForEngine} from './support/server';
+
+const MENU_LINE_COUNT = 5;
+
+async function openCamera(page: Page, query = '') {
+  await page.context().grantPermissions(['camera']);
+  await openApp(page, {query});
+  await waitForEngine(page, 'photo');
+  await pressButton(page, 'Camera');
+}
+
+async function expectMenuBlocks(page: Page) {
+  await expect(
+    page.getByTestId('block-row').nth(MENU_LINE_COUNT - 1),
+  ).toBeVisible();
+}
+
+async function saveMenuAndOpenHistory(page: Page) {
+  await openCamera(page);
+  await pickPhoto(page, 'Choose a photo');
+  await pressButton(page, 'Save to history');
+  await page.getByRole('button', {name: 'Saved'}).waitFor();
+  await disconnectServer(page);
+  await page.reload();
+  await openTab(page, 'Me');
+  await pressButton(page, 'History');
+}
+
+test('acceptance check 4: a photographed menu lists at least 5 blocks, each with a translation', async ({
+  page,
+}) => {
+  await openCamera(page);
+  await pressButton(page, 'Take photo');
+
+  await expectMenuBlocks(page);
+  for (const row of await page.getByTestId('block-row').all()) {
+    await expect(row.getByTestId('block-target')).toHaveText(/\p{Script=Han}/u);
+  }
+});
+
+test('the camera works after it is allowed in Settings', async ({page}) => {
+  await openCamera(page, 'camera=denied');
+  await pressButton(page, 'Open Settings');
+
+  await expect(page.getByRole('button', {name: 'Take photo'})).toBeEnabled();
+});
+
+test('a photo without text says so', async ({page}) => {
+  const blankImage = await page.screenshot();
+  await openCamera(page);
+  await pickPhoto(page, 'Choose a photo', {
+    name: 'blank.png',
+    mimeType: 'image/png',
+    buffer: blankImage,
+  });
+
+  await expect(page.getByText('No text found')).toBeVisible();
+});
+
+test('Retry sends the kept photo once the connection returns', async ({
+  page,
+}) => {
+  await openCamera(page);
+  await disconnectServer(page);
+  await pickPhoto(page, 'Choose a photo');
+  await page.getByText('Translation needs a connection').waitFor();
+  await reconnectServer(page);
+  await pressButton(page, 'Retry');
+
+  await expectMenuBlocks(page);
+});
+
+test('pressing the last box scrolls its row into view', async ({page}) => {
+  await page.setViewportSize({width: 320, height: 640});
+  await openCamera(page);
+  await pickPhoto(page, 'Choose a photo');
+  await page.getByTestId('block-box').last().click();
+
+  await expect(page.getByTestId('block-row').last()).toBeInViewport({
+    ratio: 0.9,
+  });
+});
+
+test('a zoomed photo follows a drag', async ({page}) => {
+  await page.emulateMedia({reducedMotion: 'reduce'});
+  await openCamera(page);
+  await pickPhoto(page, 'Choose a photo');
+  const photo = page.getByTestId('photo');
+  const {x, y, width, height} = await photo.boundingBox();
+  await pressButton(page, 'Zoom in');
+  await expect
+    .poll(async () => (await photo.boundingBox()).width)
+    .toBeCloseTo(width * 2, 0);
+
+  await page.mouse.move(x + width / 2, y + 10);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y + height - 10, {steps: 10});
+  await page.mouse.up();
+
+  await expect
+    .poll(async () => (await photo.boundingBox()).y)
+    .toBeCloseTo(y, 0);
+});
+
+test('a saved photo reopens offline after a restart', async ({page}) => {
+  await saveMenuAndOpenHistory(page);
+  await page.getByTestId('photo-thumbnail').click();
+
+  await expect(page.getByTestId('photo')).toBeVisible();
+  await expectMenuBlocks(page);
+});
+
+test('deleting a photo row removes its blocks', async ({page}) => {
+  await saveMenuAndOpenHistory(page);
+  expect(await readRecords(page, 'photoBlocks')).toHaveLength(1);
+  await pressButton(page, 'Delete');
+
+  expect(await readRecords(page, 'photoBlocks')).toEqual([]);
+});
