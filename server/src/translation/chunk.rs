@@ -47,12 +47,15 @@ impl<'a> Piece<'a> {
                 let sense = &headword.senses[0];
                 (sense.translation(), Some(sense), PieceKind::Translated)
             }
-            WordKind::Number(translation) if translation != word.text => {
+            WordKind::Number(translation) | WordKind::Measure(translation)
+                if translation != word.text =>
+            {
                 (translation.as_str(), None, PieceKind::Translated)
             }
-            WordKind::Number(_) | WordKind::ClockTime | WordKind::Foreign => {
-                (word.text, None, PieceKind::Verbatim)
-            }
+            WordKind::Number(_)
+            | WordKind::Measure(_)
+            | WordKind::ClockTime
+            | WordKind::Foreign => (word.text, None, PieceKind::Verbatim),
             WordKind::Unknown => (word.text, None, PieceKind::Unknown),
             WordKind::Symbol => (word.text, None, PieceKind::Symbol),
             WordKind::Separator => (word.text, None, PieceKind::Separator),

@@ -6,15 +6,18 @@ use super::clauses::{Clause, create_clause_key, split_clauses};
 use super::grammar::get_rules;
 use super::output::create_translation;
 use super::rules::Boundaries;
-use super::segmentation::{Word, WordKind, regroup_verb_objects};
+use super::segmentation::WordKind;
 use super::tags::Feature;
 use super::{Translation, TranslationMethod, Translator};
 use crate::language::{Direction, Language};
 
 impl Translator {
-    pub(super) fn translate_clauses(&self, direction: Direction, words: &[Word]) -> Translation {
+    /// `text` is normalised.
+    pub(super) fn translate_clauses(&self, direction: Direction, text: &str) -> Translation {
         let vocabulary = &self.get_source(direction.target()).vocabulary;
-        let words = regroup_verb_objects(&self.get_source(direction.source()).vocabulary, words);
+        let words = self
+            .get_source(direction.source())
+            .split_translation_units(text);
         let clauses = split_clauses(&words);
         if let [Clause { words: [word], .. }] = clauses.as_slice()
             && matches!(word.kind, WordKind::Known(_))

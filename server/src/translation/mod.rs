@@ -101,7 +101,7 @@ impl Translator {
             .filter(|_| !text.trim().contains('\n'))
         {
             Some(phrase_index) => self.translate_phrase(phrase_index, direction.target()),
-            None => self.translate_clauses(direction, &source.split_words(&text)),
+            None => self.translate_clauses(direction, &text),
         }
     }
 

@@ -4,10 +4,12 @@ use itertools::Itertools;
 use rustc_hash::FxHashMap;
 
 use super::segmentation::{WordKind, segment_text};
-use super::tags::{Feature, TagSet};
-use super::vocabulary::Vocabulary;
+use super::tags::TagSet;
+use super::vocabulary::{Headword, Vocabulary};
 use crate::content::PartOfSpeech::{Adjective, Interjection, Name, Noun, Numeral, Time, Verb};
 use crate::content::Phrase;
+use crate::language::Language;
+use crate::text::numbers::parse_numerals;
 
 const MINIMUM_SIMILARITY: f32 = 0.3;
 /// Nouns name the subject of a text, so they count more than other words of the same frequency.
@@ -38,7 +40,7 @@ impl RelatedPhraseIndex {
         }
         let mut squared_norms = vec![0.0; phrases.len()];
         for term in terms.values_mut() {
-            term.weight *= (1.0 + phrases.len() as f32 / term.phrase_indices.len() as f32).ln();
+            term.weight *= calculate_rarity(term.phrase_indices.len(), phrases.len());
             term.phrase_indices
                 .iter()
                 .for_each(|&index| squared_norms[index] += term.weight.powi(2));
@@ -51,22 +53,27 @@ impl RelatedPhraseIndex {
 
     /// Returns the indices of the phrases that are similar to `text`, most similar first.
     pub fn rank_phrases(&self, vocabulary: &Vocabulary, text: &str) -> Vec<usize> {
-        let terms: Vec<_> = extract_terms(vocabulary, text)
-            .filter_map(|(key, _)| self.terms.get(key))
-            .collect();
-        let text_norm = terms
-            .iter()
-            .map(|term| term.weight.powi(2))
-            .sum::<f32>()
-            .sqrt();
-        let mut similarities: FxHashMap<usize, f32> = FxHashMap::default();
-        for term in terms {
-            for &index in &term.phrase_indices {
-                *similarities.entry(index).or_default() +=
-                    term.weight.powi(2) / (text_norm * self.norms[index]);
+        let mut squared_text_norm = 0.0;
+        let mut products: FxHashMap<usize, f32> = FxHashMap::default();
+        for (key, class_weight) in extract_terms(vocabulary, text) {
+            // A word that no phrase has lowers every similarity.
+            let term = self.terms.get(key);
+            let weight = term.map_or(
+                class_weight * calculate_rarity(1, self.norms.len()),
+                |term| term.weight,
+            );
+            squared_text_norm += weight.powi(2);
+            for &index in term.iter().flat_map(|term| &term.phrase_indices) {
+                *products.entry(index).or_default() += weight.powi(2);
             }
         }
-        (similarities.into_iter())
+        (products.into_iter())
+            .map(|(index, product)| {
+                (
+                    index,
+                    product / (f32::sqrt(squared_text_norm) * self.norms[index]),
+                )
+            })
             .filter(|&(_, similarity)| similarity >= MINIMUM_SIMILARITY)
             .sorted_by(|left, right| right.1.total_cmp(&left.1).then(left.0.cmp(&right.0)))
             .map(|(index, _)| index)
@@ -74,33 +81,63 @@ impl RelatedPhraseIndex {
     }
 }
 
-/// Returns the key and weight of each content word. The key is the word's translation, so that
-/// synonyms such as 厕所 and 洗手间 are one term.
+/// The inverse document frequency of a term that `count` of `phrase_count` phrases contain.
+fn calculate_rarity(count: usize, phrase_count: usize) -> f32 {
+    (1.0 + phrase_count as f32 / count as f32).ln()
+}
+
+/// Returns the key and weight of each content word and compound part. The key is the word's
+/// translation, so that synonyms such as 厕所 and 洗手间 are one term.
 fn extract_terms<'a>(
     vocabulary: &'a Vocabulary,
     text: &'a str,
 ) -> impl Iterator<Item = (&'a str, f32)> {
     let noun_tags = TagSet::from(Noun) | Name;
-    let content_tags =
-        noun_tags | Verb | Adjective | Time | Numeral | Interjection | Feature::Interrogative;
-    let terms = segment_text(vocabulary, text)
+    let content_tags = noun_tags | Verb | Adjective | Time | Numeral | Interjection;
+    let headwords = segment_text(vocabulary, text)
         .into_iter()
-        .filter_map(move |word| {
-            let WordKind::Known(headword) = word.kind else {
-                return None;
-            };
-            let sense = &headword.senses[0];
-            let weight = if sense.tags.intersects(noun_tags) {
-                NOUN_WEIGHT
-            } else {
-                1.0
-            };
-            sense
-                .tags
-                .intersects(content_tags)
-                .then(|| (sense.translation(), weight))
+        .filter_map(|word| match word.kind {
+            WordKind::Known(headword) if !is_number(headword, vocabulary) => Some(headword),
+            _ => None,
         });
-    terms.unique_by(|&(key, _)| key)
+    headwords
+        .flat_map(|headword| {
+            find_compound_parts(vocabulary, headword)
+                .into_iter()
+                .flatten()
+                .chain([headword])
+        })
+        .map(|headword| &headword.senses[0])
+        .filter(move |sense| sense.tags.intersects(content_tags))
+        .map(move |sense| {
+            (
+                sense.translation(),
+                if sense.tags.intersects(noun_tags) {
+                    NOUN_WEIGHT
+                } else {
+                    1.0
+                },
+            )
+        })
+        .unique_by(|&(key, _)| key)
+}
+
+fn is_number(headword: &Headword, vocabulary: &Vocabulary) -> bool {
+    headword.senses[0].tags.intersects(Numeral)
+        && !parse_numerals(&headword.text, vocabulary.language).is_empty()
+}
+
+/// Splits 肚子疼 into 肚子 and 疼. The parts of a shorter word rarely keep their own meaning.
+fn find_compound_parts<'a>(
+    vocabulary: &'a Vocabulary,
+    headword: &Headword,
+) -> Option<[&'a Headword; 2]> {
+    let minimum_length = match vocabulary.language {
+        Language::Zh => 3,
+        Language::Lo => 7,
+    };
+    let is_long = headword.text.chars().count() >= minimum_length;
+    is_long.then(|| vocabulary.find_splits(&headword.text).next())?
 }
 
 #[cfg(test)]

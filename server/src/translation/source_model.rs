@@ -4,7 +4,9 @@ use std::sync::Arc;
 
 use super::phrase_index::PhraseIndex;
 use super::related::RelatedPhraseIndex;
-use super::segmentation::{Word, merge_unknown_chinese_words, segment_text};
+use super::segmentation::{
+    Word, convert_chinese_measures, merge_unknown_chinese_words, regroup_verb_objects, segment_text,
+};
 use super::templates::TemplateIndex;
 use super::vocabulary::Vocabulary;
 use crate::content::{LanguageContent, LexiconEntry};
@@ -48,5 +50,13 @@ impl SourceModel {
             Language::Zh => merge_unknown_chinese_words(&words, text),
             Language::Lo => words,
         }
+    }
+
+    /// Like `split_words`, but regroups the words that are translated together or apart.
+    pub fn split_translation_units<'a>(&'a self, text: &'a str) -> Vec<Word<'a>> {
+        regroup_verb_objects(
+            &self.vocabulary,
+            &convert_chinese_measures(self.split_words(text), text),
+        )
     }
 }

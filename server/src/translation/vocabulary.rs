@@ -89,6 +89,16 @@ impl Vocabulary {
             .find(|headword| headword.text == text)
     }
 
+    /// Returns each way to write `text` as two headwords.
+    pub fn find_splits(&self, text: &str) -> impl Iterator<Item = [&Headword; 2]> {
+        text.char_indices().filter_map(|(offset, _)| {
+            Some([
+                self.get_headword(&text[..offset])?,
+                self.get_headword(&text[offset..])?,
+            ])
+        })
+    }
+
     /// Returns each prefix of `text` that folds to the same spelling as a headword.
     pub fn find_prefixes<'a>(&self, text: &'a str) -> impl Iterator<Item = (&'a str, &Headword)> {
         let nodes = text

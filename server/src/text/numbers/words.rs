@@ -185,7 +185,8 @@ fn parse_decimal(text: &str, integer: Numeral, language: Language) -> Option<Num
 fn parse_sequence(text: &str, language: Language) -> Option<Numeral> {
     let (digits, rest) = read_digit_words(text, language);
     let digit_count = digits.len();
-    (digit_count >= MINIMUM_SEQUENCE_LENGTH).then_some(Numeral {
+    let is_discount = digit_count == 2 && rest.starts_with('折');
+    (digit_count >= MINIMUM_SEQUENCE_LENGTH || is_discount).then_some(Numeral {
         value: Number::from_integer(digits.parse().ok()?),
         notation: Notation::Sequence { digit_count },
         byte_count: text.len() - rest.len(),

@@ -34,8 +34,9 @@ impl Translator {
             items.push(item);
             rest = &rest[word_count..];
         }
-        if target == Language::Lo {
-            move_modifiers_after_nouns(&mut items);
+        match target {
+            Language::Zh => move_day_parts_before_hours(&mut items),
+            Language::Lo => move_modifiers_after_nouns(&mut items),
         }
         let method = if items.len() == 1 {
             TranslationMethod::Dictionary
@@ -96,6 +97,15 @@ impl Translator {
             },
             word_count,
         )
+    }
+}
+
+fn move_day_parts_before_hours(items: &mut [Item]) {
+    for index in 1..items.len() {
+        let is_day_part = ["am", "pm"].contains(&items[index].piece.source.to_lowercase().as_str());
+        if is_day_part && items[index - 1].part_of_speech.is_none() {
+            items.swap(index - 1, index);
+        }
     }
 }
 

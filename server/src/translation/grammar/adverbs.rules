@@ -6,12 +6,16 @@
 (连 ANY+) 都 => $1=ກໍ
 就 => $1=+adv
 (continuation|v|adj|了|的话 OBJECT*) 就 (!是) => $1=ກໍ
-(time) 再 (v) => $1=ຈຶ່ງ+closed
+(time|一会儿|一会|一下|duration) 再 (v) => $1=ຈຶ່ງ+closed
 才 (num) => $1=ພຽງແຕ່
 (PERSONAL PREVERB*) 自己 (v) => $1=ເອງ+adv+manner
 (!num&!det) 只 (PREDICATE|prep|要) => $1+adv
 一直 (走|往|向|开) => $1=ຊື່+adv+manner
-这么|那么 (v&!mental) => $1=ແບບນີ້+closed+manner+adv
+这么|那么 (v&!mental|想|认为) => $1=ແບບນີ້+adv+movable
+
+== zh-lo words
+这样|那样|这么&movable|那么&movable v => @2 $1
+再 过 (num) => $1+closed
 
 == zh-lo adjectives
 adj 地 (v|prep) => $2=ຢ່າງ @1+adv+manner                               # 认真地做
@@ -25,6 +29,7 @@ adv 地 => $1
 (HUMAN) 人&quantity (PREVERB* v) => $1+pp
 (start time?) NOMINAL adv&sentence&!wh => $2 $1
 再|又 [PREVERB* v NOUN?] quantity => $2 $1+symbol $3   # 再说一遍
+(我们|你们|他们|咱们 !NOMINAL*) 认识|见|联系|商量|合作|吵架 (!NOMINAL) => @1 ກັນ
 
 == zh-lo modals
 (START PERSONAL) 也 [PREVERB* PREDICATE TAIL*] (END) => $1 $2 ຄືກັນ            # 我也去

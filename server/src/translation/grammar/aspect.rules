@@ -8,17 +8,21 @@ PAST = ມື້ວານ|ມື້ວານນີ້|ມື້ຊືນ|ມື�
 (吃|洗|看|问|付|交) 过 (NOUN? 了) => $1=+symbol
 曾经|曾 (ANY* v 过) => $1=+adv
 v&!要&!mental|喜欢|学|爱|想|见 过&motion (!马路&!桥&!河&!来&!去) => $2=ເຄີຍ+adv $1                        # 去过
+正 要 => $1 $2=ຊິ
+(还) 在&adv [v OBJECT*] => $2 $1=ຢູ່+symbol
 正 在? (v) => $1=ກຳລັງ+adv
 正在 (LOCATION) => $1 ຢູ່+prep
 已经|已 => $1+closed+movable
 v 了&part (NOMINAL|num|det|adj|degree|个|多久|多长时间|一会儿|symbol) => @1+perfective
 v 个&clf => $1
+忘|忘记 了 (v) => $1
 
 == zh-lo predicates
 已经|已 (ANY* 了) => $1=+aux
 
 == zh-lo particles
-(start !time*) perfective [OBJECT&!quantity&!determined&!wh&!num+] (end|吗|PREVERB|v|conj) => $1 $2 ແລ້ວ   # 吃了药
+(start !time*) perfective [NOUN&!determined&!wh+] (end|吗|PREVERB|v|conj) => $1 $2 ແລ້ວ   # 吃了药
+perfective (PERSONAL PREVERB|v) => $1 ແລ້ວ
 已经&closed|已&closed [!part&!conj+] => $2 $1
 
 == lo-zh words

@@ -6,7 +6,7 @@
 (这|那|哪|每|各|整) ~clf&!对&!点&!块 (~n|adj|name) => $1+clf   # 这家饭店
 (!num&!det&!个&!多&!上&!下&!本&!百分之) clf&~n&!个 => $1+n             # 洗碗
 (!num&!det&!个&!多) clf&~v&!点 => $1+v
-(的|clf&!MEASURE&!次|什么|任何|没有|有) ~n&v|~n&adj (FINAL|PREDICATE|adv|conj|prep|loc) => $1+n   # 我的工作
+(的|clf&!MEASURE&!次|什么|哪些|这些|任何|没有|有) ~n&v|~n&adj (FINAL|PREDICATE|adv|conj|prep|loc) => $1+n   # 我的工作
 (的) ~n&v => $1+n
 (start|pron|n) ~n&v (degree&adv|是|怎么样|不太) => $1+n        # 工作很忙
 (进行|提供|接受|得到|受到|找|做|参加|注意|看|听|提出|按照|根据) ~n&v|~n&adj (FINAL|conj|loc) => $1+n

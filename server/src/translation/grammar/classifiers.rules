@@ -1,7 +1,9 @@
 # Quantities. Lao counts as noun, numeral, classifier, and the noun selects the classifier.
 
 == zh-lo words
-百分之 num => @2+quantity %
+num 块 num&short&!一&!半 毛? (FINAL) => $1 ຈຸດ $3 @2+quantity   # 五块五 is 5.5 yuan.
+打 (quantity&unit) => $1=+symbol
+百分之 num => @2+quantity $1
 num % => @1+quantity $2
 num -|~|/ num => @1 $2 $3
 num 到|至 num (clf) => @1 $2=ຫາ $3
@@ -12,6 +14,7 @@ num&!digits&short num&!digits&!一&!半 => @1 $2                             # �
 (这|那|前|过|有|了) 几 (clf ANY* end&!question) => $1=ສອງສາມ
 是|成为|当|做 一 个|名|位 (role) => $1
 (只有|只 v?) 一 (clf&!unit&!currency&!duration) => $1=ດຽວ
+PERSONAL 个 (NOUN) => $1
 
 == zh-lo quantities
 (我们|你们|他们|咱们) num 个 (!NOUN) => $1 @2=ຄົນ+closed
@@ -26,7 +29,8 @@ num 号 NOUN => @3+determined $2=ເບີ $1                                 # 
 num 楼 => @2=ຊັ້ນ+n+place $1
 digits 房间|房|室 => @2=ຫ້ອງ+n+place+determined $1
 ONE 斤 => $1=ເຄິ່ງ @2=ກິໂລ+quantity+unit
-两|2 斤 => $1=ໜຶ່ງ @2=ກິໂລ+quantity+unit
+半 斤 => $1=250 @2=ກຣາມ+quantity+unit
+wh 斤 => $1=ຈັກ @2=ກິໂລ+quantity+unit
 num 个 半 duration => $1 @4+quantity $3                                # 一个半小时
 num 个 多 duration => $1 @4+quantity $3=ກວ່າ
 num 个 duration => $1 @3+quantity
@@ -52,13 +56,17 @@ quantity&!MEASURE&!person HUMAN&n&!determined => @2+determined $1=ຄົນ
 quantity&!MEASURE&!person NOUN&!determined => @2+determined $1~2       # 两个芒果
 num NOUN&!determined => @2+determined $1
 
+== zh-lo modifiers
+quantity&!MEASURE PERSONAL 的 NOUN => @4+determined $3=ຂອງ $2 $1~4
+
 == zh-lo predicates
 closed&movable&!已经&!已&!wh [PREVERB* v NOUN?] (quantity) => $2 $1+symbol   # 每次吃两片
 
 == lo-zh words
 n ຕື່ມ? ອີກ|ຕື່ມ [num ~clf] => $1 $4 $3   # ເບຍອີກສອງແກ້ວ
 num % => @1+quantity $2
-num ເປີເຊັນ|ສ່ວນຮ້ອຍ => @1+quantity %
+digits ເປີເຊັນ|ສ່ວນຮ້ອຍ => @1+quantity %
+num ເປີເຊັນ|ສ່ວນຮ້ອຍ => $2=百分之 @1+quantity
 num -|~|/ num => @1 $2 $3
 num ຫາ|ເຖິງ num (clf) => @1 $2=到 $3
 ຈັກ num&!ພັນ&!ແສນ&!ລ້ານ&!ຮ້ອຍ => $2                                    # ຈັກ 2 ມື້ is "about two days".
@@ -66,6 +74,7 @@ num ຫາ|ເຖິງ num (clf) => @1 $2=到 $3
 (!num) ~clf&!ເຄິ່ງ|ຄົນ ໜຶ່ງ|ນຶ່ງ|ດຽວ (!clf) => $2=一+num $1+clf          # ໝູ່ຄົນໜຶ່ງ
 ສອງ|ສາມ|ສີ່|ຫ້າ|ຫົກ|ເຈັດ|ແປດ|ຈັກ num&!digits => @1 $2   # ສອງສາມມື້
 (neg ANY*) ຈັກ (clf|ຄົນ) => $1=一
+(ລະ) ~clf (FINAL) => 一+num $1+clf
 
 == lo-zh quantities
 ເທື່ອ|ຄັ້ງ|ມື້|ຖ້ຽວ|ອັນ ສຸດທ້າຍ => $2 一 @1+n

@@ -1,7 +1,7 @@
 # "A 比 B adjective" is "A adjective ກວ່າ B".
 
 == zh-lo words
-(比 ANY+) 更|还|还要 (adj) => $1=+adv+degree
+(比 ANY+) 更|还|要 (adj) => $1=+adv+degree
 比较 好 (FINAL) => @2 $1=ກວ່າ
 (比 ANY+ adj) 得 多 => $2+closed
 (比 ANY+ adj) 多 了 => $1+closed

@@ -4,11 +4,12 @@
 == zh-lo words
 唱歌|跳舞|说话|开车|做饭|做菜|写字|画画|跑步|游泳|走路|睡觉|吃饭 唱|跳|说|开|做|写|画|跑|游|走|睡|吃 得 => $1 $3
 长 得 => $2=+adv
-(穿|戴) 着 => $1=+symbol
-(v) 点|点儿|些 (什么) => $1=+symbol
+穿|戴|带|看|等|想|跟 着 => $1
+(v|了) 点|点儿|些 (什么) => $1=+symbol
 看|等|休息|坐|聊|走|玩|谢 一|了? same => $1
 v 一|了? same => @1 ເບິ່ງ   # 试一试
-v&!是&!有 不 了|起|动|到|着|下|上|住|开|出|出来|掉|进|进去|起来|惯 => $2 $3=ໄດ້+aux+ability $1   # 去不了
+v&!是&!有 不 了|起|动|到|着|下|上|住|开|出|出来|掉|进|起来|惯 => $2 $3=ໄດ້+aux+ability $1    # 去不了
+v&short&!是&!有&!要&!想 不 上去|下去|进去|出去|过去|回去|上来|下来|进来|回来 => $2 ໄດ້+aux+ability $1 $3
 v&!是&!有 得 了|起|动|到|着|下|上|住|开|惯 => $3=ໄດ້+aux+ability $1
 ability (找) => $1=ເຫັນ
 (不) 着 (睡) => $1=ຫຼັບ
@@ -30,7 +31,7 @@ v|adj 起来 => @1 $2=ຂຶ້ນ
 v&!是&!要&!mental 成 => @1 $2=ເປັນ
 拿|带|搬|取|开|偷|抢|运|拉|送 走 => @1 $2=ໄປ
 v&!是&!要&!mental 过来 => @1 $2=ມາ
-(PERSONAL|adv|START|time) 得&part (v|prep|adv&!degree) => $1=ຕ້ອງ+aux
+(PERSONAL|adv|START|time|conj) 得&part (v|prep|adv&!degree) => $1=ຕ້ອງ+aux
 v OBJECT same 得 => $1 $2 $4
 (v|OBJECT) 得&part (degree* neg? 好|不错) => $1=ໄດ້+v
 (v|OBJECT) 得&part (!多) => $1=+v
@@ -46,12 +47,14 @@ v 好&movable OBJECT+ => $1 $3 $2+adj
 v 完 OBJECT+ => $1 $3 $2=ແລ້ວ+closed                                  # 吃完饭
 body&n [PREVERB|degree*] 疼|痛|痒|麻 => $2 $3 $1                       # 肚子很疼
 v&!是&!要&!mental 给 HUMAN NOMINAL&!HUMAN|quantity => $1 $4 $2 $3
-(搬|送|拿|带|运|拉|寄|开|抬|转|汇|发|打|快|start|aux OBJECT*) 到 LOCATION 去 => $1=ໄປ $2
+(搬|送|拿|带|运|拉|寄|开|抬|转|汇|发|打|放|快|start|aux OBJECT*) 到 LOCATION 去 => $1=ໄປ $2
 (搬|送|拿|带|运|拉|寄|开|抬|转|汇|发|打 OBJECT*) 到 (NOMINAL) => $1=ໄປ
 (HUMAN) language|NOUN&!HUMAN&!body v (得) => $2 $1   # 她老挝语说得很好
 去|来|到 LOCATION&NOMINAL&!wh [v&!是&!有&!要&!需要&!neg&!mental&!motion OBJECT*] (FINAL) => $1 $3 ຢູ່+v $2   # 去市场买菜
 去|来|到 哪里|哪儿|哪 [v&!motion OBJECT*] => $1 $3 ຢູ່+v $2
 提前 DURATION => @1 $2
+告诉 HUMAN n&!HUMAN (FINAL) => $1 $3 ໃຫ້+v $2
+这里|这儿 [PREVERB|degree*] 疼|痛|痒 => $2 $3 $1
 
 == lo-zh words
 ຊອກ|ຫາ|ຊອກຫາ [OBJECT*] ບໍ່ ເຫັນ|ພົບ|ພໍ້ => $1=找 $3=不+v $4=到+v $2
@@ -64,8 +67,11 @@ v&!ມີ&!ແມ່ນ&!mental&!motion ໝົດ (FINAL) => @1 $2=完
 (NOMINAL|det) ໝົດ (FINAL) => $1=没+v
 ລອງ [v OBJECT*] ເບິ່ງ => $1=试着+aux $2
 ລອງ|ຄິດ|ຖາມ|ຊີມ ເບິ່ງ (FINAL|ກ່ອນ|ໄດ້) => @1 $2=一下
-v&!ເຮັດ&!mental&!speech [OBJECT*] ໃຫ້ adj|ແລ້ວ|ໝົດ => $1 $4+v+movable $2       # ລ້າງມືໃຫ້ສະອາດ
-v ໃຫ້ adj|ແລ້ວ|ໝົດ => $1 $3+v+movable
+v&!ເຮັດ&!mental&!speech [OBJECT*] ໃຫ້ adj|ໝົດ => $1 $4+v+movable $2       # ລ້າງມືໃຫ້ສະອາດ
+ເຮັດ|mental|speech ໃຫ້ adj|ແລ້ວ|ໝົດ => $1 $3+v+movable
+ຍົກ|ພັບ|ດຶງ|ຢືນ|ເກັບ [n?] ຂຶ້ນ (FINAL) => $1 $3=起+v $2 来+symbol
+ຍົກມື|ສ້າງ|ຈັດ|ສ້າງຕັ້ງ ຂຶ້ນ => $1
+ເຮັດ|ຂຽນ|ອ່ານ|ກໍ່ສ້າງ [OBJECT+] ໃຫ້ ແລ້ວ|ສຳເລັດ => $1 $4=完+v+movable $2
 ແລ້ວ&movable|ໝົດ&movable => $1=完+v
 v v&movable => @1 $2
 adj ຂຶ້ນ|ລົງ => 变 @1

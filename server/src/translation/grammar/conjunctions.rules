@@ -5,16 +5,16 @@
 (说|讲) 的话 => $1=ຄຳເວົ້າ+n+movable
 又|既 [PREDICATE|neg+] 又 => $1=ທັງ+conj $2 $3=ທັງ+conj                  # 又好吃又便宜
 一边|边 [v OBJECT*] 一边|边 => $1=ທັງ+conj $2 $3=ທັງ+conj
-(如果|要是|假如 ANY+) 的话 => $1=+closed
-(start) [ANY+] 的话 => $2=ຖ້າ+conj $1
+(如果|要是|假如 ANY+) 的话&part => $1=+closed
+(start) [ANY+] 的话&part => $2=ຖ້າ+conj $1
 还是 (ANY* 吧|好|比较) => $1=+adv
-(PERSONAL|start&!continuation) 还是 (neg|degree|aux|v ANY* end&!question) => $1=ຍັງ+adv
+(NOMINAL|start&!continuation) 还是 (neg|degree|PREDICATE ANY* end&!question) => $1=ຍັງ+adv
 (先 ANY+) 再 => $1=ແລ້ວຈຶ່ງ+conj
 (continuation|了|完|AFTER) 再 (v !num&!一点&!一下) => $1=ແລ້ວຈຶ່ງ+conj       # 先断电，再修机器
 然后 再 => $1
 (先 ANY+) 后 (v) => $1=ແລ້ວຈຶ່ງ+conj
 一&num (v ANY* 就) => $1=ພໍ+conj
-还 有 (num 个? duration 就|才|v) => $2=ອີກ+closed
+还 有 (num 个? duration|unit 就|才|v) => $2=ອີກ+closed
 
 == zh-lo coordination
 NOUN 和|与|及|以及|或|或者|、|还是 NOUN (!PREVERB) => @1 $2 $3
@@ -25,11 +25,11 @@ NOUN 和|与|及|以及|或|或者|、|还是 NOUN (!PREVERB) => @1 $2 $3
 说|知道|感觉|发现|相信|担心|记得|宣布|指出|保证|确定|承认|显示|强调 (NOMINAL&!language|time|aux|conj ANY* PREDICATE|prep) => $1 ວ່າ
 谢谢|感谢|多谢 PERSONAL? (PREVERB|v|prep) => $1 $2 ທີ່
 谢谢|感谢|多谢 (n&!HUMAN) => $1 ສຳລັບ
-高兴|开心 (v&!是) => $1 ທີ່ໄດ້
+高兴|开心 能|可以? (v&!是|prep) => $1 ທີ່ໄດ້
 抱歉|对不起 (让) => $1 ທີ່
 
 == zh-lo particles
-(start) NOMINAL 一&conj|如果|要是|虽然 => $2 $1
+(start) NOMINAL 一&conj|如果|要是|虽然|因为 => $2 $1
 (不管|无论 ANY*) 都 => $1=ກໍ
 
 == lo-zh words

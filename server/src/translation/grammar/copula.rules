@@ -7,7 +7,7 @@
 (!neg) 是 [ADJUNCT|time|PREVERB* v|adj TAIL*] 的 (FINAL) => $2          # 我是坐车来的
 (neg) 是 [ADJUNCT|time* v TAIL*] 的 (FINAL) => $1=ໄດ້+aux $2
 (HUMAN PREVERB&!neg*) 是 (role|n&person&!determined) => $1=ເປັນ            # 我是医生
-(!neg) 是 (v|adj|pp|prep|aux|多少|多少钱) => $1=+adv
+(!neg&!abstract) 是 (v|adj|pp|prep|aux|多少) => $1=+adv
 
 == lo-zh predicates
 ເປັນ (disease|ພະຍາດ) => $1=得了

@@ -33,11 +33,12 @@ num 月|月份 => @2=ເດືອນ+time $1
 year 年 => @2+time $1
 几 号 (!NOUN) => @2=ວັນທີ+time $1=ເທົ່າໃດ
 num 号|日 (!NOUN) => @2=ວັນທີ+time $1
-每 个? clf|人 (num|最多|最少|至少|大约|不) => @3+closed+movable $1=ລະ   # 每天三次
+每 个? clf|人 (num|最|至少|大约|不) => @3+closed+movable $1=ລະ   # 每天三次
 每 个? clf|人 (PREVERB* v|money num 个? MEASURE&!点&!container|次|片|粒|顿|班|勺) => @3+closed+movable $1=ລະ
 ONE 个? clf&!点|人 (多少|num currency|次|片|粒|钱|END) => @3+closed+movable $1=ລະ   # 一公斤多少钱
 ONE 个? duration|次 (PREVERB* v num 个? 次|片|粒|小时|currency|钱) => @3+closed+movable $1=ລະ
-每 个? 天|月|年|周|星期|晚|DAY_PART|WEEKDAY => $1 @3+time+determined
+每 个? 天|月|年|周|星期|DAY_PART|WEEKDAY => $1 @3+time+determined
+每 晚 => $1 @2=ຄືນ+time+determined
 
 == zh-lo times
 MONTH_NAME&!一月 => ເດືອນ @1
@@ -55,7 +56,7 @@ time|quantity 左右 => $2=ປະມານ @1
 == zh-lo predicates
 (start|conj|closed) HUMAN time&!clock&!wh&!determined&!天天 (ANY* PREDICATE) => $2 $1     # 我明天去
 (start|conj) time NOMINAL time&!clock&!wh (ANY* PREDICATE) => $1 $3 $2
-clock|time&wh (PREVERB|ADJUNCT* v&!是|ability) => $1+pp
+clock|time&wh (PREVERB|ADJUNCT* v&!是|ability|方便|有空) => $1+pp
 (NOMINAL) time&determined (PREVERB|ADJUNCT* v) => $1+pp
 (aux|mental) time&!wh (PREVERB|ADJUNCT* v) => $1+pp
 (NOMINAL&!HUMAN|是) time&merged&!wh (PREVERB|ADJUNCT* v&!是) => $1+pp

@@ -15,7 +15,7 @@ A_LITTLE = 一点|一点儿|点|点儿|一些|些
 
 == zh-lo adjectives
 很|非常 多 => $2
-adj same 的|地? => @1 ໆ                                               # 慢慢
+adj same 地? => @1 ໆ                                                # 慢慢
 快|慢|早|晚|小心|轻 A_LITTLE (v) => @1+adv+manner ໆ $2=ແດ່                # 快点走
 快|慢 (v&!了 !了) => @1+adv+manner ໆ
 太 好|棒|好吃|漂亮|美|高兴|开心|可爱|好看|厉害|好玩 了 => @2 $1=ຫຼາຍ
@@ -24,6 +24,8 @@ DEGREE&!A_LITTLE adj => @2 $1                                         # 很贵
 DEGREE&!A_LITTLE 不 adj => $2 @3 $1
 DEGREE&!A_LITTLE adj => @2 $1
 adj A_LITTLE => @1 $2=ໜ້ອຍໜຶ່ງ
+不 够 adj => @3 $1 $2
+够 adj => @2 $1
 
 == zh-lo predicates
 很 会 [v OBJECT*] => $3 $2=ເກັ່ງ+adj                                    # 很会游泳
@@ -72,5 +74,5 @@ symptom&v ໜ້ອຍໜຶ່ງ => $2=有点 $1
 [PREVERB* v OBJECT*] ແທ້|ແທ້ໆ|ອີ່ຫຼີ => $2=真的+closed $1
 
 == lo-zh particles
-ຫຼາຍ&adv|ຫຼາຍໆ&adv (FINAL) => $1=很多
+(!adj) ຫຼາຍ&adv|ຫຼາຍໆ&adv (FINAL) => $1=很多
 ໂພດ&adv|ເກີນໄປ&adv (FINAL) => $1=太多了

@@ -31,7 +31,7 @@ det NOUN => @2+determined $1
 这些 => $1=ສິ່ງເຫຼົ່ານີ້
 别的|其他 => $1=ອັນອື່ນ
 det (!PREDICATE&!prep|是|有|adj|aux) => $1+pron
-多&adj|不少|许多|好多 的? NOUN => @3+determined $1
+多&adj|不少|许多 的? NOUN => @3+determined $1
 
 == lo-zh determiners
 n ຄົນ|ຜູ້ LAO_DEMONSTRATIVE => $3 $2=个 @1+determined

@@ -21,7 +21,7 @@ SUBJECT_START = start|conj|time|adv&sentence
 
 # ຄືນ is "night", "give back" or "again".
 (v&!ມາ&!ໄປ OBJECT*) ຄືນ => $1=回+v
-(speech|ກວດ|ເຮັດ|ຂຽນ|ນັບ|ອ່ານ|ໄລ່ OBJECT*) ຄືນ => $1=重新+adv+manner
+(speech|ກວດ|ເຮັດ|ຂຽນ|ນັບ|ນັບເງິນ|ອ່ານ|ໄລ່|ຄິດໄລ່ OBJECT*) ຄືນ => $1=重新+adv+manner
 (ເອົາ|ສົ່ງ|aux OBJECT|ມາ|ໄປ*) ຄືນ => $1=还+v
 ຄືນ (GOODS|ຫ້ອງ) => $1=退+v
 (num|ທຸກ) ຄືນ => $1=晚+clf+duration
@@ -42,7 +42,7 @@ SUBJECT_START = start|conj|time|adv&sentence
 (SUBJECT_START|PREVERB|PERSONAL|ເດີນທາງ|ບິນ|ສົ່ງ) ກັບ (LOCATION) => $1=回+v+motion
 (!num) ກັບ (FINAL|time|adv|ກ່ອນ|ໄດ້|ຈັກ|ມື້|ວັນທີ|adj) => $1=回去+v+motion
 (SUBJECT_START NOMINAL|det|clf+) ກັບ&prep (NOMINAL) => $1=和+conj
-(GOODS num? clf?) ກັບ&prep (GOODS) => $1=和+conj
+(GOODS|body|animal|symptom num? clf?) ກັບ&prep (GOODS|body|animal) => $1=和+conj
 (num) ກັບ (NOMINAL) => $1=和+conj
 (time) ກັບ (time) => $1=和+conj
 ນຳ (!NOMINAL) => $1=也+adv+manner
@@ -181,3 +181,18 @@ SUBJECT_START = start|conj|time|adv&sentence
 ຮຽນ (NOUN|v) => $1=学
 (ໄປ|ມາ) ຮຽນ (FINAL) => $1=上课
 (ບໍ່) ຮັບ (v|money|document) => $1=接受
+(start|HUMAN|ທີ່|PREVERB|body) ຄັນ (body|ໝົດໂຕ|FINAL|ຫຼາຍ|ບໍ່) => $1=痒+adj
+(HUMAN|ຫ້ອງນ້ຳ|ເພດ) ຊາຍ => $1=男
+ຊາຍ (ແລະ|ຫຼື? ຍິງ) => $1=男
+ຈັກ (!~clf&!num&!n&!ໃຜ&!ໜ້ອຍ) => $1=机器+n
+(ລະຫັດ|ລະຫັດຜ່ານ|ມີ|ບໍ່ມີ|ໃຊ້|ສັນຍານ) ໄວໄຟ => $1=无线网
+(ລ້ຽງ|ຊີ້ນ|ຂົນ) ແກະ => $1+n
+(ເລກ|ເບີ) ສູນ => $1+num
+(ທຸກ|num) ໜ້າ => $1+clf
+(ຫ້າມ) ເຂົ້າ (FINAL) => $1=进入+v
+ຕັດ (!ຜົມ&!ຜ້າ&!ເລັບ&!ເຈ້ຍ) => $1=切
+ຕັດ (money) => $1=扣
+ຮັບ (money) => $1=收
+(ໄປ|ມາ|ສົ່ງ|ຂົນສົ່ງ|ເດີນທາງ) ທາງ (vehicle) => $1=坐+prep
+ເມືອ (LOCATION) => $1=回
+ໄປ (ທາງນີ້|ທາງນັ້ນ|ທາງໃດ|ທາງອື່ນ|ທາງຊ້າຍ|ທາງຂວາ) => $1=走

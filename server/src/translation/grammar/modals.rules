@@ -1,6 +1,6 @@
 # "Can" follows the Lao verb phrase as ໄດ້ or ເປັນ. The future is ຈະ or ຊິ.
 
-SKILL = 说|讲|写|读|开|开车|做|做饭|做菜|用|使用|游泳|唱|唱歌|跳舞|骑|修|修理|操作|弹|打|踢|画|画画|喝酒|电焊|弄|算|language
+SKILL = 说|讲|写|读|开|开车|做|做饭|做菜|用|使用|游泳|唱|唱歌|跳舞|骑|修|修理|操作|弹|打|踢|画|画画|喝酒|电焊|焊|焊接|弄|算|language
 FUTURE = 明天|后天|明年|明晚|明早|改天|将来|下次|待会儿|一会儿
 
 == zh-lo senses
@@ -12,15 +12,15 @@ FUTURE = 明天|后天|明年|明晚|明早|改天|将来|下次|待会儿|一�
 (可能|也许|将) 会 => $1=+adv
 想要 (v) => $1=ຢາກ+aux
 需要 (v&!~n|prep) => $1=ຕ້ອງ+aux
-要 (v|prep|adv&!degree|小心|按时|多|少|和) => $1=ຕ້ອງ+aux                  # 要戴安全帽
-(我|我们|他|她|他们|咱们 time|也|还|就|clf|num|上|下*) 要&aux => $1=ຊິ
+要 (v&!有|prep|adv&!degree|小心|按时|多|少|和) => $1=ຕ້ອງ+aux                  # 要戴安全帽
+(我|我们|他|她|他们|咱们|kin|朋友 time|也|还|就|clf|num|上|下*) 要&aux => $1=ຊິ
 要&aux (ANY* 了 end) => $1=ຊິ
 (你|你们|您 time*) 要&aux (ANY* wh|吗|还是) => $1=ຊິ
 (听说|如果|知道 PERSONAL? time*) 要&aux => $1=ຊິ
 (一定|必须|千万) 要&aux => $1=ຕ້ອງ
 要|需要 (多久|多长时间) => $1=ໃຊ້ເວລາ+v
 要|需要 (num 个? 半|多? duration) => $1=ໃຊ້ເວລາ+v
-快|就要|快要 (要? PREDICATE ANY* 了) => $1=ໃກ້ຊິ+aux
+快|快要 (要? PREDICATE ANY* 了) => $1=ໃກ້ຊິ+aux
 
 == zh-lo words
 一定|必须|千万|快&aux 要 => $1=+adv $2
@@ -32,6 +32,7 @@ FUTURE = 明天|后天|明年|明晚|明早|改天|将来|下次|待会儿|一�
 (!neg) ability&aux [PREVERB* PREDICATE TAIL&!wh&!degree*] (wh&!NOMINAL|一点|一点儿) => $2 $1+closed   # 几点可以入住
 [不|不太?] ability&aux [PREVERB* PREDICATE|language TAIL|一下*] => $3 $1 $2+closed   # 不能去
 能够|无法|没法|没办法|未能 [v TAIL*] => $1 $2 ໄດ້
+最好 [PREVERB* v TAIL*] => $2 $1=ດີກວ່າ+closed
 
 == lo-zh senses
 ໄດ້ (v|ຖືກ) => $1=+adv

@@ -28,6 +28,7 @@ wh&!谁&NOMINAL 也|都 [neg PREVERB* v*] => $3 $1 ເລີຍ+part            
 
 == zh-lo particles
 (别|不要&adv TAIL+) 了 (end) => $1=ເດີ
+[PREVERB&!ability+] 下雨 => ຝົນ $1 $2=ຕົກ   # 不会下雨
 
 == lo-zh words
 ບໍ່ ດົນປານໃດ => $1=没 $2

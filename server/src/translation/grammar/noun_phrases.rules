@@ -28,6 +28,7 @@ adj|colour|material 的 NOUN => @3 $1
 NOUN 们 => $2 @1
 adj&!merged&!short&!feeling HUMAN&n (!PREVERB) => @2 $1
 adj&short&!多&!少&!对 HUMAN&n => @2 $1
+左|右 n => @2 $1
 
 == zh-lo modifiers
 给&closed HUMAN 的 NOUN => @4 $1 $2
@@ -38,13 +39,15 @@ pron&!place 的 NOUN => @3 $2=ຂອງ $1                                    # 
 # A verb and its object before 的 are a relative clause when they cannot be the main predicate.
 [去|到|开往|飞往|往|回 LOCATION] 的 vehicle|document|路|航班 => @3 $1        # 去万象的车
 那个 (PREVERB|prep|NOMINAL* v&!是&!有 OBJECT? 的 NOUN) => $1=ນັ້ນ
-det|quantity&!MEASURE|这个|那个 [PREVERB* prep? NOMINAL? v&!是&!有 OBJECT?] 的 NOUN => @4+determined $3=ທີ່ $2 $1
+det|quantity&!duration&!currency|这个|那个 [PREVERB* prep? NOMINAL? v&!是&!有 OBJECT?] 的 NOUN => @4+determined $3=ທີ່ $2 $1
 (start|conj) [PREVERB* prep? LOCATION? v&!是 了|过? NOUN|quantity] 的 NOUN (adv|time* PREDICATE|prep) => @3 $2=ທີ່ $1
 (有|没有|是|找|要|需要|买|喜欢) [PREVERB* v&!是&!mental NOUN] 的 HUMAN|地方|medicine|店|房间 => @3 $2=ທີ່ $1
+(要|有|没有|找|订|需要|想要) [有|带 n] 的 NOUN => @3 $2=ທີ່ $1
+HUMAN&n 吃的|喝的 NOUN => @3 $2=ສຳລັບ $1
 [HUMAN? time? prep NOMINAL PREVERB* v 过?] 的 NOUN => @3 $2=ທີ່ $1
-[HUMAN|organization? time? PREVERB|DEGREE* 喜欢|要|需要? v&!是 过?] 的 NOUN => @3 $2=ທີ່ $1      # 我租的房子
+[HUMAN|organization? time? PREVERB|DEGREE|新* 喜欢|要|需要? v&!是 过?] 的 NOUN => @3 $2=ທີ່ $1      # 我租的房子
 [HUMAN? time? 说|讲] 的话&n => @2=ສິ່ງທີ່ $1
-located|loc|pron&place 的 NOUN => @3 $1
+located|loc|pron&place|楼 的 NOUN => @3 $1
 time|quantity 的 NOUN => @3 $1
 NOUN 的 NOUN|time => @3 $2=ຂອງ $1
 [HUMAN time? PREVERB|DEGREE* v+] 的 (是|adv|adj) => @2=ສິ່ງທີ່+n $1         # 你说的是
@@ -80,7 +83,7 @@ n&!HUMAN&!determined HUMAN&n&!merged (!NOUN) => $2 的 @1
 n NOUN&!ລາຄາ&!ອາຍຸ (!LAO_DEMONSTRATIVE) => $2 @1                        # ກາເຟລາວ
 n NOUN&!ລາຄາ&!ອາຍຸ&!ຄົນ => $2 @1
 # An adjective after a noun is its predicate, unless the noun is an object or another predicate follows.
-(v&!mental&!speech|prep|loc|ມັກ|ຕ້ອງການ) n adj&!degree&!wh&!merged&!ເກັ່ງ&!ໄວ&!ຊ້າ&!ດົນ&!ຫຼາຍ&!ແຮງ (!ກວ່າ) => $1 $2+movable
+(v&!mental&!speech&!ເຮັດໃຫ້|prep|loc|ມັກ|ຕ້ອງການ|ແຕ່&adv) n adj&!degree&!wh&!merged&!ເກັ່ງ&!ໄວ&!ຊ້າ&!ດົນ&!ຫຼາຍ&!ແຮງ (!ກວ່າ) => $1 $2+movable
 (v&!mental&!speech&!ເຮັດໃຫ້|prep) n adj&merged&!degree&!wh (!ກວ່າ) => $1 $2+movable
 n adj&!degree&!wh (!conj&!part* v|adj|prep) => $1 $2+movable
 n adj&!degree&!wh (det|clf|quantity|ຂອງ) => $1 $2+movable

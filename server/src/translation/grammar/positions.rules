@@ -17,6 +17,7 @@ EVENT = v&!是|OBJECT|prep|了|adj|neg|closed
 (NOMINAL 的?) 后面|后边 => $1=ຫຼັງ
 (NOMINAL 的?) 外面|外边 => $1=ນອກ
 (!NOUN&!的) 附近 => $1=ແຖວນີ້
+饭|餐 (BEFORE|AFTER) => $1=ອາຫານ+event
 
 == zh-lo times
 这|这里|这儿 附近 => $2
@@ -25,10 +26,11 @@ DURATION AFTER => @2=ອີກ+time $1
 DURATION|time 内|以内|之内 => @2=ພາຍໃນ+pp $1
 time BEFORE => $2=ກ່ອນ @1+clock
 time AFTER => $2=ຫຼັງ @1+clock
+time 的时候|时 => $1
 
 == zh-lo positions
-event|饭 BEFORE => @2=ກ່ອນ+time $1
-event|饭 AFTER => @2=ຫຼັງ+time $1
+event BEFORE => @2=ກ່ອນ+time $1
+event AFTER => @2=ຫຼັງ+time $1
 NOUN 的? loc&!的时候&!时&!之前&!之后&!以前&!以后&!前&!后&!左&!右 => $3 @1+located   # 桌子上
 (!v) NOUN 前|后 => $2 @1+located
 (prep) PERSONAL 的? loc => $3 @1+located

@@ -46,7 +46,7 @@ time ຫາ|ເຖິງ time => @1 $2=到 $3
 (PLACING) ຢູ່&prep => $1=在+v
 (PLACING) ຢູ່ນີ້|ຢູ່ຫັ້ນ => 在+v $1
 (!start&!prep&!v&!conj|v&!motion&!ມັກ) ຢູ່ນີ້|ຢູ່ຫັ້ນ => 在 @1+pp
-(ບອກ|ຂໍ|ສັ່ງ|ອະນຸຍາດ|ຕ້ອງການ|PREVERB|start|conj|ເພື່ອ|HUMAN) ໃຫ້ (NOMINAL? PREVERB* PREDICATE) => $1=让+closed
+(ບອກ|ຂໍ|ສັ່ງ|ອະນຸຍາດ|ຕ້ອງການ|ຫ້າມ|PREVERB|start|conj|ເພື່ອ|HUMAN) ໃຫ້ (NOMINAL? PREVERB* PREDICATE|ຖືກ) => $1=让+closed
 (ບອກ|ສັ່ງ HUMAN) ໃຫ້ (v) => $1=要+aux
 (start|time|closed|conj|mental&!ຕ້ອງການ) ໃຫ້ (v) => $1=要+aux
 (v&!ສົ່ງ&!ໂອນ&!ຈ່າຍ&!ມອບ&!ຂາຍ&!ຄືນ&!ທອນ OBJECT*) ໃຫ້&v HUMAN => @1=给+pp $2

@@ -3,17 +3,17 @@
 == zh-lo senses
 (PERSONAL PREVERB|time*) 请 (HUMAN) => $1=ເຊີນ+v
 请 (HUMAN 吃|喝|吃饭) => $1=ລ້ຽງ+v
-请 (坐|进|进来|喝|吃|用|慢用) => $1=ເຊີນ+closed
+请 (坐|进|进来|喝|吃|用) => $1=ເຊີນ+closed
 (START) 麻烦 (PERSONAL? v|prep|帮) => $1=ລົບກວນ+aux
 (我们|咱们|一起|走 ANY*) 吧 (!question) => $1=ເທາະ
 
 == zh-lo subordinates
 (START) 请|麻烦? 再? 给 我 NOMINAL|quantity (FINAL) => $3=ຂໍ+v $5 $2 ແດ່+part         # 请给我一杯水
-(START) 请? 给|让 我 (看|看看|试|想) => $2=ຂໍ+v
+(START) 请? 给|让 我|我们 (先? 看|试|想|读|量|检查|商量|考虑) => $2=ຂໍ+v
 
 == zh-lo particles
 (START) 请&aux|麻烦&aux [!neg ANY*] 一下 [TAIL*] => $1 $2 $4 $3+closed
-(我|我们 ANY*) 一下&part [TAIL*] (end) => $2 $1=ກ່ອນ+closed
+(START 我|我们 ANY*) 一下&part [TAIL&!先*] (end) => $2 $1=ກ່ອນ+closed
 一下&part TAIL+ => $2 $1
 (START) 请&aux [!neg TAIL*] (END) => $1 $2 ແດ່
 (START) 帮 [TAIL+] (END) => $1 $2 ແດ່

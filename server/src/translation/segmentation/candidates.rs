@@ -18,7 +18,7 @@ const NUMBER_COST: f32 = 10.0;
 const SPELLING_VARIANT_COST: f32 = 11.0;
 const CLASSIFIER_COST: f32 = 7.5;
 /// A number is usually followed by a classifier: 三个人 is 三 个 人, not 三 个人.
-const MISSING_CLASSIFIER_COST: f32 = 7.0;
+const MISSING_CLASSIFIER_COST: f32 = 8.5;
 const UNKNOWN_WORD_COST: f32 = 16.0;
 const UNKNOWN_CHARACTER_COST: f32 = 5.5;
 /// A stray consonant shows that the neighbouring syllable is part of the unknown word too.

@@ -1,6 +1,7 @@
 //! Splits text into the most probable sequence of words. Neither language writes spaces between them.
 
 mod candidates;
+mod conversions;
 mod lao_spelling;
 mod unknown_words;
 mod verb_objects;
@@ -10,9 +11,10 @@ use std::ops::Range;
 
 use super::tags::{Category, Feature, TagSet};
 use super::vocabulary::{Headword, Vocabulary};
-use crate::content::PartOfSpeech;
+use crate::content::{PartOfSpeech, SemanticClass};
 use candidates::{Candidate, find_candidates};
 
+pub use conversions::convert_chinese_measures;
 pub use lao_spelling::fold_spelling;
 pub use unknown_words::{load_chinese_word_list, merge_unknown_chinese_words};
 pub use verb_objects::regroup_verb_objects;
@@ -25,6 +27,8 @@ pub enum WordKind<'a> {
     Known(&'a Headword),
     /// Holds the number as the other language writes it.
     Number(String),
+    /// Holds a number and its unit as the other language writes them.
+    Measure(String),
     ClockTime,
     Foreign,
     Symbol,
@@ -61,6 +65,7 @@ impl<'a> Word<'a> {
             WordKind::ClockTime => {
                 TagSet::from(PartOfSpeech::Time) | Feature::Clock | Feature::Digits
             }
+            WordKind::Measure(_) => TagSet::from(Category::Quantity) | SemanticClass::Unit,
             WordKind::Foreign => Category::Foreign.into(),
             WordKind::Symbol | WordKind::Separator => Category::Symbol.into(),
             WordKind::Unknown => Category::Unknown.into(),

@@ -10,8 +10,9 @@ use super::{Word, WordKind};
 use crate::content::PartOfSpeech;
 use crate::translation::tags::{Category, TagSet};
 
-/// Jieba's tags of foreign names, place names and idioms, which are not the sum of their characters.
-const OPAQUE_WORD_TAGS: [&str; 3] = ["nrt", "ns", "i"];
+/// Jieba's tags of foreign names and place names.
+const NAME_TAGS: [&str; 2] = ["nrt", "ns"];
+const IDIOM_TAG: &str = "i";
 
 static WORD_LIST: LazyLock<Jieba> = LazyLock::new(Jieba::new);
 
@@ -45,10 +46,7 @@ fn merge_run<'a>(merged: &mut Vec<Word<'a>>, mut run: &[Word<'a>], text: &'a str
         };
         let (parts, rest) = run.split_at(last_index + 1);
         run = rest;
-        let is_opaque = parts.len() > 1
-            && OPAQUE_WORD_TAGS.contains(&listed_word.tag)
-            && parts.iter().all(is_content_word);
-        if !is_opaque && !parts.iter().any(Word::is_unknown) {
+        if is_sum_of_parts(listed_word.tag, parts) {
             merged.extend_from_slice(parts);
             continue;
         }
@@ -63,6 +61,17 @@ fn merge_run<'a>(merged: &mut Vec<Word<'a>>, mut run: &[Word<'a>], text: &'a str
     }
 }
 
+fn is_sum_of_parts(tag: &str, parts: &[Word]) -> bool {
+    // Jieba also tags verb phrases such as 坐船去 as names.
+    let is_name = NAME_TAGS.contains(&tag)
+        && !parts
+            .iter()
+            .any(|part| part.tags().intersects(PartOfSpeech::Verb));
+    let is_opaque =
+        parts.len() > 1 && (is_name || tag == IDIOM_TAG) && parts.iter().all(is_content_word);
+    !is_opaque && !parts.iter().any(Word::is_unknown)
+}
+
 fn is_fragment(word: &Word) -> bool {
     word.is_unknown() || (matches!(word.kind, WordKind::Known(_)) && word.is_one_character())
 }
@@ -71,6 +80,7 @@ fn is_content_word(word: &Word) -> bool {
     let content_tags = TagSet::from(PartOfSpeech::Noun)
         | PartOfSpeech::Verb
         | PartOfSpeech::Adjective
+        | PartOfSpeech::Locative
         | Category::Unknown;
     word.tags().intersects(content_tags)
 }

@@ -1,7 +1,7 @@
 //! Regroups verbs that the lexicon lists together with their object, such as "take medicine".
 
 use super::{Word, WordKind};
-use crate::content::PartOfSpeech::{Classifier, Noun, Numeral, Verb};
+use crate::content::PartOfSpeech::{self, Classifier, Noun, Numeral, Verb};
 use crate::content::SemanticClass::{Colour, Country, Currency, Duration, Unit};
 use crate::language::Language;
 use crate::translation::tags::{Feature, TagSet};
@@ -55,7 +55,9 @@ fn join_separated_verb<'a, 'words>(
         .take_while(is_infix)
         .count();
     let object = following.get(infix_count).filter(|_| infix_count > 0)?;
-    let headword = find_headword(vocabulary, &[verb.text, object.text].concat(), Verb)?;
+    let headword = vocabulary
+        .get_headword(&[verb.text, object.text].concat())
+        .filter(|headword| is_usually(headword, Verb))?;
     Some((
         Word {
             text: &headword.text,
@@ -78,24 +80,22 @@ fn split_modified_object<'a>(
     {
         return None;
     }
-    word.text.char_indices().find_map(|(offset, _)| {
-        let (verb_text, object_text) = word.text.split_at(offset);
-        let verb = find_headword(vocabulary, verb_text, Verb)?;
-        let object = find_headword(vocabulary, object_text, Noun)?;
-        Some([
-            Word {
-                text: verb_text,
-                kind: WordKind::Known(verb),
-                ..*word
-            },
-            Word {
-                text: object_text,
-                offset: word.offset + offset,
-                kind: WordKind::Known(object),
-                follows_space: false,
-            },
-        ])
-    })
+    let [verb, object] = vocabulary
+        .find_splits(word.text)
+        .find(|[verb, object]| is_usually(verb, Verb) && is_usually(object, Noun))?;
+    Some([
+        Word {
+            text: &verb.text,
+            kind: WordKind::Known(verb),
+            ..*word
+        },
+        Word {
+            text: &object.text,
+            offset: word.offset + verb.text.len(),
+            kind: WordKind::Known(object),
+            follows_space: false,
+        },
+    ])
 }
 
 fn starts_with_noun_modifier(words: &[Word]) -> bool {
@@ -116,12 +116,6 @@ fn starts_with_noun_modifier(words: &[Word]) -> bool {
     }
 }
 
-fn find_headword<'a>(
-    vocabulary: &'a Vocabulary,
-    text: &str,
-    tags: impl Into<TagSet>,
-) -> Option<&'a Headword> {
-    vocabulary
-        .get_headword(text)
-        .filter(|headword| headword.senses[0].tags.intersects(tags))
+fn is_usually(headword: &Headword, part_of_speech: PartOfSpeech) -> bool {
+    headword.senses[0].tags.intersects(part_of_speech)
 }
