@@ -6,6 +6,7 @@ mod lao;
 mod mandarin;
 pub mod recordings;
 mod resampling;
+mod symbols;
 mod synthesizer;
 #[cfg(test)]
 mod tests;

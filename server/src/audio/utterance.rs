@@ -5,6 +5,7 @@ use itertools::Itertools;
 use unicode_normalization::UnicodeNormalization;
 
 use super::mandarin::apply_third_tone_sandhi;
+use super::symbols::spell_out_symbols;
 use crate::language::Language;
 use crate::phonology::{
     LaoSyllable, PinyinSyllable, is_lao_letter, parse_lao_syllables, transcribe_chinese_words,
@@ -52,7 +53,8 @@ impl Utterance {
     /// Numbers are read in `language`. `translator` finds the Chinese word boundaries, on which
     /// readings and tone sandhi depend.
     pub fn new(translator: &Translator, language: Language, text: &str) -> Self {
-        let text = spell_out_numbers(&remove_unspoken_spaces(&normalize_text(text)), language);
+        let text = spell_out_symbols(&normalize_text(text), language);
+        let text = spell_out_numbers(&remove_unspoken_spaces(&text), language);
         let mut segments = Vec::new();
         let runs = text
             .chars()

@@ -24,6 +24,23 @@ fn a_chinese_price_is_read_as_words() {
 }
 
 #[test]
+fn a_currency_sign_is_read_after_its_amount() {
+    assert_same_speech(Zh, "￥3.5 $8", "三点五元八美元");
+    assert_same_speech(Lo, "₭ 25.000, 500₭", "ຊາວຫ້າພັນກີບ,ຫ້າຮ້ອຍກີບ");
+}
+
+#[test]
+fn a_unit_symbol_after_an_amount_is_read_as_a_word() {
+    assert_same_speech(Zh, "2kg，38℃", "两公斤,三十八度");
+    assert_same_speech(Lo, "5 mg", "ຫ້າມິນລີກຣາມ");
+}
+
+#[test]
+fn a_word_that_starts_like_a_unit_symbol_is_kept() {
+    assert_same_speech(Lo, "5 mango", "ຫ້າ mango");
+}
+
+#[test]
 fn typing_variants_sound_like_clean_text() {
     assert_same_speech(Lo, "\u{200B}ເເມ່ນ ໕", "ແມ່ນຫ້າ");
     assert_same_speech(Zh, "銀行，謝謝！", "银行,谢谢");

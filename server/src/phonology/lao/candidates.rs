@@ -1,7 +1,7 @@
 //! Lists every syllable that can start at a letter. Lao has no syllable separator, so each
 //! candidate has a cost that grows with how unusual its spelling is.
 
-use super::letters::{Letter, ToneMark};
+use super::letters::{DOTTED_CIRCLE, Letter, ToneMark};
 use super::spelling::{
     CodaRule, ConsonantClass, VOWEL_SPELLINGS, VowelSpelling, parse_consonant, parse_loanword_coda,
     parse_native_coda,
@@ -154,6 +154,10 @@ fn append_coda(mut candidate: Candidate, letters: &[Letter], rule: CodaRule) -> 
         return None;
     }
     let letter = letters.get(candidate.letter_count)?;
+    candidate.letter_count += 1;
+    if letter.character == DOTTED_CIRCLE {
+        return Some(candidate);
+    }
     let native_coda = parse_native_coda(letter.character);
     let coda = native_coda.or_else(|| parse_loanword_coda(letter.character))?;
     if native_coda.is_none() {
@@ -166,7 +170,6 @@ fn append_coda(mut candidate: Candidate, letters: &[Letter], rule: CodaRule) -> 
         candidate.cost += MISPLACED_TONE_MARK_COST;
     }
     candidate.coda = Some(coda);
-    candidate.letter_count += 1;
     Some(candidate)
 }
 

@@ -3,7 +3,7 @@
 
 pub const REPETITION_MARK: char = 'ໆ';
 const CANCELLATION_MARK: char = '\u{0ECC}';
-/// Stands for the consonant where a vowel is cited alone, as in ◌າ.
+/// Stands for a consonant where a vowel is cited alone, as in ◌າ and ◌ັ◌.
 pub const DOTTED_CIRCLE: char = '◌';
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]

@@ -133,7 +133,7 @@ fn one_bare_consonant_before_a_syllable_takes_a_short_vowel() {
 
 #[test]
 fn a_vowel_on_a_dotted_circle_is_read_alone() {
-    assert_romanizations(&[("◌າ", "ǎa"), ("ເ◌ະ", "é")]);
+    assert_romanizations(&[("◌າ", "ǎa"), ("ເ◌ະ", "é"), ("◌ັ◌", "á")]);
 }
 
 #[test]
