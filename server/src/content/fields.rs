@@ -7,7 +7,8 @@ use anyhow::{Result, anyhow, bail, ensure};
 use strum::VariantNames;
 
 use crate::hashing::hash_bytes;
-use crate::text::script::is_thai;
+use crate::text::normalize_text;
+use crate::text::script::{is_lao, is_thai};
 
 const WORDING_SEPARATOR: char = '|';
 const ID_DIGIT_COUNT: usize = 12;
@@ -27,6 +28,13 @@ pub fn parse_text(value: &str) -> Result<String> {
         );
     }
     Ok(value.trim().to_owned())
+}
+
+/// Normalises typing variants, so that they change neither an ID nor a duplicate check.
+pub fn parse_lao_text(value: &str) -> Result<String> {
+    let text = parse_text(&normalize_text(value))?;
+    ensure!(text.contains(is_lao), "`{text}` holds no Lao letter");
+    Ok(text)
 }
 
 pub fn parse_wordings(value: &str) -> Result<Vec<String>> {

@@ -5,11 +5,10 @@ use std::path::Path;
 use anyhow::{Result, bail, ensure};
 use strum::{EnumString, VariantNames};
 
-use super::fields::{UniqueKeys, create_id, parse_text, parse_variant};
+use super::fields::{UniqueKeys, create_id, parse_lao_text, parse_text, parse_variant};
 use super::model::{Classifier, LexiconEntry, PartOfSpeech, SemanticClass};
 use super::table::{Columns, Row, list_files, read_table};
 use crate::language::Direction;
-use crate::text::normalize_text;
 
 const COLUMNS: Columns = Columns {
     required: &["zh", "lao", "en", "pos"],
@@ -58,7 +57,7 @@ fn register_entry(keys: &mut UniqueKeys, entry: &LexiconEntry, location: &str) -
 
 fn parse_entry(row: &Row) -> Result<LexiconEntry> {
     let zh = parse_text(row.get_required("zh")?)?;
-    let lao = parse_text(&normalize_text(row.get_required("lao")?))?;
+    let lao = parse_lao_text(row.get_required("lao")?)?;
     let part_of_speech = parse_variant("pos", row.get_required("pos")?)?;
     let preference = row
         .get_optional("preferred")

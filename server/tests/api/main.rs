@@ -3,6 +3,18 @@
 //! `DATABASE_URL` names the PostgreSQL server; the default is the local one, as the current user.
 
 mod audio;
+mod content_files;
+mod content_import;
+mod course_files;
+mod course_releases;
+mod courses;
+mod database_outage;
+mod exports;
 mod health;
+mod invalid_requests;
+mod lifecycle;
+mod memory_limit;
 mod recordings;
 mod support;
+mod teacher_videos;
+mod translate;

@@ -1,4 +1,4 @@
-//! Draws one video frame. Coordinates are pixels from the top left.
+//! Draws one video frame. Coordinates are layout units from the top left.
 
 use anyhow::{Context, Result};
 use image::codecs::png::{CompressionType, FilterType, PngEncoder};
@@ -9,7 +9,9 @@ use resvg::usvg::Tree;
 use super::artwork::{Artwork, CHINESE_FAMILIES};
 
 pub const FRAME: Area = Area::new(0.0, 0.0, 1280.0, 720.0);
-pub const CARD_RADIUS: f32 = 44.0;
+/// Gives 960 by 540 pixels, which is sharp on a phone and half the encoding time of 720p.
+const PIXELS_PER_UNIT: f32 = 0.75;
+const CARD_RADIUS: f32 = 44.0;
 const CARD_BORDER_WIDTH: f32 = 4.0;
 const CARD_SHADOW_OFFSET: f32 = 8.0;
 const ILLUSTRATION_VIEW_BOX: &str = "0 0 32 32";
@@ -141,11 +143,11 @@ pub struct Canvas<'a> {
 }
 
 impl<'a> Canvas<'a> {
-    pub fn new(artwork: &'a Artwork, background: &str) -> Result<Self> {
-        let pixmap =
-            Pixmap::new(FRAME.width as u32, FRAME.height as u32).context("the frame is empty")?;
+    pub fn new(artwork: &'a Artwork) -> Result<Self> {
+        let [width, height] = [FRAME.width, FRAME.height].map(|size| size * PIXELS_PER_UNIT);
+        let pixmap = Pixmap::new(width as u32, height as u32).context("the frame is empty")?;
         let mut canvas = Self { artwork, pixmap };
-        canvas.draw_rectangle(FRAME, 0.0, background)?;
+        canvas.draw_rectangle(FRAME, 0.0, color::BACKGROUND)?;
         Ok(canvas)
     }
 
@@ -219,7 +221,7 @@ impl<'a> Canvas<'a> {
         let baseline = area.y + area.height / 2.0 + style.get_baseline_offset() * scale;
         let transform =
             Transform::from_scale(scale, scale).post_translate(area.x + margin, baseline);
-        resvg::render(&tree, transform, &mut self.pixmap.as_mut());
+        self.render_tree(&tree, transform);
         Ok(width)
     }
 
@@ -237,8 +239,13 @@ impl<'a> Canvas<'a> {
 
     fn draw_elements(&mut self, elements: &str) -> Result<()> {
         let tree = self.parse_elements(elements)?;
-        resvg::render(&tree, Transform::identity(), &mut self.pixmap.as_mut());
+        self.render_tree(&tree, Transform::identity());
         Ok(())
+    }
+
+    fn render_tree(&mut self, tree: &Tree, transform: Transform) {
+        let transform = transform.post_scale(PIXELS_PER_UNIT, PIXELS_PER_UNIT);
+        resvg::render(tree, transform, &mut self.pixmap.as_mut());
     }
 
     fn parse_elements(&self, elements: &str) -> Result<Tree> {
@@ -259,7 +266,7 @@ mod tests {
 
     fn measure_drawn_width(area: Area, text: &str) -> f32 {
         let artwork = Artwork::load(Path::new("../assets")).unwrap();
-        let mut canvas = Canvas::new(&artwork, color::BACKGROUND).unwrap();
+        let mut canvas = Canvas::new(&artwork).unwrap();
         canvas.draw_text(area, text, STYLE).unwrap()
     }
 

@@ -31,7 +31,7 @@ use crate::priority::run_at_low_priority;
 /// Increment when a change alters the picture or the timing, so that cached lessons are rebuilt.
 const RENDER_VERSION: u32 = 1;
 const KEYFRAME_INTERVAL_SECONDS: u32 = 10;
-/// Players assume BT.709 for video of this size, while ffmpeg would convert with BT.601.
+/// The matrix is named here and in the stream, because players guess differently without it.
 const COLOR_FILTER: &str = "scale=out_color_matrix=bt709,format=yuv420p";
 
 pub struct Lesson<'a> {

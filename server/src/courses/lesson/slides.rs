@@ -9,8 +9,8 @@ use super::script::{Script, Slide};
 use super::word_slide::{PROMPT_ILLUSTRATIONS, draw_word};
 use crate::courses::word::Sentence;
 
-const HEADER: Area = Area::new(48.0, 24.0, 1184.0, 60.0);
-const BODY: Area = Area::new(48.0, 104.0, 1184.0, 580.0);
+const HEADER: Area = Area::new(48.0, 20.0, 1184.0, 60.0);
+const BODY: Area = Area::new(48.0, 96.0, 1184.0, 594.0);
 const MASCOT: &str = "elephant";
 const CELEBRATION: &str = "party-popper";
 const SPARKLES: &str = "sparkles";
@@ -19,7 +19,7 @@ const SPEAKERS: [&str; 2] = ["woman", "man"];
 
 /// Returns the slide of a scene as a PNG file.
 pub fn render_slide(script: &Script, scene_index: usize, artwork: &Artwork) -> Result<Vec<u8>> {
-    let mut canvas = Canvas::new(artwork, color::BACKGROUND)?;
+    let mut canvas = Canvas::new(artwork)?;
     match script.scenes[scene_index].slide {
         Slide::Title => draw_title(&mut canvas, script)?,
         Slide::Word { index, step } => {
@@ -148,14 +148,14 @@ fn draw_bubble(canvas: &mut Canvas, area: Area, line: &Sentence, is_current: boo
     };
     let content = area.inset(44.0, 0.0);
     for (offset, text, style) in [
-        (34.0, &line.lao, TextStyle::new(Lao, 58.0, text_color)),
+        (42.0, &line.lao, TextStyle::new(Lao, 54.0, text_color)),
         (
             98.0,
             &line.roman,
             TextStyle::new(Romanization, 32.0, muted_color),
         ),
         (150.0, &line.zh, TextStyle::new(Chinese, 40.0, text_color)),
-        (200.0, &line.en, TextStyle::new(English, 28.0, muted_color)),
+        (198.0, &line.en, TextStyle::new(English, 28.0, muted_color)),
     ] {
         canvas.draw_text(content.row(offset, 60.0), text, style)?;
     }

@@ -20,7 +20,7 @@ const PITCH_LINES_PATH: &str = "M0 4H48M0 15H48M0 28H48";
 
 pub fn draw_word(canvas: &mut Canvas, area: Area, word: &Word, step: WordStep) -> Result<()> {
     draw_word_card(canvas, area.row(0.0, 368.0), word)?;
-    let footer = area.row(392.0, 192.0);
+    let footer = area.row(390.0, 204.0);
     match step {
         WordStep::Listen => {
             canvas.draw_card(footer, color::PRIMARY_SOFT, color::PRIMARY_SOFT)?;
@@ -130,18 +130,18 @@ fn draw_example(canvas: &mut Canvas, area: Area, word: &Word) -> Result<()> {
     canvas.draw_card(area, color::PRIMARY, color::PRIMARY_SHADOW)?;
     let content = area.inset(44.0, 0.0);
     canvas.draw_text(
-        content.row(22.0, 60.0),
+        content.row(34.0, 60.0),
         &word.example_lao,
-        TextStyle::new(Lao, 52.0, color::ACCENT),
+        TextStyle::new(Lao, 50.0, color::ACCENT),
     )?;
     canvas.draw_text(
-        content.row(84.0, 40.0),
+        content.row(98.0, 40.0),
         &word.example_roman,
         TextStyle::new(Romanization, 30.0, color::PRIMARY_SOFT),
     )?;
     draw_meaning(
         canvas,
-        content.row(128.0, 50.0),
+        content.row(140.0, 50.0),
         [&word.example_zh, &word.example_en],
         38.0,
         color::ON_PRIMARY,

@@ -1,13 +1,16 @@
 mod app;
+pub mod courses;
 mod database;
+pub mod database_proxy;
 pub mod media;
 pub mod server_process;
 
 use std::time::{Duration, Instant};
 
-pub use app::TestApp;
+pub use app::{TestApp, TestEnvironment};
 use reqwest::Response;
 use serde_json::Value;
+use tokio::process::Command;
 
 /// Only a failing test waits this long.
 const WAIT_TIMEOUT: Duration = Duration::from_secs(300);
@@ -42,4 +45,11 @@ pub async fn assert_error(response: Response, expected_status: u16, expected_cod
         "{body}"
     );
     body["message"].as_str().unwrap().to_owned()
+}
+
+/// Runs a command that must fail, and returns its standard error.
+pub async fn read_failure(command: &mut Command) -> String {
+    let output = command.output().await.unwrap();
+    assert_eq!(output.status.code(), Some(1), "{output:?}");
+    String::from_utf8(output.stderr).unwrap().trim().to_owned()
 }

@@ -3,6 +3,7 @@
 use std::process::Stdio;
 
 use reqwest::{Client, RequestBuilder};
+use rustix::process::Pid;
 use tokio::io::{AsyncBufReadExt, BufReader};
 use tokio::process::{Child, Command};
 
@@ -40,6 +41,11 @@ impl ServerProcess {
             base_url,
             client: Client::builder().no_proxy().build().unwrap(),
         }
+    }
+
+    pub fn pid(&self) -> Pid {
+        let process_id = self.child.id().expect("the server is running");
+        Pid::from_raw(process_id.cast_signed()).unwrap()
     }
 
     pub fn get(&self, path: &str) -> RequestBuilder {
