@@ -4,7 +4,7 @@ use std::fs;
 use std::path::{Path, PathBuf};
 
 use anyhow::{Context, Result};
-use strum::Display;
+use strum::{Display, VariantArray};
 
 use crate::files::write_atomically;
 
@@ -12,7 +12,7 @@ const URL_PREFIX: &str = "/media/";
 const FILE_NAME_DIGIT_COUNT: usize = 20;
 
 /// A subdirectory. Each file in it is named by a hash, so its content never changes.
-#[derive(Clone, Copy, Display)]
+#[derive(Clone, Copy, Display, VariantArray)]
 #[strum(serialize_all = "kebab-case")]
 pub enum MediaKind {
     Clips,
@@ -25,11 +25,13 @@ impl MediaKind {
     /// The kinds that the builder can recreate, and so the only ones that the clean-up deletes.
     pub const GENERATED: [Self; 3] = [Self::Clips, Self::Lessons, Self::Packages];
 
+    pub fn get_base_url(self) -> String {
+        format!("{URL_PREFIX}{self}")
+    }
+
     pub fn create_url(self, hash: &str, extension: &str) -> String {
-        format!(
-            "{URL_PREFIX}{self}/{}.{extension}",
-            &hash[..FILE_NAME_DIGIT_COUNT]
-        )
+        let stem = &hash[..FILE_NAME_DIGIT_COUNT];
+        format!("{}/{stem}.{extension}", self.get_base_url())
     }
 }
 

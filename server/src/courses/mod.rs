@@ -6,7 +6,7 @@ mod clips;
 mod lesson;
 pub mod levels;
 pub mod manifest;
-mod media;
+pub mod media;
 mod narrator;
 mod package;
 mod release;

@@ -25,7 +25,7 @@ struct Course {
     #[serde(flatten)]
     summary: CourseSummary,
     status: CourseStatus,
-    /// Rises whenever the package changes.
+    /// Rises whenever the text or the media of the course changes.
     version: i32,
     #[schema(required)]
     package_url: Option<String>,

@@ -4,13 +4,13 @@ mod audio;
 mod courses;
 pub mod extract;
 pub mod health;
+mod media;
 mod middleware;
 mod photo;
 pub mod speech;
 mod translate;
 
 use axum::Router;
-use tower_http::services::ServeDir;
 use utoipa::OpenApi;
 use utoipa_axum::router::OpenApiRouter;
 
@@ -22,10 +22,8 @@ use crate::state::AppState;
 struct ApiDocument;
 
 pub fn create_router(state: AppState) -> Router {
-    let media =
-        ServeDir::new(&state.config.media_directory).append_index_html_on_directories(false);
     let router = Router::from(create_api_router())
-        .nest_service("/media", media)
+        .merge(media::create_router())
         .with_state(state);
     middleware::apply_middleware(router)
 }

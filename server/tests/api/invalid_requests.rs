@@ -107,9 +107,11 @@ async fn a_wrong_method_has_a_json_error_and_names_the_allowed_one() {
 #[tokio::test]
 async fn a_media_path_cannot_leave_the_media_directory() {
     let app = TestApp::start().await;
-    std::fs::create_dir_all(&app.state.config.media_directory).unwrap();
+    std::fs::create_dir_all(app.state.config.media_directory.join("clips")).unwrap();
 
-    let response = app.get("/media/..%2Fcontent%2Flexicon%2Fwords.tsv").await;
+    let response = app
+        .get("/media/clips/..%2F..%2Fcontent%2Flexicon%2Fwords.tsv")
+        .await;
 
     assert_error(response, 404, "not_found").await;
 }
@@ -117,9 +119,14 @@ async fn a_media_path_cannot_leave_the_media_directory() {
 #[tokio::test]
 async fn an_impossible_media_file_name_is_not_found() {
     let app = TestApp::start().await;
-    std::fs::create_dir_all(&app.state.config.media_directory).unwrap();
+    std::fs::create_dir_all(app.state.config.media_directory.join("clips")).unwrap();
 
     for name in ["a%00b", &"a".repeat(300)] {
-        assert_error(app.get(&format!("/media/{name}")).await, 404, "not_found").await;
+        assert_error(
+            app.get(&format!("/media/clips/{name}")).await,
+            404,
+            "not_found",
+        )
+        .await;
     }
 }

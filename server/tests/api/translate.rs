@@ -62,7 +62,11 @@ async fn translate_links_each_token_to_its_lexicon_entry() {
 
 #[tokio::test]
 async fn translate_suggests_three_phrases_other_than_the_input() {
-    let app = TestApp::start().await;
+    let lexicon = "zh\tlao\ten\tpos\tclass\n钱\tເງິນ\tmoney\tn\tmoney\n";
+    let app = TestApp::builder()
+        .with_content_file("lexicon/money.tsv", lexicon)
+        .start()
+        .await;
 
     let result = translate_text(&app, "zh-lo", "多少钱").await;
 

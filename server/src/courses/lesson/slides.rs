@@ -150,7 +150,7 @@ fn draw_bubble(canvas: &mut Canvas, area: Area, line: &Sentence, is_current: boo
     for (offset, text, style) in [
         (42.0, &line.lao, TextStyle::new(Lao, 54.0, text_color)),
         (
-            98.0,
+            102.0,
             &line.roman,
             TextStyle::new(Romanization, 32.0, muted_color),
         ),
