@@ -18,4 +18,6 @@ module.exports = {
     // The worklets plugin must be last.
     'react-native-worklets/plugin',
   ],
+  // Metro handles `import()` itself; Jest needs it as `require`.
+  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
 };

@@ -5,6 +5,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-afterEach(() => {
+// Not `afterEach`: unmounting would pass a fake handle to the real `clearImmediate`, which stalls Node.
+beforeEach(() => {
   jest.useRealTimers();
 });
