@@ -5,7 +5,7 @@ use champa_server::cli::Cli;
 use clap::Parser;
 use tracing_subscriber::EnvFilter;
 
-const DEFAULT_LOG_FILTER: &str = "warn,champa_server=info,sqlx=error";
+const DEFAULT_LOG_FILTER: &str = "warn,champa_server=info,sqlx=error,usvg::text::fontdb=error";
 
 #[tokio::main]
 async fn main() -> ExitCode {

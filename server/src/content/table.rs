@@ -1,10 +1,14 @@
 //! Tab-separated files, as text editors and spreadsheets save them.
 
 use std::fs;
+use std::ops::RangeInclusive;
 use std::path::{Path, PathBuf};
 
 use anyhow::{Context, Result, anyhow, ensure};
 use csv::{ReaderBuilder, StringRecord, Trim};
+use itertools::Itertools;
+
+const MISSPELLING_DISTANCES: RangeInclusive<usize> = 1..=2;
 
 pub struct Columns {
     pub required: &'static [&'static str],
@@ -61,7 +65,8 @@ pub fn list_files(directory: &Path, extension: &str) -> Result<Vec<PathBuf>> {
     Ok(paths)
 }
 
-/// Reads a UTF-8 file without its byte order mark and with `\n` line endings.
+/// Reads a UTF-8 file with `\n` line endings, and without the byte order mark and the zero-width
+/// and no-break spaces that pasted text brings.
 pub fn read_text_file(path: &Path) -> Result<String> {
     let bytes = fs::read(path).with_context(|| path.display().to_string())?;
     let text = str::from_utf8(&bytes).map_err(|error| {
@@ -74,7 +79,8 @@ pub fn read_text_file(path: &Path) -> Result<String> {
         )
     })?;
     Ok(text
-        .trim_start_matches('\u{feff}')
+        .replace(['\u{feff}', '\u{200b}'], "")
+        .replace('\u{a0}', " ")
         .replace("\r\n", "\n")
         .replace('\r', "\n"))
 }
@@ -126,28 +132,26 @@ fn read_records(path: &Path) -> Result<Vec<(String, StringRecord)>> {
     Ok(records)
 }
 
+/// Columns that the format does not have, such as an editor's remarks, are ignored.
 fn parse_header(record: &StringRecord, columns: &Columns) -> Result<Vec<String>> {
     let header: Vec<String> = record.iter().map(str::to_lowercase).collect();
-    let known_names = [columns.required, columns.optional].concat();
-    for (index, name) in header
-        .iter()
-        .enumerate()
-        .filter(|(_, name)| !name.is_empty())
-    {
-        ensure!(
-            known_names.contains(&name.as_str()),
-            "unknown column `{name}`; the columns are {}, separated by tabs",
-            known_names.join(", ")
-        );
-        ensure!(
-            !header[..index].contains(name),
-            "column `{name}` appears twice"
-        );
-    }
+    let count_columns = |name: &str| header.iter().filter(|column| *column == name).count();
     for name in columns.required {
         ensure!(
-            header.iter().any(|column| column == name),
-            "column `{name}` is missing"
+            count_columns(name) > 0,
+            "column `{name}` is missing; the first row must name {}, separated by tabs",
+            columns.required.join(", ")
+        );
+    }
+    for name in columns.required.iter().chain(columns.optional) {
+        ensure!(count_columns(name) <= 1, "column `{name}` appears twice");
+    }
+    // Ignoring a misspelled optional column would silently drop its values.
+    for (column, name) in header.iter().cartesian_product(columns.optional) {
+        let distance = strsim::damerau_levenshtein(column, name);
+        ensure!(
+            !MISSPELLING_DISTANCES.contains(&distance),
+            "column `{column}` should be `{name}`"
         );
     }
     Ok(header)

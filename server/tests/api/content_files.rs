@@ -67,6 +67,34 @@ fn empty_rows_and_columns_change_nothing() {
 }
 
 #[test]
+fn a_column_of_remarks_changes_nothing() {
+    assert_same_lexicon(
+        &LEXICON_TEXT
+            .lines()
+            .map(|line| format!("remark\t{line}"))
+            .join("\n"),
+    );
+}
+
+#[test]
+fn pasted_invisible_characters_change_nothing() {
+    assert_same_lexicon(
+        &LEXICON_TEXT
+            .replace(' ', "\u{a0}")
+            .replace('芒', "芒\u{200b}"),
+    );
+}
+
+#[test]
+fn a_misspelled_optional_column_is_rejected() {
+    assert_rejected(
+        LEXICON_PATH,
+        &LEXICON_TEXT.replace("preferred", "prefered"),
+        "words.tsv:1: column `prefered` should be `preferred`",
+    );
+}
+
+#[test]
 fn header_case_changes_nothing() {
     assert_same_lexicon(&LEXICON_TEXT.replacen("zh\tlao", "ZH\tLao", 1));
 }
