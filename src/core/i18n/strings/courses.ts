@@ -57,7 +57,7 @@ export const courses = {
     lo: 'ຕ້ອງມີເນັດເພື່ອໂຫຼດຫຼັກສູດ',
   },
   playDialogue: {zh: '播放整段对话', en: 'Play the dialogue', lo: 'ຟັງທັງໝົດ'},
-  preparing: {zh: '正在准备', en: 'Being prepared', lo: 'ກຳລັງກະກຽມ'},
+  preparing: {zh: '视频准备中', en: 'Preparing videos', lo: 'ກຳລັງກຽມວິດີໂອ'},
   preparingHint: {
     zh: '视频和课程包还在准备，单词和关卡现在就能学。',
     en: 'Videos and the download are still being prepared. Words and levels are ready now.',

@@ -1,0 +1,48 @@
+import {CANNED_MANIFEST} from '@dev/cannedCourse';
+import {downloadCannedCourse} from '@test/coursePackage';
+import {createTestServices} from '@test/createTestServices';
+
+import {translateText} from '../logic/translateText';
+
+const word = CANNED_MANIFEST.words[3];
+const line = CANNED_MANIFEST.units[0].dialogue[1];
+
+async function translateOffline(direction, text, {isDownloaded = true} = {}) {
+  const services = createTestServices();
+  if (isDownloaded) {
+    await downloadCannedCourse(services);
+  }
+  services.api.mode = '500';
+  return translateText(
+    services,
+    {direction, text},
+    new AbortController().signal,
+  );
+}
+
+it('translates a downloaded example, with its clip', async () => {
+  expect(await translateOffline('zh-lo', word.exampleZh)).toMatchObject({
+    target: word.exampleLao,
+    roman: word.exampleRoman,
+    packageClip: {path: expect.stringContaining(word.exampleAudioUrl)},
+  });
+});
+
+it('translates a downloaded dialogue line into Chinese', async () => {
+  const {target, packageClip} = await translateOffline('lo-zh', line.lao);
+
+  expect(target).toBe(line.zh);
+  expect(packageClip).toBeUndefined();
+});
+
+it('matches an example that is typed without its final punctuation', async () => {
+  const {target} = await translateOffline('zh-lo', word.exampleZh.slice(0, -1));
+
+  expect(target).toBe(word.exampleLao);
+});
+
+it('needs the server for an example that is not downloaded', async () => {
+  await expect(
+    translateOffline('zh-lo', word.exampleZh, {isDownloaded: false}),
+  ).rejects.toMatchObject({code: 'internal_error'});
+});
