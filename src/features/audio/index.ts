@@ -2,7 +2,7 @@ export {PlayButton} from './components/PlayButton';
 export {SpokenPairRow} from './components/SpokenPairRow';
 export {VoiceTag} from './components/VoiceTag';
 export {getAudioStore, useAudio} from './logic/audioStore';
-export {loadClip, reconcilePinnedClips} from './logic/clipCache';
+export {findLocalClip, loadClip, reconcilePinnedClips} from './logic/clipCache';
 export {useAudioNotices} from './logic/useAudioNotices';
 export {usePlaybackControl} from './logic/usePlayback';
 export type {Clip, Utterance} from './logic/utterance';

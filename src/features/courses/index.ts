@@ -2,6 +2,7 @@ export {CourseStars} from './components/CourseStars';
 export {CourseUnavailable} from './components/CourseUnavailable';
 export {SentenceTexts} from './components/SentenceTexts';
 export {Star, StarRow} from './components/StarRow';
+export {TeachingPointCard} from './components/TeachingPointCard';
 export {type LoadedUnit, UnitLoader} from './components/UnitLoader';
 export {getCatalogueStore} from './logic/catalogueStore';
 export {

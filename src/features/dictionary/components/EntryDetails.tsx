@@ -19,6 +19,7 @@ import type {Dictionary, DictionaryEntry} from '@core/dictionary';
 import {useDefaultDirection} from '@core/i18n';
 import {getTargetLanguage, reverseDirection, selectSides} from '@core/text';
 
+import {AddToPractice} from './AddToPractice';
 import {EntryPicture} from './EntryPicture';
 import {EntryRow} from './EntryRow';
 import {PhraseSection} from './PhraseRow';
@@ -85,6 +86,8 @@ export function EntryDetails({
           </View>
         </View>
       </HeroCard>
+
+      <AddToPractice wordId={entry.id} />
 
       <Card style={styles.meaningCard}>
         <View style={styles.meaningRow}>

@@ -29,7 +29,9 @@ export function applyAnswer(
   nowMs: number,
 ): WordStat {
   const intervalDays =
-    stat && isCorrect ? Math.min(stat.intervalDays * 2, MAX_INTERVAL_DAYS) : 1;
+    stat?.intervalDays && isCorrect
+      ? Math.min(stat.intervalDays * 2, MAX_INTERVAL_DAYS)
+      : 1;
   return {
     wordId,
     correct: (stat?.correct ?? 0) + (isCorrect ? 1 : 0),
@@ -37,6 +39,22 @@ export function applyAnswer(
     lastPronScore: pronScore ?? stat?.lastPronScore,
     dueAt: moment(nowMs).add(intervalDays, 'days').toISOString(),
     intervalDays,
+  };
+}
+
+/** Makes a word due now. One that has never been answered has no interval yet. */
+export function markDue(
+  stat: WordStat | undefined,
+  wordId: string,
+  nowMs: number,
+): WordStat {
+  return {
+    wordId,
+    correct: 0,
+    wrong: 0,
+    intervalDays: 0,
+    ...stat,
+    dueAt: new Date(nowMs).toISOString(),
   };
 }
 

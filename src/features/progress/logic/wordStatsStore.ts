@@ -5,6 +5,7 @@ import {openRecordTable} from '@core/storage';
 
 import {
   applyAnswer,
+  markDue,
   type WordAnswer,
   type WordStat,
   wordStatSchema,
@@ -13,6 +14,7 @@ import {
 interface WordStatsState {
   statsByWordId: Record<string, WordStat>;
   recordAnswers(answers: WordAnswer[]): void;
+  addToPractice(wordId: string): void;
 }
 
 function createWordStatsStore(services: Services): StoreApi<WordStatsState> {
@@ -38,6 +40,13 @@ function createWordStatsStore(services: Services): StoreApi<WordStatsState> {
         statsByWordId[stat.wordId] = stat;
       }
       set({statsByWordId});
+    },
+
+    addToPractice(wordId) {
+      const {statsByWordId} = get();
+      const stat = markDue(statsByWordId[wordId], wordId, services.clock.now());
+      table.write(wordId, stat);
+      set({statsByWordId: {...statsByWordId, [wordId]: stat}});
     },
   }));
 }
