@@ -13,15 +13,16 @@ const FINAL_PUNCTUATION = /[.,?!;:~。、…]+$/;
 
 const NIGGAHITA = '\u0ECD';
 const VOWEL_AM = '\u0EB3';
-/** The marks of one consonant, with a following າ. */
-const LAO_MARK_RUN = /[\u0EB1\u0EB3-\u0EBC\u0EC8-\u0ECB\u0ECD]+າ?/g;
-/** Semivowel, vowels, tones, ຳ, າ. */
+/** ຳ typed as its two parts, possibly with a tone mark between them. */
+const SPLIT_VOWEL_AM = /\u0ECD([\u0EC8-\u0ECB]*)າ/g;
+/** The marks of one consonant. */
+const LAO_MARK_RUN = /[\u0EB1\u0EB3-\u0EBC\u0EC8-\u0ECB\u0ECD]{2,}/g;
+/** Semivowel, vowels, tones, ຳ. */
 const MARK_ORDER = [
   /\u0EBC/,
   /[\u0EB1\u0EB4-\u0EBB\u0ECD]/,
   /[\u0EC8-\u0ECB]/,
   /\u0EB3/,
-  /າ/,
 ];
 
 function getMarkRank(mark: string): number {
@@ -30,9 +31,6 @@ function getMarkRank(mark: string): number {
 
 function normalizeMarkRun(run: string): string {
   const marks = new Set(run);
-  if (marks.has(NIGGAHITA) && marks.delete('າ')) {
-    marks.add(VOWEL_AM);
-  }
   if (marks.has(VOWEL_AM)) {
     marks.delete(NIGGAHITA);
   }
@@ -62,6 +60,7 @@ export function normalizeText(
     .replaceAll('ຫນ', 'ໜ')
     .replaceAll('ຫມ', 'ໝ')
     .replaceAll('ຫລ', 'ຫຼ')
+    .replace(SPLIT_VOWEL_AM, `$1${VOWEL_AM}`)
     .replace(LAO_MARK_RUN, normalizeMarkRun);
 }
 

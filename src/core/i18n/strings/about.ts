@@ -13,9 +13,9 @@ export const about = {
     lo: 'ໃບອະນຸຍາດ ແລະ ຄຳຂອບໃຈ',
   },
   privacyText: {
-    zh: '不用注册。历史、收藏和学习进度只保存在这部手机上。服务器处理完文字、照片和录音后不会保留。',
-    en: 'There is no account. History, favourites and progress stay on this phone. The server keeps none of your text, photos or recordings.',
-    lo: 'ບໍ່ຕ້ອງລົງທະບຽນ. ປະຫວັດ, ລາຍການທີ່ມັກ ແລະ ຜົນການຮຽນຢູ່ໃນໂທລະສັບນີ້ເທົ່ານັ້ນ. ເຊີບເວີບໍ່ເກັບຂໍ້ຄວາມ, ຮູບ ຫຼື ສຽງຂອງເຈົ້າ.',
+    zh: '不用注册。历史、收藏和学习进度只保存在这部手机和它的系统备份里。服务器处理完文字、照片和录音后不会保留。',
+    en: 'There is no account. History, favourites and progress stay on this phone and in its system backup. The server keeps none of your text, photos or recordings.',
+    lo: 'ບໍ່ຕ້ອງລົງທະບຽນ. ປະຫວັດ, ລາຍການທີ່ມັກ ແລະ ຜົນການຮຽນຢູ່ໃນໂທລະສັບນີ້ ແລະ ຂໍ້ມູນສຳຮອງຂອງເຄື່ອງເທົ່ານັ້ນ. ເຊີບເວີບໍ່ເກັບຂໍ້ຄວາມ, ຮູບ ຫຼື ສຽງຂອງເຈົ້າ.',
   },
   privacyTitle: {zh: '你的隐私', en: 'Your privacy', lo: 'ຄວາມເປັນສ່ວນຕົວ'},
   title: {zh: '关于占芭', en: 'About Champa', lo: 'ກ່ຽວກັບຈຳປາ'},

@@ -22,6 +22,14 @@ export const CREDITS: Credit[] = [
     licence: 'Apache-2.0',
   },
   {names: 'axum, SQLx, jieba, RTen, resvg', licence: 'MIT'},
-  {names: 'eSpeak NG, gcin-voice', licence: 'GPL-3.0'},
+  {
+    names: 'CMU Sphinx acoustic model (Carnegie Mellon University)',
+    licence: 'BSD-2-Clause',
+  },
+  {names: 'eSpeak NG; gcin-voice (Edward Der-Hua Liu)', licence: 'GPL-3.0'},
+  {
+    names: 'gcin-voice, female voice (ChionMeilin, Chu Lo)',
+    licence: 'CC BY 3.0',
+  },
   {names: 'FFmpeg', licence: 'GPL-2.0-or-later'},
 ];
