@@ -6,7 +6,10 @@ module.exports = {
     '^@dev/(.*)$': '<rootDir>/dev/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',
   },
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/react-native-skia/jestSetup',
+  ],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   // The first render of a file transforms React Native's lazily imported modules.
   testTimeout: 60_000,

@@ -27,7 +27,12 @@ export default defineConfig(({mode}) => ({
   plugins: [workletsPlugin],
   define: {global: 'globalThis', __DEV__: mode === 'development'},
   resolve: {
-    alias: {'react-native': 'react-native-web'},
+    alias: {
+      // Skia imports this module, which has another path in react-native-web.
+      'react-native/Libraries/Image/AssetRegistry':
+        'react-native-web/dist/modules/AssetRegistry',
+      'react-native': 'react-native-web',
+    },
     extensions: EXTENSIONS,
     mainFields: ['browser', 'module', 'main'],
     tsconfigPaths: true,

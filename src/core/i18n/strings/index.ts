@@ -8,6 +8,7 @@ export {dictionary} from './dictionary';
 export {downloads} from './downloads';
 export {errors} from './errors';
 export {favourites} from './favourites';
+export {handwriting} from './handwriting';
 export {history} from './history';
 export {levels} from './levels';
 export {permissions} from './permissions';

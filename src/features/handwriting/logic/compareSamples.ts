@@ -1,0 +1,140 @@
+import {
+  calculateAngle,
+  calculateDistance,
+  calculateMeanVector,
+  resampleStroke,
+  smoothStroke,
+  type Stroke,
+  type Vector,
+} from './stroke';
+
+const SAMPLE_SPACING = 20;
+const SMOOTHING_WINDOW_RADIUS = 2;
+const ALIGNMENT_ITERATION_COUNT = 3;
+const MAX_ALIGNMENT_STEP = 25;
+/** Few enough that one missing tail or loop determines `peakDistance`. */
+const PEAK_SAMPLE_COUNT = 3;
+
+export interface Sample extends Vector {
+  /** Direction of the stroke at this point, in radians. */
+  readonly angle: number;
+}
+
+export interface Comparison {
+  /** Distance of the most remote missing or surplus part from the other shape. */
+  peakDistance: number;
+  meanSquaredDistance: number;
+  /** 1 when the trace is parallel to the template everywhere, 0.5 for random directions. */
+  parallelism: number;
+}
+
+interface SamplePair {
+  source: Sample;
+  nearest: Sample;
+}
+
+/** Returns evenly spaced samples without tremor. A tap has no direction and gives none. */
+export function sampleStroke(stroke: Stroke): Sample[] {
+  const smoothedStroke = smoothStroke(
+    resampleStroke(stroke, SAMPLE_SPACING),
+    SMOOTHING_WINDOW_RADIUS,
+  );
+  const points = resampleStroke(smoothedStroke, SAMPLE_SPACING);
+  if (points.length < 2) {
+    return [];
+  }
+  return points.map((point, index) => ({
+    x: point.x,
+    y: point.y,
+    angle: calculateAngle(
+      points[index - 1] ?? point,
+      points[index + 1] ?? point,
+    ),
+  }));
+}
+
+/** Aligns `trace` with `template` and measures their difference. Neither may be empty. */
+export function compareSamples(
+  trace: Sample[],
+  template: Sample[],
+): Comparison {
+  let alignedTrace = trace;
+  for (let iteration = 0; iteration < ALIGNMENT_ITERATION_COUNT; iteration++) {
+    alignedTrace = translateTowardsTemplate(alignedTrace, template);
+  }
+  const tracePairs = pairWithNearest(alignedTrace, template);
+  const surplusDistances = tracePairs.map(calculatePairDistance);
+  const missingDistances = pairWithNearest(template, alignedTrace).map(
+    calculatePairDistance,
+  );
+  return {
+    peakDistance: Math.max(
+      calculatePeak(surplusDistances),
+      calculatePeak(missingDistances),
+    ),
+    meanSquaredDistance: calculateMean(
+      [...surplusDistances, ...missingDistances].map(distance => distance ** 2),
+    ),
+    parallelism: calculateMean(
+      tracePairs.map(
+        ({source, nearest}) => Math.cos(source.angle - nearest.angle) ** 2,
+      ),
+    ),
+  };
+}
+
+/** One step of iterative closest point alignment, restricted to a bounded translation. */
+function translateTowardsTemplate(
+  trace: Sample[],
+  template: Sample[],
+): Sample[] {
+  const offset = calculateMeanVector(
+    pairWithNearest(trace, template).map(({source, nearest}) => ({
+      x: nearest.x - source.x,
+      y: nearest.y - source.y,
+    })),
+  );
+  const scale = Math.min(
+    1,
+    MAX_ALIGNMENT_STEP / Math.hypot(offset.x, offset.y),
+  );
+  return trace.map(({x, y, angle}) => ({
+    x: x + offset.x * scale,
+    y: y + offset.y * scale,
+    angle,
+  }));
+}
+
+function pairWithNearest(sources: Sample[], targets: Sample[]): SamplePair[] {
+  return sources.map(source => {
+    const {x, y} = source;
+    let nearest = source;
+    let minSquaredDistance = Infinity;
+    // Hermes has no JIT to inline calls, so this innermost loop makes none.
+    for (const target of targets) {
+      const deltaX = target.x - x;
+      const deltaY = target.y - y;
+      const squaredDistance = deltaX * deltaX + deltaY * deltaY;
+      if (squaredDistance < minSquaredDistance) {
+        minSquaredDistance = squaredDistance;
+        nearest = target;
+      }
+    }
+    return {source, nearest};
+  });
+}
+
+function calculatePairDistance({source, nearest}: SamplePair): number {
+  return calculateDistance(source, nearest);
+}
+
+function calculatePeak(distances: number[]): number {
+  const descendingDistances = [...distances].sort(
+    (left, right) => right - left,
+  );
+  return calculateMean(descendingDistances.slice(0, PEAK_SAMPLE_COUNT));
+}
+
+function calculateMean(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
