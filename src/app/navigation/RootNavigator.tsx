@@ -15,7 +15,9 @@ import {DictionaryEntryScreen, PhraseTopicScreen} from '@features/dictionary';
 import {DownloadsScreen} from '@features/downloads';
 import {FavouritesScreen} from '@features/favourites';
 import {HistoryScreen} from '@features/history';
+import {LevelPlayScreen} from '@features/levels';
 import {ProgressScreen} from '@features/me';
+import {PracticeScreen} from '@features/practice';
 import {DailyGoalScreen} from '@features/progress';
 import {AboutScreen, SettingsScreen} from '@features/settings';
 import {CorrectionScreen, FullScreenTextScreen} from '@features/translate';
@@ -61,7 +63,17 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Favourites" component={FavouritesScreen} />
         <Stack.Screen name="FullScreenText" component={FullScreenTextScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen
+          name="LevelPlay"
+          component={LevelPlayScreen}
+          options={EDGE_SWIPE_OPTIONS}
+        />
         <Stack.Screen name="PhraseTopic" component={PhraseTopicScreen} />
+        <Stack.Screen
+          name="Practice"
+          component={PracticeScreen}
+          options={EDGE_SWIPE_OPTIONS}
+        />
         <Stack.Screen name="Progress" component={ProgressScreen} />
         <Stack.Screen name="SavedPhoto" component={SavedPhotoScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

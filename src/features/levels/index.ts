@@ -1,0 +1,1 @@
+export {LevelPlayScreen} from './screens/LevelPlayScreen';

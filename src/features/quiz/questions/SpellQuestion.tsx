@@ -1,0 +1,142 @@
+import type {TFunction} from 'i18next';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {Button, Card, Text} from '@ui/components';
+import {spacing} from '@ui/theme';
+
+import {LetterTile} from '../components/LetterTile';
+import {PromptRow} from '../components/PromptRow';
+import {SpellingField} from '../components/SpellingField';
+import {StepLayout} from '../components/StepLayout';
+import {gradeWord} from '../logic/question';
+import {
+  checkSpelling,
+  formatLetter,
+  type SpellingCheck,
+} from '../logic/spelling';
+import {useMeaning} from '../logic/useMeaning';
+import {useAutoplay} from '../logic/useQuizAudio';
+import type {QuestionProps} from './questionProps';
+
+function explainMistake(
+  t: TFunction,
+  {missingLetters, extraLetters}: SpellingCheck,
+): string {
+  const formatLetters = (letters: string[]): string =>
+    letters.map(formatLetter).join('  ');
+  if (missingLetters.length > 0) {
+    return t('quiz.missingLetters', {letters: formatLetters(missingLetters)});
+  }
+  return extraLetters.length > 0
+    ? t('quiz.extraLetters', {letters: formatLetters(extraLetters)})
+    : t('quiz.wrongOrder');
+}
+
+export function SpellQuestion({
+  question,
+  outcome,
+  onAnswer,
+}: QuestionProps<'spell'>): ReactElement {
+  const {t} = useTranslation();
+  const {word, tiles} = question;
+  const meaning = useMeaning(word);
+  const [usedIndexes, setUsedIndexes] = useState<number[]>([]);
+  const [isHintVisible, setIsHintVisible] = useState(false);
+  const [hasUsedHint, setHasUsedHint] = useState(false);
+  const spelling = usedIndexes.map(index => tiles[index]).join('');
+  // A known word may be looked at once, and any other word as often as needed.
+  const canShowHint =
+    !isHintVisible && !(hasUsedHint && word.familiarity === 'known');
+  useAutoplay(word);
+
+  const toggleTile = (index: number): void => {
+    setIsHintVisible(false);
+    setUsedIndexes(indexes =>
+      indexes.includes(index)
+        ? indexes.filter(other => other !== index)
+        : [...indexes, index],
+    );
+  };
+  const showHint = (): void => {
+    setIsHintVisible(true);
+    setHasUsedHint(true);
+  };
+  const submitSpelling = (): void => {
+    const check = checkSpelling(word.lao, spelling);
+    onAnswer({
+      ...gradeWord(word, check.isCorrect),
+      explanation: check.isCorrect ? undefined : explainMistake(t, check),
+    });
+  };
+
+  return (
+    <StepLayout
+      title={t('quiz.prompt_spell')}
+      actions={
+        !outcome && (
+          <Button
+            label={t('quiz.check')}
+            disabled={!spelling}
+            onPress={submitSpelling}
+          />
+        )
+      }
+    >
+      <Card style={styles.prompt}>
+        <PromptRow text={word} illustration={word.illustration}>
+          <Text variant="heading" testID="spell-prompt">
+            {isHintVisible ? word.lao : meaning}
+          </Text>
+          <Text color="primary" isPhonetic>
+            {word.roman}
+          </Text>
+        </PromptRow>
+      </Card>
+      <SpellingField
+        spelling={spelling}
+        isCorrect={outcome?.isCorrect}
+        onDelete={() => setUsedIndexes(indexes => indexes.slice(0, -1))}
+      />
+      <View style={styles.tiles}>
+        {tiles.map((letter, index) => (
+          <LetterTile
+            key={index}
+            letter={letter}
+            isUsed={usedIndexes.includes(index)}
+            isDisabled={Boolean(outcome)}
+            onPress={() => toggleTile(index)}
+          />
+        ))}
+      </View>
+      {!outcome && (
+        <Button
+          icon="lightbulb"
+          label={t('quiz.showHint')}
+          variant="secondary"
+          isCompact
+          disabled={!canShowHint}
+          onPress={showHint}
+          style={styles.hint}
+        />
+      )}
+    </StepLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Fits the taller Lao line of the hint, so that the tiles stay in position.
+  prompt: {
+    justifyContent: 'center',
+    minHeight: 88,
+    paddingVertical: spacing.sm,
+  },
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    justifyContent: 'center',
+  },
+  hint: {alignSelf: 'center'},
+});
