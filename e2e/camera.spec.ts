@@ -9,7 +9,7 @@ import {
   reconnectServer,
   test,
 } from './support/app';
-import {pickPhoto} from './support/camera';
+import {pickPhoto, reuseMenuResponse} from './support/camera';
 import {waitForEngine} from './support/server';
 
 const MENU_LINE_COUNT = 5;
@@ -21,6 +21,16 @@ async function openCamera(page: Page, query = '') {
   await pressButton(page, 'Camera');
 }
 
+async function translateMenu(page: Page) {
+  await reuseMenuResponse(page);
+  await openCamera(page);
+  await pickPhoto(page, 'Choose a photo');
+}
+
+function measurePhoto(page: Page) {
+  return page.getByTestId('photo').boundingBox();
+}
+
 async function expectMenuBlocks(page: Page) {
   await expect(
     page.getByTestId('block-row').nth(MENU_LINE_COUNT - 1),
@@ -28,8 +38,7 @@ async function expectMenuBlocks(page: Page) {
 }
 
 async function saveMenuAndOpenHistory(page: Page) {
-  await openCamera(page);
-  await pickPhoto(page, 'Choose a photo');
+  await translateMenu(page);
   await pressButton(page, 'Save to history');
   await page.getByRole('button', {name: 'Saved'}).waitFor();
   await disconnectServer(page);
@@ -84,8 +93,7 @@ test('Retry sends the kept photo once the connection returns', async ({
 
 test('pressing the last box scrolls its row into view', async ({page}) => {
   await page.setViewportSize({width: 320, height: 640});
-  await openCamera(page);
-  await pickPhoto(page, 'Choose a photo');
+  await translateMenu(page);
   await page.getByTestId('block-box').last().click();
 
   await expect(page.getByTestId('block-row').last()).toBeInViewport({
@@ -93,25 +101,46 @@ test('pressing the last box scrolls its row into view', async ({page}) => {
   });
 });
 
-test('a zoomed photo follows a drag', async ({page}) => {
-  await page.emulateMedia({reducedMotion: 'reduce'});
-  await openCamera(page);
-  await pickPhoto(page, 'Choose a photo');
-  const photo = page.getByTestId('photo');
-  const {x, y, width, height} = await photo.boundingBox();
+test('Zoom in doubles the size of the photo', async ({page}) => {
+  await translateMenu(page);
+  const {width} = await measurePhoto(page);
   await pressButton(page, 'Zoom in');
-  await expect
-    .poll(async () => (await photo.boundingBox()).width)
-    .toBeCloseTo(width * 2, 0);
 
-  await page.mouse.move(x + width / 2, y + 10);
+  await expect
+    .poll(async () => (await measurePhoto(page)).width)
+    .toBeCloseTo(width * 2, 0);
+});
+
+test('the photo follows a drag', async ({page}) => {
+  await translateMenu(page);
+  const {x, y, width, height} = await measurePhoto(page);
+  await page.mouse.move(x + width / 2, y + height / 2);
   await page.mouse.down();
-  await page.mouse.move(x + width / 2, y + height - 10, {steps: 10});
+  await page.mouse.move(x + width / 2, y + height / 2 + 80, {steps: 10});
   await page.mouse.up();
 
   await expect
-    .poll(async () => (await photo.boundingBox()).y)
-    .toBeCloseTo(y, 0);
+    .poll(async () => (await measurePhoto(page)).y)
+    .toBeGreaterThan(y + 10);
+});
+
+test('a pinch enlarges the photo', async ({page}) => {
+  await translateMenu(page);
+  const {x, y, width, height} = await measurePhoto(page);
+  const session = await page.context().newCDPSession(page);
+  for (const distance of [20, 40, 60, 80, 100]) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: distance === 20 ? 'touchStart' : 'touchMove',
+      touchPoints: [-distance, distance].map(offset => ({
+        x: x + width / 2 + offset,
+        y: y + height / 2,
+      })),
+    });
+  }
+
+  await expect
+    .poll(async () => (await measurePhoto(page)).width)
+    .toBeGreaterThan(width * 1.2);
 });
 
 test('a saved photo reopens offline after a restart', async ({page}) => {

@@ -2,9 +2,8 @@ import {expect, type Page} from '@playwright/test';
 import type {TFunction} from 'i18next';
 
 import {openTab, pressButton} from '../support/app';
-import {pickPhoto} from '../support/camera';
+import {pickPhoto, reuseMenuResponse} from '../support/camera';
 import type {Scene} from '../support/scene';
-import {waitForEngine} from '../support/server';
 
 async function openCamera(page: Page, t: TFunction) {
   await page.context().grantPermissions(['camera']);
@@ -17,7 +16,7 @@ async function submitMenu(page: Page, t: TFunction) {
 }
 
 async function translateMenu(page: Page, t: TFunction) {
-  await waitForEngine(page, 'photo');
+  await reuseMenuResponse(page);
   await submitMenu(page, t);
   await page.getByTestId('block-box').first().waitFor();
 }

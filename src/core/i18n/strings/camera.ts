@@ -9,12 +9,12 @@ export const camera = {
   directionHint_lo: {
     zh: '自动识别文字，英文译成老挝语',
     en: 'Reads both. English becomes Lao.',
-    lo: 'ອ່ານໄດ້ທັງສອງ. ອັງກິດຈະແປເປັນລາວ.',
+    lo: 'ອັງກິດຈະແປເປັນລາວ',
   },
   directionHint_zh: {
     zh: '自动识别文字，英文译成中文',
     en: 'Reads both. English becomes Chinese.',
-    lo: 'ອ່ານໄດ້ທັງສອງ. ອັງກິດຈະແປເປັນຈີນ.',
+    lo: 'ອັງກິດຈະແປເປັນຈີນ',
   },
   framingHint: {
     zh: '把文字放进框内',

@@ -2,9 +2,9 @@ import type {StringTable} from '../stringTable';
 
 export const conversation = {
   alternativesTitle: {
-    zh: '你说的是哪一句？',
-    en: 'Which did you say?',
-    lo: 'ເຈົ້າເວົ້າອັນໃດ?',
+    zh: '请选一句，或再说一遍',
+    en: 'Pick one, or say it again',
+    lo: 'ເລືອກ ຫຼື ເວົ້າໃໝ່',
   },
   compose: {
     zh: '打字或选常用语',
@@ -12,12 +12,11 @@ export const conversation = {
     lo: 'ພິມ ຫຼື ເລືອກປະໂຫຍກ',
   },
   emptyHint: {
-    zh: '按住按钮说话，或点一下开始、再点一下结束。',
-    en: 'Hold the button and talk, or tap to start and to finish.',
-    lo: 'ກົດປຸ່ມຄ້າງໄວ້ແລ້ວເວົ້າ ຫຼື ແຕະເພື່ອເລີ່ມ ແລະ ຈົບ.',
+    zh: '按住按钮说话，也可以点一下开始。',
+    en: 'Hold the button and talk, or tap it to start.',
+    lo: 'ກົດປຸ່ມຄ້າງໄວ້ ຫຼື ແຕະກໍໄດ້.',
   },
   emptyTitle: {zh: '请说中文', en: 'Speak your language', lo: 'ເຊີນເວົ້າພາສາລາວ'},
-  noneOfThese: {zh: '都不是', en: 'None of these', lo: 'ບໍ່ແມ່ນຈັກອັນ'},
   noSpeechHint: {
     zh: '请靠近一点再说，或点键盘按钮打字、选常用语。',
     en: 'Move closer and say it again, or use the keyboard button.',

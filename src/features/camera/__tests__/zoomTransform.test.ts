@@ -1,11 +1,12 @@
 import {
-  centerOnPoint,
   constrainTransform,
-  IDENTITY_TRANSFORM,
+  fitRegion,
   MAX_ZOOM_SCALE,
+  panToPoint,
   scaleAboutPoint,
 } from '../logic/zoomTransform';
 
+const IDENTITY_TRANSFORM = {scale: 1, x: 0, y: 0};
 const VIEWPORT = {width: 400, height: 300};
 const CONTENT = {width: 150, height: 300};
 
@@ -32,8 +33,32 @@ it('pans only as far as the content overflows', () => {
   ).toEqual({scale: 2, x: 0, y: 150});
 });
 
-it('moves a point of the content to the centre', () => {
+it('centres a point that is out of view', () => {
   expect(
-    centerOnPoint({scale: 2, x: 0, y: 0}, {x: 75, y: 250}, CONTENT),
+    panToPoint({scale: 2, x: 0, y: 0}, {x: 75, y: 250}, VIEWPORT, CONTENT),
   ).toEqual({scale: 2, x: 0, y: -200});
+});
+
+it('does not pan to a point that is in view', () => {
+  const transform = {scale: 2, x: 0, y: 0};
+
+  expect(panToPoint(transform, {x: 75, y: 180}, VIEWPORT, CONTENT)).toEqual(
+    transform,
+  );
+});
+
+it('starts zoomed in on text that fills only a part of the photo', () => {
+  const region = {center: {x: 75, y: 125}, width: 100, height: 50};
+
+  expect(fitRegion(region, VIEWPORT, CONTENT)).toEqual({
+    scale: 1.6,
+    x: 0,
+    y: 40,
+  });
+});
+
+it('starts with the whole photo when text fills it', () => {
+  const region = {center: {x: 75, y: 150}, ...CONTENT};
+
+  expect(fitRegion(region, VIEWPORT, CONTENT)).toEqual(IDENTITY_TRANSFORM);
 });

@@ -6,7 +6,11 @@ import Animated from 'react-native-reanimated';
 import type {TextBlock} from '@core/api';
 import type {Photo} from '@core/services';
 
-import {calculateBlockFrame, scaleSize} from '../logic/blockLayout';
+import {
+  calculateBlockFrame,
+  calculateMedianHeight,
+  scaleSize,
+} from '../logic/blockLayout';
 import type {Zoom} from '../logic/useZoom';
 import {BlockBox} from './BlockBox';
 
@@ -37,6 +41,9 @@ export function AnnotatedPhoto({
 }: AnnotatedPhotoProps): ReactElement {
   const canvasScale = fitScale * OVERSAMPLING;
   const canvas = scaleSize(photo, canvasScale);
+  const medianHeight = calculateMedianHeight(
+    blocks.map(block => calculateBlockFrame(block, canvasScale)),
+  );
   return (
     <GestureDetector gesture={zoom.gesture}>
       <View collapsable={false} style={styles.viewport}>
@@ -54,6 +61,7 @@ export function AnnotatedPhoto({
                 block={block}
                 canvas={canvas}
                 frame={calculateBlockFrame(block, canvasScale)}
+                medianHeight={medianHeight}
                 isOverlayVisible={isOverlayVisible}
                 isSelected={block.index === selectedIndex}
                 onPress={() => onSelect(block)}

@@ -21,11 +21,14 @@ const MIN_BADGE_DIAMETER = 14;
 const MAX_BADGE_DIAMETER = 52;
 const BORDER_WIDTH_RATIO = 0.07;
 const CORNER_RADIUS_RATIO = 0.25;
+const MAX_FONT_SIZE_RATIO = 0.6;
 const TINT_OPACITY = 0.2;
 
 interface BlockBoxProps {
   block: TextBlock;
   frame: BlockFrame;
+  /** The median height of all frames, which gives the boxes one badge size and similar text sizes. */
+  medianHeight: number;
   canvas: Size;
   isSelected: boolean;
   isOverlayVisible: boolean;
@@ -36,6 +39,7 @@ interface BlockBoxProps {
 export function BlockBox({
   block,
   frame,
+  medianHeight,
   canvas,
   isSelected,
   isOverlayVisible,
@@ -44,7 +48,7 @@ export function BlockBox({
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {center, width, height, angle} = frame;
-  const diameter = clamp(height, MIN_BADGE_DIAMETER, MAX_BADGE_DIAMETER);
+  const diameter = clamp(medianHeight, MIN_BADGE_DIAMETER, MAX_BADGE_DIAMETER);
   const badgeCenter = calculateBadgeCenter(frame, diameter, canvas);
   const borderWidth = diameter * BORDER_WIDTH_RATIO;
   const borderRadius = diameter * CORNER_RADIUS_RATIO;
@@ -79,7 +83,12 @@ export function BlockBox({
       >
         <View style={[StyleSheet.absoluteFill, fillStyle]} />
         {hasOverlay && (
-          <FixedSizeText size={fitFontSize(block.targetText, frame)}>
+          <FixedSizeText
+            size={Math.min(
+              fitFontSize(block.targetText, frame),
+              medianHeight * MAX_FONT_SIZE_RATIO,
+            )}
+          >
             {block.targetText}
           </FixedSizeText>
         )}

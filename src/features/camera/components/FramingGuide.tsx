@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Tag} from '@ui/components';
-import {createStyleHook, radius, spacing} from '@ui/theme';
+import {createStyleHook, radius, spacing, useIsSingleColumn} from '@ui/theme';
 
 const CORNER_STYLES = [
   {left: 0, top: 0},
@@ -16,12 +16,20 @@ const CORNER_STYLES = [
 export function FramingGuide(): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  // In large text the hint would cover much of the picture.
+  const isSingleColumn = useIsSingleColumn();
   return (
     <View style={styles.guide}>
       {CORNER_STYLES.map((cornerStyle, index) => (
         <View key={index} style={[styles.corner, cornerStyle]} />
       ))}
-      <Tag label={t('camera.framingHint')} tone="accent" style={styles.hint} />
+      {!isSingleColumn && (
+        <Tag
+          label={t('camera.framingHint')}
+          tone="accent"
+          style={styles.hint}
+        />
+      )}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {View} from 'react-native';
+import {Image, View} from 'react-native';
 import {clamp} from 'react-native-reanimated';
 import {
   useSafeAreaFrame,
@@ -15,6 +15,7 @@ import {
 
 import type {Size} from '../logic/blockLayout';
 
+const BACKDROP_BLUR_RADIUS = 20;
 const MIN_HEIGHT = 140;
 /** Shares of the window height. Large text needs more room for the list. */
 const MAX_HEIGHT_RATIO = 0.38;
@@ -39,18 +40,38 @@ export function usePhotoFrameSize(photo: Size): Size {
 
 interface PhotoFrameProps {
   size: Size;
+  /** A blurred copy of the photo fills the area that the photo leaves. */
+  uri: string | undefined;
   children: ReactNode;
 }
 
-export function PhotoFrame({size, children}: PhotoFrameProps): ReactElement {
-  return <View style={[useStyles().frame, size]}>{children}</View>;
+export function PhotoFrame({
+  size,
+  uri,
+  children,
+}: PhotoFrameProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.frame, size]}>
+      {uri && (
+        <Image
+          accessibilityIgnoresInvertColors
+          blurRadius={BACKDROP_BLUR_RADIUS}
+          source={{uri}}
+          style={[styles.backdrop, size]}
+        />
+      )}
+      {children}
+    </View>
+  );
 }
 
 const useStyles = createStyleHook(({colors}) => ({
   frame: {
     alignSelf: 'center',
-    backgroundColor: colors.border,
+    backgroundColor: colors.scrim,
     borderRadius: radius.card,
     overflow: 'hidden',
   },
+  backdrop: {opacity: 0.7, position: 'absolute', transform: [{scale: 1.3}]},
 }));

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {CardSegment, listContentStyle, Notice} from '@ui/components';
-import {SCREEN_GUTTER, spacing} from '@ui/theme';
+import {SCREEN_GUTTER, spacing, useIsSingleColumn} from '@ui/theme';
 import type {TextBlock} from '@core/api';
 import {useFileUri} from '@core/hooks';
 import type {Photo} from '@core/services';
@@ -11,6 +11,7 @@ import type {Photo} from '@core/services';
 import {
   calculateBlockFrame,
   calculateFitScale,
+  calculateTextRegion,
   scaleSize,
 } from '../logic/blockLayout';
 import {useZoom} from '../logic/useZoom';
@@ -34,12 +35,17 @@ export function PhotoResult({
 }: PhotoResultProps): ReactElement {
   const {t} = useTranslation();
   const {uri, isMissing} = useFileUri(photo.path);
+  const isSingleColumn = useIsSingleColumn();
   const frameSize = usePhotoFrameSize(photo);
   const fitScale = calculateFitScale(photo, frameSize);
-  const zoom = useZoom(frameSize, scaleSize(photo, fitScale));
+  const zoom = useZoom(
+    frameSize,
+    scaleSize(photo, fitScale),
+    calculateTextRegion(blocks, fitScale),
+  );
   const [selection, setSelection] = useState<{
     index: number;
-    origin: 'photo' | 'list';
+    shouldScroll: boolean;
   }>();
   const [isOverlayVisible, setIsOverlayVisible] = useState(false);
   const listRef = useRef<ScrollView>(null);
@@ -48,17 +54,18 @@ export function PhotoResult({
   const scrollToRow = (index: number): void =>
     listRef.current?.scrollTo({y: rowOffsetsRef.current[index]});
   const selectBox = ({index}: TextBlock): void => {
-    setSelection({index, origin: 'photo'});
+    setSelection({index, shouldScroll: true});
     scrollToRow(index);
   };
   const selectRow = (block: TextBlock): void => {
-    setSelection({index: block.index, origin: 'list'});
+    // In large text a row fills the list, so its actions would open out of view.
+    setSelection({index: block.index, shouldScroll: isSingleColumn});
     zoom.revealPoint(calculateBlockFrame(block, fitScale).center);
   };
   const updateRowOffset = (index: number, offset: number): void => {
     rowOffsetsRef.current[index] = offset;
-    // The row moves after its selection when the previously selected one collapses.
-    if (selection?.origin === 'photo' && selection.index === index) {
+    // A selected row is laid out again as it expands and the previous one collapses.
+    if (selection?.shouldScroll && selection.index === index) {
       scrollToRow(index);
     }
   };
@@ -71,7 +78,7 @@ export function PhotoResult({
         </View>
       ) : (
         <>
-          <PhotoFrame size={frameSize}>
+          <PhotoFrame size={frameSize} uri={uri}>
             {uri && (
               <AnnotatedPhoto
                 photo={photo}

@@ -40,7 +40,7 @@ export function UploadStatus({photo, state}: UploadStatusProps): ReactElement {
   const isStatusFirst = useIsSingleColumn();
   return (
     <View style={[styles.column, isStatusFirst && styles.reversedColumn]}>
-      <PhotoFrame size={frameSize}>
+      <PhotoFrame size={frameSize} uri={uri}>
         {uri && (
           <Image
             accessibilityIgnoresInvertColors

@@ -12,9 +12,12 @@ export interface Size {
   height: number;
 }
 
-/** A rectangle that is rotated about its centre, clockwise in radians. Text runs along its width. */
-export interface BlockFrame extends Size {
+export interface Region extends Size {
   center: Point;
+}
+
+/** A rectangle that is rotated about its centre, clockwise in radians. Text runs along its width. */
+export interface BlockFrame extends Region {
   angle: number;
 }
 
@@ -58,6 +61,29 @@ export function calculateBlockFrame(
   return height > width * VERTICAL_ASPECT_RATIO
     ? {center, width: height, height: width, angle: angle + Math.PI / 2}
     : {center, width, height, angle};
+}
+
+/** Returns the region that encloses all `blocks` on a photo that is drawn at `scale`. */
+export function calculateTextRegion(
+  blocks: Pick<TextBlock, 'box'>[],
+  scale: number,
+): Region {
+  const left = Math.min(...blocks.map(({box}) => box.x)) * scale;
+  const top = Math.min(...blocks.map(({box}) => box.y)) * scale;
+  const right = Math.max(...blocks.map(({box}) => box.x + box.w)) * scale;
+  const bottom = Math.max(...blocks.map(({box}) => box.y + box.h)) * scale;
+  return {
+    center: {x: (left + right) / 2, y: (top + bottom) / 2},
+    width: right - left,
+    height: bottom - top,
+  };
+}
+
+export function calculateMedianHeight(frames: Size[]): number {
+  const heights = frames
+    .map(frame => frame.height)
+    .sort((first, second) => first - second);
+  return heights[Math.floor(heights.length / 2)] ?? 0;
 }
 
 /** Places a badge before the start of the text, without leaving `canvas`. */

@@ -12,11 +12,11 @@ import {
 
 import {durationMs} from '@ui/theme';
 
-import type {Point, Size} from './blockLayout';
+import type {Point, Region, Size} from './blockLayout';
 import {
-  centerOnPoint,
   constrainTransform,
-  IDENTITY_TRANSFORM,
+  fitRegion,
+  panToPoint,
   scaleAboutPoint,
   type ZoomTransform,
 } from './zoomTransform';
@@ -30,8 +30,12 @@ export interface Zoom {
 }
 
 /** Pinch and pan for `content`, which is centred in `viewport` and fits it at a scale of 1. */
-export function useZoom(viewport: Size, content: Size): Zoom {
-  const transform = useSharedValue(IDENTITY_TRANSFORM);
+export function useZoom(
+  viewport: Size,
+  content: Size,
+  initialRegion: Region,
+): Zoom {
+  const transform = useSharedValue(fitRegion(initialRegion, viewport, content));
 
   const pinch = usePinchGesture({
     onUpdate: ({scaleChange, focalX, focalY}) => {
@@ -71,6 +75,6 @@ export function useZoom(viewport: Size, content: Size): Zoom {
     multiplyScale: factor =>
       animateTransform(scaleAboutPoint(transform.get(), factor, {x: 0, y: 0})),
     revealPoint: point =>
-      animateTransform(centerOnPoint(transform.get(), point, content)),
+      animateTransform(panToPoint(transform.get(), point, viewport, content)),
   };
 }

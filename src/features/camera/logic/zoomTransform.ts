@@ -1,13 +1,19 @@
 import {clamp} from 'react-native-reanimated';
 
-import type {Point, Size} from './blockLayout';
+import {
+  calculateFitScale,
+  type Point,
+  type Region,
+  type Size,
+} from './blockLayout';
 
 export const MAX_ZOOM_SCALE = 6;
+const MAX_INITIAL_SCALE = 1.6;
+/** The share of the viewport that a fitted region fills. */
+const REGION_FILL_RATIO = 0.86;
 
 /** A scale about the centre of the viewport, followed by a translation in dp. */
 export type ZoomTransform = {scale: number; x: number; y: number};
-
-export const IDENTITY_TRANSFORM: ZoomTransform = {scale: 1, x: 0, y: 0};
 
 /** Multiplies the scale while `focus`, measured from the centre of the viewport, stays in position. */
 export function scaleAboutPoint(
@@ -25,8 +31,8 @@ export function scaleAboutPoint(
   };
 }
 
-export function centerOnPoint(
-  {scale}: ZoomTransform,
+function centerOnPoint(
+  scale: number,
   point: Point,
   content: Size,
 ): ZoomTransform {
@@ -47,4 +53,37 @@ export function constrainTransform(
   const maxX = Math.max(0, (content.width * scale - viewport.width) / 2);
   const maxY = Math.max(0, (content.height * scale - viewport.height) / 2);
   return {scale, x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY)};
+}
+
+export function fitRegion(
+  region: Region,
+  viewport: Size,
+  content: Size,
+): ZoomTransform {
+  const scale = clamp(
+    calculateFitScale(region, viewport) * REGION_FILL_RATIO,
+    1,
+    MAX_INITIAL_SCALE,
+  );
+  return constrainTransform(
+    centerOnPoint(scale, region.center, content),
+    viewport,
+    content,
+  );
+}
+
+/** Centres `point` of the content, unless it is already well inside the viewport. */
+export function panToPoint(
+  transform: ZoomTransform,
+  point: Point,
+  viewport: Size,
+  content: Size,
+): ZoomTransform {
+  const centered = centerOnPoint(transform.scale, point, content);
+  const isVisible =
+    Math.abs(centered.x - transform.x) <
+      (viewport.width * REGION_FILL_RATIO) / 2 &&
+    Math.abs(centered.y - transform.y) <
+      (viewport.height * REGION_FILL_RATIO) / 2;
+  return isVisible ? transform : centered;
 }

@@ -2,8 +2,14 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
-import {Button, Notice, RaisedPressable, Text} from '@ui/components';
-import {radius, spacing, useTheme} from '@ui/theme';
+import {Notice, RaisedPressable, Text} from '@ui/components';
+import {
+  radius,
+  spacing,
+  TOUCH_TARGET,
+  useIsSingleColumn,
+  useTheme,
+} from '@ui/theme';
 
 import type {PendingTurn} from '../logic/turn';
 import {type Side, SIDE_COLORS} from './sides';
@@ -12,17 +18,16 @@ interface PendingTurnViewProps {
   pendingTurn: PendingTurn;
   side: Side;
   onChoose: (text: string) => void;
-  onRejectAlternatives: () => void;
 }
 
 function PendingTurnStatus({
   pendingTurn,
   side,
   onChoose,
-  onRejectAlternatives,
 }: PendingTurnViewProps): ReactElement {
   const {t} = useTranslation();
   const theme = useTheme();
+  const choiceVariant = useIsSingleColumn() ? 'subheading' : 'heading';
   const colors = SIDE_COLORS[side];
 
   const renderProgress = (label: string): ReactElement => (
@@ -74,15 +79,9 @@ function PendingTurnStatus({
               contentStyle={styles.choice}
               onPress={() => onChoose(text)}
             >
-              <Text variant="subheading">{text}</Text>
+              <Text variant={choiceVariant}>{text}</Text>
             </RaisedPressable>
           ))}
-          <Button
-            label={t('conversation.noneOfThese')}
-            variant="secondary"
-            isCompact
-            onPress={onRejectAlternatives}
-          />
         </>
       );
   }
@@ -107,7 +106,7 @@ const styles = StyleSheet.create({
   progress: {alignItems: 'center', flexDirection: 'row', gap: spacing.sm},
   choice: {
     justifyContent: 'center',
-    minHeight: 52,
+    minHeight: TOUCH_TARGET,
     paddingHorizontal: spacing.md,
   },
 });

@@ -77,10 +77,6 @@ export function SpeakerHalf({
     recording.cancelRecording();
     setIsComposing(true);
   };
-  const rejectAlternatives = (): void => {
-    conversation.discardPendingTurn(language);
-    openComposer();
-  };
 
   const status = recording.failure ? (
     <RecordingFailureNotice
@@ -94,7 +90,6 @@ export function SpeakerHalf({
         pendingTurn={pendingTurn}
         side={side}
         onChoose={submitText}
-        onRejectAlternatives={rejectAlternatives}
       />
     )
   );

@@ -12,6 +12,9 @@ import type {Language} from '@core/text';
 import {getTurnUtterance, type Turn} from '../logic/turn';
 import {type Side, SIDE_COLORS} from './sides';
 
+/** Of both texts together, so that the two halves use one size. */
+const MAX_TITLE_LENGTH = 48;
+
 interface TurnViewProps {
   turn: Turn;
   /** The language of the reader, which is shown first. */
@@ -32,7 +35,9 @@ export function TurnView({
   const utterance = getTurnUtterance(turn);
   const {icon, label, togglePlayback} = usePlaybackControl(utterance);
   const isMicrophoneReserved = useMicrophone(state => state.isReserved);
-  const latestVariant = useIsSingleColumn() ? 'subheading' : 'title';
+  const isLong = turn.source.length + turn.target.length > MAX_TITLE_LENGTH;
+  const wideVariant = isLong ? 'heading' : 'title';
+  const latestVariant = useIsSingleColumn() ? 'subheading' : wideVariant;
   const target = markUnknownWords(
     turn.target,
     turn.unknownWords,
