@@ -5,7 +5,8 @@ use std::sync::Arc;
 use super::phrase_index::PhraseIndex;
 use super::related::RelatedPhraseIndex;
 use super::segmentation::{
-    Word, convert_chinese_measures, merge_unknown_chinese_words, regroup_verb_objects, segment_text,
+    Word, convert_chinese_measures, merge_name_syllables, merge_unknown_chinese_words,
+    regroup_verb_objects, segment_text,
 };
 use super::templates::TemplateIndex;
 use super::vocabulary::Vocabulary;
@@ -46,10 +47,11 @@ impl SourceModel {
     /// `text` is normalised.
     pub fn split_words<'a>(&'a self, text: &'a str) -> Vec<Word<'a>> {
         let words = segment_text(&self.vocabulary, text);
-        match self.vocabulary.language {
+        let words = match self.vocabulary.language {
             Language::Zh => merge_unknown_chinese_words(&words, text),
             Language::Lo => words,
-        }
+        };
+        merge_name_syllables(&words, text)
     }
 
     /// Like `split_words`, but regroups the words that are translated together or apart.

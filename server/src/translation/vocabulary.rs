@@ -41,6 +41,8 @@ pub struct Headword {
     pub text: String,
     /// Never empty; the preferred sense is first.
     pub senses: Vec<Sense>,
+    /// How often the phrases and templates use the word.
+    pub corpus_count: usize,
     /// The negative logarithm of the word's frequency, plus `WORD_COST`.
     pub cost: f32,
     /// Whether the headword is one word only when it is the whole text.
@@ -142,7 +144,8 @@ impl Vocabulary {
         let counts = words.counts_by(|word| word.lemma().to_owned());
         let smoothed_total = counts.values().sum::<usize>() + self.headwords.len();
         for headword in &mut self.headwords {
-            let smoothed_count = counts.get(&headword.text).unwrap_or(&0) + 1;
+            headword.corpus_count = counts.get(&headword.text).copied().unwrap_or(0);
+            let smoothed_count = headword.corpus_count + 1;
             headword.cost = WORD_COST + (smoothed_total as f32 / smoothed_count as f32).ln();
         }
     }
@@ -168,6 +171,7 @@ fn group_senses(entries: &[Arc<LexiconEntry>], direction: Direction) -> Vec<Head
         .map(|(text, group)| Headword {
             text: text.to_owned(),
             senses: group.map(create_sense).collect(),
+            corpus_count: 0,
             cost: INITIAL_COST,
             is_split_compound: split_compounds.contains(text),
         })

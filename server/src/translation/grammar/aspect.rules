@@ -27,6 +27,7 @@ perfective (PERSONAL PREVERB|v) => $1 ແລ້ວ
 
 == lo-zh words
 (v|adj OBJECT*) ມາ ໄດ້? (num duration ແລ້ວ) => $1=+symbol   # ເປັນໄຂ້ມາສາມມື້
+(v|adj OBJECT*) ມາ ໄດ້ (num duration) => $1=+symbol
 (v|adj OBJECT*) ມາ ໄດ້? (ດົນ|ດົນປານໃດ) => $1=+symbol
 ກຳລັງ ຊິ|ຈະ => $1=正 $2=要+aux
 
@@ -36,6 +37,7 @@ perfective (PERSONAL PREVERB|v) => $1 ແລ້ວ
 ເຄີຍ v => $2 $1=过+symbol                                             # ເຄີຍໄປ
 (ຍັງ|ກຳລັງ|ພວມ|adj|ມີ|ໄດ້ ANY*) ຢູ່&v (FINAL) => $1=+part
 (ຍັງ) ຢູ່&part => $1=在+v
+(ຍັງ) [v&!ມີ&!ເປັນ&!ແມ່ນ&!mental&!neg&!symptom&!ເຫຼືອ OBJECT*] ຢູ່&part => $2=在+adv $1
 [v&!ຢູ່&!ແມ່ນ&!ເປັນ&!mental OBJECT*] ຢູ່&v (END|part) => $2=在+adv $1
 (v&!ຢູ່&!motion&!ມັກ OBJECT*) ຢູ່&v (FINAL) => $1=+part
 
@@ -44,3 +46,5 @@ perfective (PERSONAL PREVERB|v) => $1 ແລ້ວ
 
 == lo-zh particles
 (!neg) ເສຍ|ເພ|ຕາຍ|ແຕກ|ຫັກ|ໝົດ&v|ລືມ|ມາຊ້າ (END) => $1 了
+ກຳລັງ|ພວມ (ຢູ່&pp) => $1=正
+(!neg) ລືມ (v) => $1 了

@@ -75,6 +75,20 @@
 (place|organization|你们 ANY*) 开门 => $1=ເປີດ
 (place|organization|你们 ANY*) 关门 => $1=ປິດ
 借 (我|我们 !的) => $1=ໃຫ້ຢືມ
+该 (n|clf) => $1+det
+(!num&!det) 所 (v) => $1=+adv
+数 (num|duration|名|次) => $1=ຫຼາຍ+num
+约 (num) => $1=ປະມານ+adv
+过去 (的? num|duration) => $1=ທີ່ຜ່ານມາ+det
+(start|conj|prep|v|name) 前 (role) => $1=ອະດີດ+closed
+(abstract) 下&loc => $1=ພາຍໃຕ້
+以 (v) => $1=ເພື່ອ+closed
+(!det&!num) 本 (n) => $1=ນີ້+det
+等 (FINAL) => $1=ລໍຖ້າ
+(start|conj) 等 (NOMINAL) => $1=ລໍຖ້າ
+(clothing|material|nature|body adv*) 干 => $1+adj
+摘 (下? clothing) => $1=ຖອດ
+出 (了? 事故|车祸|问题|事) => $1=ເກີດ
 花 (了|num|钱|时间|多久) => $1=ໃຊ້+v
 借 (给) => $1=ໃຫ້ຢືມ
 送 (给|PERSONAL num) => $1=ເອົາ
@@ -111,7 +125,8 @@
 想 (HUMAN|家 FINAL) => $1=ຄິດຮອດ+v+mental
 
 # Prepositions that are also verbs
-在|给|往|向|从|跟|对|比|离|为|替 (NOMINAL|det|num|loc|time|adj|上|下) => $1+prep
+在|往|向|从|跟|对|比|离|为|替 (NOMINAL|det|num|loc|time|adj|上|下) => $1+prep
+给 (NOMINAL|det) => $1=ໃຫ້+prep
 对 (FINAL|不) => $1+adj
 (是) 给 (HUMAN 的) => $1=ສຳລັບ+closed
 把|被 (!end) => $1+prep

@@ -1,6 +1,8 @@
 # Quantities. Lao counts as noun, numeral, classifier, and the noun selects the classifier.
 
 == zh-lo words
+num 分之 num => @3+quantity $2 $1   # 五分之一
+num 分 之一 => @3=ໜຶ່ງ+quantity $2=ສ່ວນ $1
 num 块 num&short&!一&!半 毛? (FINAL) => $1 ຈຸດ $3 @2+quantity   # 五块五 is 5.5 yuan.
 打 (quantity&unit) => $1=+symbol
 百分之 num => @2+quantity $1
@@ -11,7 +13,8 @@ num&!digits&short num&!digits&!一&!半 => @1 $2                             # �
 0.5 (片|粒|颗|包|袋|勺|瓶|支) => $1=ເຄິ່ງ                                 # A dose of 0,5 is misread as 5.
 0.5 (end&embedded) => $1=ເຄິ່ງ
 好 几 => $2=ຫຼາຍ
-(这|那|前|过|有|了) 几 (clf ANY* end&!question) => $1=ສອງສາມ
+(这|那|前|过|了|过去) 几 (clf ANY* end&!question) => $1=ສອງສາມ
+几 (个? duration BEFORE|AFTER) => $1=ສອງສາມ
 是|成为|当|做 一 个|名|位 (role) => $1
 (只有|只 v?) 一 (clf&!unit&!currency&!duration) => $1=ດຽວ
 PERSONAL 个 (NOUN) => $1

@@ -50,11 +50,12 @@ NOUN 和|与|及|以及|或|或者|、|还是 NOUN (!PREVERB) => @1 $2 $3
 NOMINAL ແລະ|ກັບ&conj|ຫຼື NOMINAL (!PREVERB&!v) => @1 $2 $3
 (start) NOMINAL ແລະ|ກັບ&conj NOMINAL => @1 $2 $3
 ແລະ&conj (PREVERB|v) => $1=并
-ແລະ&conj (adj|NOMINAL PREVERB|v|end) => $1=而且
+(PREDICATE ANY*) ແລະ&conj (adj|PERSONAL PREVERB|v|end) => $1=而且
 
 == lo-zh senses
 ຫຼື (!ບໍ່* question) => $1=还是
+(START ເຈົ້າ ຊິ|ຈະ|ຢາກ|ມັກ|ເອົາ ANY*) ຫຼື (!ບໍ່&!ກໍ* end) => $1=还是
 
 == lo-zh particles
-(ANY&!conj) ແຕ່&conj|ແຕ່ວ່າ|ເພາະ|ເພາະວ່າ|ຍ້ອນວ່າ|ສະນັ້ນ|ດັ່ງນັ້ນ|ແລ້ວກໍ|ເພື່ອ&conj => , $1
+(ANY&!conj) ແຕ່&conj|ແຕ່ວ່າ|ເພາະ|ເພາະວ່າ|ຍ້ອນ|ຍ້ອນວ່າ|ສະນັ້ນ|ດັ່ງນັ້ນ|ແລ້ວກໍ|ເພື່ອ&conj => , $1
 (ແລ້ວ&part|adj) PERSONAL (PREVERB|v) => , $1

@@ -63,6 +63,7 @@ clock|time&wh (PREVERB|ADJUNCT* v&!是|ability|方便|有空) => $1+pp
 
 == lo-zh words
 ເດືອນ MONTH => $2
+(3|4|5|ສາມ|ສີ່|ຫ້າ ໂມງ ເຄິ່ງ?) ແລງ => $1+movable
 num ໂມງ => $1 @2=点+time+clock
 clock&digits ໂມງ => $1
 clock ເຄິ່ງ => @1 $2
@@ -70,6 +71,7 @@ clock ປາຍ? num ນາທີ => @1 $3 $4=分
 clock ປາຍ? num (!clf) => @1 $3 分
 clock ກົງ => @1 $2=整
 clock ເຊົ້າ => $2=早上 @1
+clock ແລງ&movable => $2=下午 @1
 clock ແລງ => $2=晚上 @1
 ບ່າຍ clock => $1=下午 @2
 ວັນທີ num / num / year => $6 年 $4 月 $2 @1=日+time

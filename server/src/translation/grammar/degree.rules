@@ -35,8 +35,9 @@ DEGREE&!A_LITTLE [PREVERB* v TAIL*] => $2 $1                          # 很喜�
 ຫຼາຍ => $1=很+adv+degree
 (start|prep|conj|ມີ) ຫຼາຍ (n) => $1=很多+det+movable
 (ຢ່າ v NOUN?) ຫຼາຍ (FINAL) => $1=太多+adj+merged
-(n|v&!mental) ຫຼາຍ (DEGREE|ກວ່າ|ຂຶ້ນ) => $1=多+adj
+(n|clf|v&!mental) ຫຼາຍ (DEGREE|ກວ່າ|ຂຶ້ນ) => $1=多+adj
 (ບໍ່) ຫຼາຍ => $1=多+adj
+(start&embedded) ຫຼາຍ (end) => $1=多+adj
 ຫຼາຍໆ (clf|n) => $1=很多+det+movable
 ຫຼາຍ (clf) => $1=很多+det+movable
 ຫຼາຍ|ຫຼາຍໆ (ຄົນ|ບ່ອນ|ແບບ|ສີ|ປະເທດ) => $1=很多+det+movable

@@ -16,6 +16,7 @@ DEMONSTRATIVE 一 (clf) => $1
 哪个&det => $1=ໃດ
 
 == zh-lo determiners
+过去&det 的? DURATION => @3+time $1
 DEMONSTRATIVE 种|双|套|份|MEASURE&clf NOUN => @3+determined $2 $1
 DEMONSTRATIVE clf place|organization|abstract|event|nature|food|人 => @3+determined $2= $1   # 这家饭店
 DEMONSTRATIVE clf HUMAN&n => @3+determined $2=ຄົນ $1
@@ -25,7 +26,8 @@ DEMONSTRATIVE DURATION|clf&duration|次 => @2+time $1
 DEMONSTRATIVE clf|quantity => @2+pron $1
 每 clf NOUN => @3+determined $1 $2~3
 每|各|有些|有的|另 clf|NOUN|quantity => $1 @2+n+determined
-(v) 些|点|点儿|一点|一点儿|一些 NOUN => @2+determined $1=ໜ້ອຍໜຶ່ງ
+(v) 些|点|点儿|一点|一点儿|一些 NOUN&!HUMAN&!abstract => @2+determined $1=ໜ້ອຍໜຶ່ງ
+(v) 些|点|点儿|一点|一点儿 abstract => @2+determined $1=ໜ້ອຍໜຶ່ງ
 全部|所有 的? NOUN => @3+determined $1=ທັງໝົດ
 det NOUN => @2+determined $1
 这些 => $1=ສິ່ງເຫຼົ່ານີ້

@@ -70,7 +70,7 @@ foreign foreign|digits&num => @1 $2
 ນາງ [unknown|foreign|name&person+] => $2 @1=女士+name+person
 ການ|ຄວາມ v|adj => $2+n+abstract
 ພວກ|ບັນດາ n => $2
-ປະເທດ country => $2
+ປະເທດ country|unknown => $2
 ພາສາ country => $2 @1=语+name+language
 ສີ colour&adj => $2 @1=色+n+colour
 colour&n ແກ່|ເຂັ້ມ => $2=深 @1
@@ -89,6 +89,7 @@ n adj&!degree&!wh (!conj&!part* v|adj|prep) => $1 $2+movable
 n adj&!degree&!wh (det|clf|quantity|ຂອງ) => $1 $2+movable
 n ໃຫຍ່&movable&!merged|ນ້ອຍ&movable&!merged|ໃໝ່&movable&!merged|ເກົ່າ&movable&!merged|ດີ&movable&!merged|ຮ້ອນ&movable|ເຢັນ&movable|colour&movable|ຍິງ|ຊາຍ => $2 @1
 n adj&movable (!ກວ່າ) => $2 的 @1
+(ເປັນ|ແມ່ນ) n adj&degree (FINAL|conj) => $2 的 @1   # ເປັນຄົນໃຈດີຫຼາຍ
 
 == lo-zh modifiers
 (start) n&!HUMAN&!place time&!clock (neg? adj|ແມ່ນ|ຍັງບໍ່ທັນ|quantity) => $2 的 @1   # ເງິນເດືອນເດືອນນີ້
@@ -110,4 +111,4 @@ NOMINAL|clf ທີ່ [NOMINAL? PREVERB|ຖືກ* PREDICATE|prep TAIL|prep|PREV
 ຮ້ານ|ຄົນ|ບ່ອນ|ໂຮງງານ [ຂາຍ|ແປງ|ຜະລິດ|ເຊົ່າ n&!determined] (ຢູ່|ບໍ່|adj) => $2 的 @1
 
 == lo-zh particles
-ທີ່&part|ຂອງ&part|ການ&!merged|ຄວາມ&!merged => $1=
+ທີ່&part|ຂອງ&part|ຢ່າງ&clf => $1=

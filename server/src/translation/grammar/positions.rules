@@ -1,7 +1,5 @@
 # Words of place and time follow their noun or clause in Chinese, and precede it in Lao.
 
-BEFORE = 前|之前|以前
-AFTER = 后|之后|以后
 # What a clause of time can hold.
 EVENT = v&!是|OBJECT|prep|了|adj|neg|closed
 

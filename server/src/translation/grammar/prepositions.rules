@@ -35,14 +35,18 @@ ADJUNCT [PREVERB* v|adj TAIL*] => $2 $1   # 在家吃饭
 n ກ່ຽວກັບ NOMINAL => $2 $3 的 @1
 ເກີດ time => $2 $1
 ເຮັດ ດ້ວຍ|ຈາກ|ມາຈາກ NOMINAL => 是 $2=用+closed $3 $1 的
-ໂທ|ໂທລະສັບ ໄປ|ມາ? ຫາ HUMAN => $3=给+closed $4 $1=打电话+v
-ໂທຫາ HUMAN => 给 $2 $1=打电话+v
+ໂທ|ໂທລະສັບ ໄປ|ມາ? ຫາ HUMAN => $3=给 $4 @1=打电话+v
+ໂທຫາ HUMAN => 给 $2 @1=打电话+v
 [PREVERB*] ແພ້ NOMINAL => 对 $3 $1 $2=过敏+v
 ຢູ່? [neg?] ໄກ|ໃກ້&adj|ຫ່າງ ຈາກ|ກັບ NOMINAL => $4=离+closed $5 $2 $3
-ມາ ແຕ່|ຈາກ NOMINAL => $2=从+closed $3 $1
+[v&!mental&!speech? vehicle?] ມາ ແຕ່|ຈາກ NOMINAL => $3=从+closed $4 $1 $2
 ແຕ່&prep|ຈາກ|ຕັ້ງແຕ່ OBJECT|time ຫາ|ເຖິງ|ຮອດ|ຈົນຮອດ OBJECT|time => @1=从+pp $2 $3=到 $4
 time ຫາ|ເຖິງ time => @1 $2=到 $3
 ໄປ|ມາ [v&!PLACING OBJECT*] ຢູ່&prep|ທີ່&prep NOMINAL => $1 $4 $2           # ໄປຊື້ຜັກຢູ່ຕະຫຼາດ
+ລືມ|ປະ|ວາງ|ເກັບ NOUN ຢູ່|ໄວ້ LOCATION => 把 $2 $1 $3=在+v $4   # ລືມກະແຈຢູ່ເຮືອນ
+ຂຽນ|ເຊັນ|ຈົດ|ຕິດ NOUN ໃສ່ NOMINAL => 把 $2 $1 $3=在+v $4
+ສົ່ງ|ຂົນ|ຍ້າຍ|ໂອນ NOUN&!HUMAN ໄປ LOCATION => 把 $2 $1 $3=到+v $4
+ບອກ ໃຫ້ (HUMAN) => $2=让+closed
 (PLACING) ຢູ່&prep => $1=在+v
 (PLACING) ຢູ່ນີ້|ຢູ່ຫັ້ນ => 在+v $1
 (!start&!prep&!v&!conj|v&!motion&!ມັກ) ຢູ່ນີ້|ຢູ່ຫັ້ນ => 在 @1+pp

@@ -3,6 +3,7 @@
 mod candidates;
 mod conversions;
 mod lao_spelling;
+mod names;
 mod unknown_words;
 mod verb_objects;
 mod verbatim;
@@ -16,6 +17,7 @@ use candidates::{Candidate, find_candidates};
 
 pub use conversions::convert_chinese_measures;
 pub use lao_spelling::fold_spelling;
+pub use names::merge_name_syllables;
 pub use unknown_words::{load_chinese_word_list, merge_unknown_chinese_words};
 pub use verb_objects::regroup_verb_objects;
 

@@ -50,6 +50,11 @@ fn keeps_an_unknown_chinese_name_whole() {
 }
 
 #[test]
+fn extends_an_unknown_name_over_syllables_that_are_words() {
+    assert_lemmas(Zh, "我见过米洛拉", &["我", "见", "过", "米洛拉"]);
+}
+
+#[test]
 fn keeps_an_address_whole() {
     assert_lemmas(
         Zh,
