@@ -8,6 +8,9 @@ use crate::language::Language;
 pub(super) const HAN_RANGES: [RangeInclusive<char>; 2] =
     ['\u{3400}'..='\u{4DBF}', '\u{4E00}'..='\u{9FFF}'];
 
+/// Repeats the word before it.
+pub const LAO_REPETITION_MARK: char = 'ໆ';
+
 pub fn is_han(character: char) -> bool {
     character == '〇' || HAN_RANGES.iter().any(|range| range.contains(&character))
 }

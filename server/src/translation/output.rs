@@ -3,10 +3,10 @@
 use itertools::Itertools;
 
 use super::chunk::{Piece, PieceKind};
-use super::vocabulary::Vocabulary;
+use super::vocabulary::{Sense, Vocabulary};
 use super::{AlignedToken, Translation, TranslationMethod};
 use crate::language::Language;
-use crate::text::script::{is_han, is_lao};
+use crate::text::script::{LAO_REPETITION_MARK, is_han, is_lao};
 
 /// Pairs of a mark in Lao or normalised text and the same mark in Chinese.
 const PUNCTUATION: [(&str, &str); 9] = [
@@ -49,7 +49,9 @@ pub fn create_translation(
             unknown_words,
         };
     }
-    let words = pieces.iter().filter(|piece| !is_punctuation(piece));
+    let words = pieces
+        .iter()
+        .filter(|piece| !is_punctuation(piece) && !piece.target.starts_with(LAO_REPETITION_MARK));
     Translation {
         target: join_pieces(&pieces, vocabulary.language),
         method,
@@ -64,9 +66,9 @@ fn create_token(piece: &Piece, vocabulary: &Vocabulary) -> AlignedToken {
         .get_headword(piece.target)
         .filter(|_| piece.kind == PieceKind::Translated);
     let default_sense = headword.map(|headword| &headword.senses[0]);
-    let source = match default_sense {
-        Some(sense) if piece.source.is_empty() => sense.translation(),
-        _ => piece.source,
+    let source = match piece.source {
+        "" => default_sense.map_or(piece.target, Sense::translation),
+        source => source,
     };
     AlignedToken {
         source: source.to_owned(),

@@ -123,8 +123,7 @@ fn extract_terms<'a>(
 }
 
 fn is_number(headword: &Headword, vocabulary: &Vocabulary) -> bool {
-    headword.senses[0].tags.intersects(Numeral)
-        && !parse_numerals(&headword.text, vocabulary.language).is_empty()
+    headword.is_usually(Numeral) && !parse_numerals(&headword.text, vocabulary.language).is_empty()
 }
 
 /// Splits 肚子疼 into 肚子 and 疼. The parts of a shorter word rarely keep their own meaning.

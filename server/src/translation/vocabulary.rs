@@ -7,7 +7,7 @@ use rustc_hash::{FxHashMap, FxHashSet};
 
 use super::segmentation::{fold_spelling, segment_text};
 use super::tags::TagSet;
-use crate::content::LexiconEntry;
+use crate::content::{LexiconEntry, PartOfSpeech};
 use crate::language::{Direction, Language};
 
 /// Added to every word, so that a compound wins against its parts unless they are very frequent.
@@ -47,6 +47,18 @@ pub struct Headword {
     pub cost: f32,
     /// Whether the headword is one word only when it is the whole text.
     pub is_split_compound: bool,
+}
+
+impl Headword {
+    pub fn can_be(&self, part_of_speech: PartOfSpeech) -> bool {
+        self.senses
+            .iter()
+            .any(|sense| sense.tags.intersects(part_of_speech))
+    }
+
+    pub fn is_usually(&self, part_of_speech: PartOfSpeech) -> bool {
+        self.senses[0].tags.intersects(part_of_speech)
+    }
 }
 
 pub struct Vocabulary {

@@ -2,50 +2,49 @@
 
 == zh-lo senses
 都 => $1=+adv
-(wh ANY?) 都 => $1=ກໍ
+(wh ANY?) 都 => $1=ກໍ                                                    # 什么都
 (连 ANY+) 都 => $1=ກໍ
 就 => $1=+adv
-(continuation|v|adj|了|的话 OBJECT*) 就 (!是) => $1=ກໍ
-(time|一会儿|一会|一下|duration) 再 (v) => $1=ຈຶ່ງ+closed
+(continuation|v|adj|了|的话|clf OBJECT*) 就 (!是) => $1=ກໍ
+(time|一会儿|一会|一下|duration) 再 (v) => $1=ຈຶ່ງ+closed                 # 明天再说
 才 (num) => $1=ພຽງແຕ່
-(PERSONAL PREVERB*) 自己 (v) => $1=ເອງ+adv+manner
+(PERSONAL PREVERB*) 自己 (v) => $1=ເອງ+adv+manner                       # 我自己来
 (!num&!det) 只 (PREDICATE|prep|要) => $1+adv
 一直 (走|往|向|开) => $1=ຊື່+adv+manner
 这么|那么 (v&!mental|想|认为) => $1=ແບບນີ້+adv+movable
 
 == zh-lo words
-这样|那样|这么&movable|那么&movable v => @2 $1
+这样|那样|这么&movable|那么&movable v => @2 $1                          # 这样做
 再 过 (num) => $1+closed
 
 == zh-lo adjectives
-adj 地 (v|prep) => $2=ຢ່າງ @1+adv+manner                               # 认真地做
+adj 地 (v|prep) => $2=ຢ່າງ @1+adv+manner                                 # 认真地做
 adv 地 => $1
-(!DEGREE) 免费|长期|用力|准时|按时|仔细|认真|大声|小声|顺利|正常|安全|及时|正式|积极|成功 (v&!是&!有&!neg&!~n) => $1+adv+manner
-[不|不太?] 容易|难|好&adj&!merged v&!是&!有&!在 (FINAL) => @3+adj $1 $2   # 不容易买
+(!DEGREE) 免费|长期|用力|准时|按时|仔细|认真|大声|小声|顺利|正常|安全|及时|正式|积极|成功 (LEXICAL_VERB&!neg&!~n) => $1+adv+manner  # 用力拉
+[不|不太?] 容易|难|好&adj&!merged LEXICAL_VERB&!在 (FINAL) => @3+adj $1 $2  # 不容易买
 
 == zh-lo predicates
-只&adv [PREVERB* v] (OBJECT) => $2 $1=ແຕ່+symbol                       # 只收现金
+只&adv [PREVERB* v] (OBJECT) => $2 $1=ແຕ່+symbol                         # 只收现金
 还 要&v OBJECT+ => $2 $3 $1=ຕື່ມ+adj
 (HUMAN) 人&quantity (PREVERB* v) => $1+pp
 (start time?) NOMINAL adv&sentence&!wh => $2 $1
-再|又 [PREVERB* v NOUN?] quantity => $2 $1+symbol $3   # 再说一遍
-(我们|你们|他们|咱们 !NOMINAL*) 认识|见|联系|商量|合作|吵架 (!NOMINAL) => @1 ກັນ
+再|又 [PREVERB* v NOUN?] quantity => $2 $1+symbol $3                    # 再说一遍
+(我们|你们|他们|咱们 !NOMINAL*) 认识|见|联系|商量|合作|吵架 (!NOMINAL) => @1 ກັນ  # 我们见过吗
 
 == zh-lo modals
-(START PERSONAL) 也 [PREVERB* PREDICATE TAIL*] (END) => $1 $2 ຄືກັນ            # 我也去
+(START PERSONAL) 也 [PREVERB* PREDICATE TAIL*] (END) => $1 $2 ຄືກັນ       # 我也去
 还 [adj|在|有] (END|吗) => $1 $2 ຢູ່
 
 == lo-zh senses
-(continuation|ຖ້າ|ແລ້ວ ANY*) ກໍ|ກໍ່|ກະ (!ຍັງ&!ໄດ້) => $1=就
+(continuation|ຖ້າ|ພໍ|ແລ້ວ|duration ANY*) ກໍ|ກໍ່|ກະ (!ຍັງ&!ໄດ້) => $1=就
 (wh) ກໍ|ກໍ່|ກະ => $1=都
 ກັນ => $1=+symbol
 (ຊ່ວຍ|ຮັກ|ເຂົ້າໃຈ|ຊ່ວຍເຫຼືອ) ກັນ => $1=互相+adv+manner
-(v OBJECT*) ກ່ອນ (FINAL|conj|ໄດ້|ຈຶ່ງ) => $1=先+adv+manner
-(ANY) ເລີຍ (FINAL|ວ່າ|ບໍ່|conj) => $1=+part
-ເລີຍ (ບໍ່ PREDICATE) => $1=就+adv
+(v OBJECT*) ກ່ອນ (FINAL|conj|ໄດ້|ຈຶ່ງ) => $1=先+adv+manner                  # ຢຸດກ່ອນ
+(ANY) ເລີຍ (FINAL|ວ່າ|ບໍ່|conj) => $1=+part                                 # ໄດ້ເລີຍ
 (v OBJECT*) ຕື່ມ|ອີກ => $1=再+adv+manner
-(ມີ|ເອົາ|ເຫຼືອ|ຕ້ອງການ|ຢາກໄດ້ OBJECT*) ຕື່ມ|ອີກ (FINAL|ບໍ່) => $1=还+adv+manner
-(ຍັງ ANY*) ອີກ => $1=+symbol
+(ມີ|ເອົາ|ເຫຼືອ|ຕ້ອງການ|ຢາກໄດ້ OBJECT*) ຕື່ມ|ອີກ (FINAL|ບໍ່) => $1=还+adv+manner    # ມີອີກບໍ່
+(ຍັງ ANY*) ອີກ => $1=+symbol                                              # ຍັງອີກ
 (v&!ມີ&!ຊື້&!ແມ່ນ&!ເປັນ) ໃໝ່ => $1=重新+adv+manner
 (PREDICATE OBJECT|adj+) ໝົດ (end) => $1=都+adv+manner
 (PERSONAL) ເອງ => $1+closed
@@ -54,15 +53,15 @@ adv 地 => $1
 
 == lo-zh words
 (ກໍ|ກໍ່|ກະ ANY+) ຄືກັນ|ເຊັ່ນກັນ|ເໝືອນກັນ|ນຳ (FINAL) => $1=+part
-(NOMINAL) [PREVERB* PREDICATE OBJECT|v*] ຄືກັນ&adj (FINAL) => $2=也+adv $1
+(NOMINAL) [PREVERB* PREDICATE OBJECT|v*] ຄືກັນ&adj (FINAL) => $2=也+adv $1  # ຂ້ອຍເອົາຄືກັນ
 ຕື່ມ ອີກ => $2
 (!num) ຢ່າງ adj => @2+adv+manner $1=地
-(!ພຽງ&!ພຽງແຕ່) [v&!ມີແຕ່ OBJECT|clf|time+] ເທົ່ານັ້ນ => $2=只+adv $1
+(!ພຽງ&!ພຽງແຕ່) [v&!ມີແຕ່ OBJECT|clf|time+] ເທົ່ານັ້ນ => $2=只+adv $1           # ໃຊ້ພາຍນອກເທົ່ານັ້ນ
 (ພຽງ|ພຽງແຕ່|ແຕ່|ມີແຕ່ ANY*) ເທົ່ານັ້ນ => $1=
 
 == lo-zh predicates
-v&!ມີ&!ແມ່ນ&!ເປັນ&!mental [ບໍ່?] ຍາກ|ງ່າຍ (FINAL) => $2 $3 $1+closed   # ຕອບຍາກ
-v&!ມີ&!ແມ່ນ&!ເປັນ&!mental ບໍ່ adj (FINAL) => $1 得+symbol $2 $3
-v&!ມີ&!ແມ່ນ&!ເປັນ&!mental OBJECT* ເກັ່ງ => $3=很会+aux $1 $2                # ລອຍນ້ຳເກັ່ງ
-v&!ມີ&!ແມ່ນ&!ເປັນ&!mental&!ເຮັດວຽກ adj&degree&!ດີ&!ຫຼາຍ|ໄວ|ຊ້າ (FINAL) => $1 得+symbol $2
-v&!ມີ&!ແມ່ນ&!ເປັນ&!mental OBJECT* ບໍ່|ບໍ່ຄ່ອຍ ເກັ່ງ => $2 $1 得 $3 $4=好
+ACTION [ບໍ່?] ຍາກ|ງ່າຍ (FINAL) => $2 $3 $1+closed                          # ຕອບຍາກ
+ACTION ບໍ່ adj (FINAL) => $1 得+symbol $2 $3                              # ຂາຍບໍ່ດີ
+ACTION OBJECT* ເກັ່ງ => $3=很会+aux $1 $2                                 # ລອຍນ້ຳເກັ່ງ
+ACTION&!ເຮັດວຽກ adj&degree&!ດີ&!ຫຼາຍ|ໄວ|ຊ້າ (FINAL) => $1 得+symbol $2      # ມາໄວໆແດ່
+ACTION OBJECT* ບໍ່|ບໍ່ຄ່ອຍ ເກັ່ງ => $2 $1 得 $3 $4=好

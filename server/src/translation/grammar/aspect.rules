@@ -7,7 +7,7 @@ PAST = ມື້ວານ|ມື້ວານນີ້|ມື້ຊືນ|ມື�
 (从来|从&adv|从未|从不|不曾 ANY* v) 过 => $1=+symbol
 (吃|洗|看|问|付|交) 过 (NOUN? 了) => $1=+symbol
 曾经|曾 (ANY* v 过) => $1=+adv
-v&!要&!mental|喜欢|学|爱|想|见 过&motion (!马路&!桥&!河&!来&!去) => $2=ເຄີຍ+adv $1                        # 去过
+v&!要&!mental|喜欢|学|爱|想|见 过&motion (!马路&!桥&!河&!来&!去) => $2=ເຄີຍ+adv $1  # 去过
 正 要 => $1 $2=ຊິ
 (还) 在&adv [v OBJECT*] => $2 $1=ຢູ່+symbol
 正 在? (v) => $1=ກຳລັງ+adv
@@ -18,33 +18,32 @@ v 个&clf => $1
 忘|忘记 了 (v) => $1
 
 == zh-lo predicates
-已经|已 (ANY* 了) => $1=+aux
+已经|已 (ANY* 了) => $1=+aux                                            # 已经到了
 
 == zh-lo particles
-(start !time*) perfective [NOUN&!determined&!wh+] (end|吗|PREVERB|v|conj) => $1 $2 ແລ້ວ   # 吃了药
+(start !time*) perfective [NOUN&!determined&!wh+] (end|吗|PREVERB|v|conj) => $1 $2 ແລ້ວ  # 吃了药
 perfective (PERSONAL PREVERB|v) => $1 ແລ້ວ
 已经&closed|已&closed [!part&!conj+] => $2 $1
 
 == lo-zh words
-(v|adj OBJECT*) ມາ ໄດ້? (num duration ແລ້ວ) => $1=+symbol   # ເປັນໄຂ້ມາສາມມື້
+(v|adj OBJECT*) ມາ ໄດ້? (num duration ແລ້ວ) => $1=+symbol                 # ເປັນໄຂ້ມາສາມມື້
 (v|adj OBJECT*) ມາ ໄດ້ (num duration) => $1=+symbol
 (v|adj OBJECT*) ມາ ໄດ້? (ດົນ|ດົນປານໃດ) => $1=+symbol
 ກຳລັງ ຊິ|ຈະ => $1=正 $2=要+aux
 
 == lo-zh predicates
 ບໍ່ເຄີຍ v => $1=没+adv $2 过+symbol
-ບໍ່ ເຄີຍ v => $1=没 $3 $2=过+symbol
-ເຄີຍ v => $2 $1=过+symbol                                             # ເຄີຍໄປ
-(ຍັງ|ກຳລັງ|ພວມ|adj|ມີ|ໄດ້ ANY*) ຢູ່&v (FINAL) => $1=+part
+ເຄີຍ v => $2 $1=过+symbol                                                # ເຄີຍໄປ
+(ຍັງ|ກຳລັງ|ພວມ|adj|ມີ|ໄດ້ ANY*) ຢູ່&v (FINAL) => $1=+part                     # ມີຄົນຢູ່ບໍ່
 (ຍັງ) ຢູ່&part => $1=在+v
 (ຍັງ) [v&!ມີ&!ເປັນ&!ແມ່ນ&!mental&!neg&!symptom&!ເຫຼືອ OBJECT*] ຢູ່&part => $2=在+adv $1
-[v&!ຢູ່&!ແມ່ນ&!ເປັນ&!mental OBJECT*] ຢູ່&v (END|part) => $2=在+adv $1
-(v&!ຢູ່&!motion&!ມັກ OBJECT*) ຢູ່&v (FINAL) => $1=+part
+[v&!ຢູ່&!ແມ່ນ&!ເປັນ&!mental OBJECT*] ຢູ່&v (END|part) => $2=在+adv $1         # ເຮັດຫຍັງຢູ່
+(v&!ຢູ່&!motion&!ມັກ OBJECT*) ຢູ່&v (FINAL) => $1=+part                      # ຄິດຫຍັງຢູ່
 
 == lo-zh modals
-(PAST !neg&!aux&!mental*) v&!mental&!motion&!speech&!ແມ່ນ&!ເປັນ&!ມີ&!neg (determined|quantity) => $1 了   # ມື້ວານນີ້ຊື້ປຶ້ມສອງຫົວ
+(PAST !neg&!aux&!mental*) v&!mental&!motion&!speech&!ແມ່ນ&!ເປັນ&!ມີ&!neg (determined|quantity) => $1 了  # ມື້ວານນີ້ຊື້ປຶ້ມສອງຫົວ
 
 == lo-zh particles
-(!neg) ເສຍ|ເພ|ຕາຍ|ແຕກ|ຫັກ|ໝົດ&v|ລືມ|ມາຊ້າ (END) => $1 了
+(!neg) ເສຍ|ເພ|ຕາຍ|ແຕກ|ຫັກ|ໝົດ&v|ລືມ|ມາຊ້າ (END) => $1 了                    # ລົດຂ້ອຍເພ
 ກຳລັງ|ພວມ (ຢູ່&pp) => $1=正
 (!neg) ລືມ (v) => $1 了

@@ -1,21 +1,21 @@
 # Chooses the part of speech of a word that has several, from its neighbours.
 
 == zh-lo categories
-(num) ~clf&!clf => $1+clf                                    # 三包
-(num 多|个) ~duration => $1+clf                         # 两个月
-(这|那|哪|每|各|整) ~clf&!对&!点&!块 (~n|adj|name) => $1+clf   # 这家饭店
-(!num&!det&!个&!多&!上&!下&!本&!百分之) clf&~n&!个 => $1+n             # 洗碗
+(num) ~clf&!clf => $1+clf                                               # 三包
+(num 多|个) ~duration => $1+clf                                         # 两个月
+(这|那|哪|每|各|整) ~clf&!对&!点&!块 (~n|adj|name) => $1+clf            # 这家饭店
+(!num&!det&!个&!多&!上&!下&!本&!百分之) clf&~n&!个 => $1+n              # 洗碗
 (!num&!det&!个&!多) clf&~v&!点 => $1+v
-(的|clf&!MEASURE&!次|什么|哪些|这些|任何|没有|有) ~n&v|~n&adj (FINAL|PREDICATE|adv|conj|prep|loc) => $1+n   # 我的工作
+(的|clf&!MEASURE&!次|什么|哪些|这些|任何|没有|有) ~n&v|~n&adj (FINAL|PREDICATE|adv|conj|prep|loc) => $1+n  # 我的工作
 (的) ~n&v => $1+n
-(start|pron|n) ~n&v (degree&adv|是|怎么样|不太) => $1+n        # 工作很忙
-(进行|提供|接受|得到|受到|找|做|参加|注意|看|听|提出|按照|根据) ~n&v|~n&adj (FINAL|conj|loc) => $1+n
-(aux|不|别|不要|没|还没|先|再|一起|怎么|已经|正在|就|才|都|也) ~v&!v&!aux&!adj&!prep&!adv&!pron&!time => $1+v   # 不要点
+(start|pron|n) ~n&v (degree&adv|是|怎么样|不太) => $1+n                 # 工作很忙
+(进行|提供|接受|得到|受到|找|做|参加|注意|看|听|提出|按照|根据) ~n&v|~n&adj (FINAL|conj|loc) => $1+n  # 注意安全
+(aux|不|别|不要|没|还没|先|再|一起|怎么|已经|正在|就|才|都|也) ~v&!v&!aux&!adj&!prep&!adv&!pron&!time => $1+v  # 不要点
 (PERSONAL) ~v&n|~v&loc (NOMINAL|num|det|了|过) => $1+v
-(很|太|非常|真|最|更|有点|有点儿|比较|挺|特别|这么|那么|不太) ~adj&!mental => $1+adj
+(很|太|非常|真|最|更|有点|有点儿|比较|挺|特别|这么|那么|不太) ~adj&!mental => $1+adj  # 很多
 
 == lo-zh categories
-(num) ~clf&!clf => $1+clf                                     # ສອງແກ້ວ
-(n) ~clf&!clf&!ຄົນ&!ຫ້ອງ&!ເຄື່ອງ&!ໄມ້&!ເພງ (ນີ້|ນັ້ນ|ໃດ|ລະ|ດຽວ|ໜຶ່ງ|ນຶ່ງ) => $1+clf   # ປຶ້ມຫົວນີ້
-~clf (ລະ) => $1+clf
-(aux|ບໍ່|ຢ່າ|ຫ້າມ|ບໍ່ໄດ້|ກຳລັງ|ເຄີຍ|ຫາກໍ|ຍັງບໍ່ທັນ|ຈຶ່ງ) ~v&!v&!aux&!adj&!adv&!pron&!time&!part => $1+v   # ຢາກລົມ
+(num) ~clf&!clf => $1+clf                                               # ສອງແກ້ວ
+(n) ~clf&!clf&!ຄົນ&!ຫ້ອງ&!ເຄື່ອງ&!ໄມ້&!ເພງ (ນີ້|ນັ້ນ|ໃດ|ລະ|ດຽວ|ໜຶ່ງ|ນຶ່ງ) => $1+clf  # ປຶ້ມຫົວນີ້
+~clf (ລະ) => $1+clf                                                     # ມື້ລະ
+(aux|ບໍ່|ຢ່າ|ຫ້າມ|ບໍ່ໄດ້|ກຳລັງ|ເຄີຍ|ຫາກໍ|ຍັງບໍ່ທັນ|ຈຶ່ງ) ~v&!v&!aux&!adj&!adv&!pron&!time&!part => $1+v  # ຢາກລົມ

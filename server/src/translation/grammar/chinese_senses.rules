@@ -5,12 +5,13 @@
 (START) 好|行 (END) => $1=ໄດ້
 (START) 那|那么 (PERSONAL|就|time|请|我们) => $1=ຄັນຊັ້ນ+conj
 
-# Verbs that their object decides
+# Words that their subject, object or complement decides
 开 (了? num? det? clf? vehicle|挖掘机|拖拉机) => $1=ຂັບ
 (vehicle !NOUN*) 开 (FINAL) => $1=ອອກ
 开 (ANY? ANY? document) => $1=ອອກ
 开 (ANY? ANY? medicine) => $1=ສັ່ງ
 (水) 开 (了) => $1=ຟົດ
+开 (得? degree? 快|慢) => $1=ຂັບ
 坐|乘|搭|乘坐 (det? num? clf? vehicle|什么) => $1=ຂີ່+v
 带 (HUMAN) => $1=ພາ
 戴|带 (clothing) => $1=ໃສ່
@@ -23,16 +24,17 @@
 (去|来|回家|回去) 看|看望 (kin|PERSONAL|朋友) => $1=ຢາມ
 (来|去) 找 (HUMAN) => $1=ຫາ
 找 (PERSONAL num) => $1=ທອນໃຫ້
-打 (篮球|排球|网球|羽毛球|乒乓球|球|游戏|牌|麻将|高尔夫) => $1=ຫຼິ້ນ
+找 (错? 钱) => $1=ທອນ
 打 (这个? digits|号码) => $1=ໂທ
+打 (领带) => $1=ຜູກ
 换 (num? 钱|money|currency) => $1=ແລກ
 取 (num? 钱|money|currency) => $1=ຖອນ
 发 (工资|奖金|加班费) => $1=ຈ່າຍ
+(money ANY*) 发 => $1=ຈ່າຍ
 交 (document|作业) => $1=ສົ່ງ
 转 (给|钱|money|num) => $1=ໂອນ
-(money ANY*) 发 => $1=ຈ່າຍ
-拉 (num clf|material|货) => $1=ແກ່
-拉 (material|货) => $1=ແກ່
+(money ANY*) 转|打 (过去|过来|给|到) => $1=ໂອນ
+拉 (num|clf* material|货|container) => $1=ແກ່
 觉得 (NOMINAL|det|aux|time) => $1=ຄິດວ່າ
 表示|称 (end|NOMINAL|aux|time|symbol) => $1=ກ່າວວ່າ
 罚款|罚 (num) => $1=ປັບໄໝ+v
@@ -42,25 +44,22 @@
 包 (起来|好|一下) => $1=ຫໍ່+v
 (雨|雪) 下 => $1=ຕົກ+v
 扫 (这里|这个|我|你|一下|二维码|微信) => $1=ສະແກນ
-(money ANY*) 转|打 (过去|过来|给|到) => $1=ໂອນ
-找 (错? 钱) => $1=ທອນ
-开 (得? degree? 快|慢) => $1=ຂັບ
 上 (夜班|白班|早班) => $1=ເຮັດວຽກ+v
-上 (num 年级) => $1=ຮຽນ+v
 上 (大学|小学|中学|高中|初中|幼儿园) => $1=ຮຽນ+v
+上 (num 年 级) => $1=ຮຽນ+v
 上 (厕所|洗手间) => $1=ເຂົ້າ+v
 (问|回答 ANY*) 问题 => $1=ຄຳຖາມ
+问题 (ANY* 回答) => $1=ຄຳຖາມ
 (时间|日子) 过 => $1=ຜ່ານໄປ+v
 过 (生日|event&name) => $1=ສະຫຼອງ+v
 (vehicle ANY*) 停 => $1=ຈອດ
 喂 (animal) => $1=ເກືອ+v
 接着 (v) => $1+adv
 还 (书|钱|车|我|你|了|end) => $1=ຄືນ+v
-[num 个? duration] 后来 => $2=ອີກ+closed $1 ມາ+v   # 三天后来 is 三天后 来.
+[num 个? duration] 后来 => $2=ອີກ+closed $1 ມາ+v                         # 三天后来 is 三天后 来.
 (start 太|很|这么) 晚 => $1=ເດິກ+adj
 系 (安全带) => $1=ຮັດ
 动 (NOMINAL|det) => $1=ແຕະ
-问题 (ANY* 回答) => $1=ຄຳຖາມ
 (taste 的) 东西 => $1=ຂອງ
 (organization|country|aux) 出口|进口 (NOUN) => $1+v
 (心|心脏) 跳 => $1=ເຕັ້ນ
@@ -75,23 +74,22 @@
 (place|organization|你们 ANY*) 开门 => $1=ເປີດ
 (place|organization|你们 ANY*) 关门 => $1=ປິດ
 借 (我|我们 !的) => $1=ໃຫ້ຢືມ
+借 (给) => $1=ໃຫ້ຢືມ
 该 (n|clf) => $1+det
 (!num&!det) 所 (v) => $1=+adv
 数 (num|duration|名|次) => $1=ຫຼາຍ+num
 约 (num) => $1=ປະມານ+adv
 过去 (的? num|duration) => $1=ທີ່ຜ່ານມາ+det
 (start|conj|prep|v|name) 前 (role) => $1=ອະດີດ+closed
-(abstract) 下&loc => $1=ພາຍໃຕ້
 以 (v) => $1=ເພື່ອ+closed
 (!det&!num) 本 (n) => $1=ນີ້+det
 等 (FINAL) => $1=ລໍຖ້າ
 (start|conj) 等 (NOMINAL) => $1=ລໍຖ້າ
+(NOUN) 等 (end|NOUN&!HUMAN&!vehicle) => $1=ແລະອື່ນໆ+conj
 (clothing|material|nature|body adv*) 干 => $1+adj
 摘 (下? clothing) => $1=ຖອດ
 出 (了? 事故|车祸|问题|事) => $1=ເກີດ
 花 (了|num|钱|时间|多久) => $1=ໃຊ້+v
-借 (给) => $1=ໃຫ້ຢືມ
-送 (给|PERSONAL num) => $1=ເອົາ
 住 (在 town|country|哪里|哪儿|哪|农村|城市) => $1=ອາໄສ
 (START 再?) 来 (num clf&!duration) => $1=ເອົາ
 (往|向|朝|一直|慢慢|慢 loc?) 走 => $1=ໄປ
@@ -103,7 +101,7 @@
 (!num&!adj&!v&!多&!半) 点 (了|菜|什么|num|EDIBLE|的|这个) => $1=ສັ່ງ+v
 (EDIBLE !NOUN*) 冷|凉 => $1=ເຢັນ
 冷|凉|冰 (EDIBLE) => $1=ເຢັນ+adj
-(EDIBLE !NOUN*) 坏 => $1=ບູດ
+(EDIBLE|鱼 !NOUN*) 坏 => $1=ບູດ
 深 (colour) => $1=ແກ່+adj
 浅 (colour) => $1=ອ່ອນ+adj
 (雨|风|下雨 !NOUN*) 大 => $1=ແຮງ
@@ -117,7 +115,6 @@
 做 (role) => $1=ເປັນ
 得|患 (了|过? ILLNESS|什么) => $1=ເປັນ+v
 (num) 块 (!NOUN) => $1=ຢວນ+clf+currency
-(NOUN) 等 (end|NOUN&!HUMAN&!vehicle) => $1=ແລະອື່ນໆ+conj
 
 # 想 is "want to" before a verb, "miss" before a person, and otherwise "think".
 想 (FINAL|一下|一|想|起|起来|办法|什么) => $1=ຄິດ+v+mental
@@ -126,21 +123,21 @@
 
 # Prepositions that are also verbs
 在|往|向|从|跟|对|比|离|为|替 (NOMINAL|det|num|loc|time|adj|上|下) => $1+prep
-给 (NOMINAL|det) => $1=ໃຫ້+prep
-对 (FINAL|不) => $1+adj
-(是) 给 (HUMAN 的) => $1=ສຳລັບ+closed
-把|被 (!end) => $1+prep
-(num|这|那|哪) 把 => $1+clf
-将 (NOMINAL|det ANY* v) => $1=ເອົາ+prep
 (!v) 在 (v&!~n|工作|学习|休息) => $1=ກຳລັງ+adv
 在 (FINAL|不) => $1+v
 (v&!mental&!是&!有&!开始&!继续&!禁止&!准备&!要&!严禁&!去&!来&!没有) 在|给|往|向 => $1+v
+给 (NOMINAL|det) => $1=ໃຫ້+prep
+(是) 给 (HUMAN 的) => $1=ສຳລັບ+closed
+对 (FINAL|不) => $1+adj
+对|对于 (ANY+ 来说|而言) => $1=ສຳລັບ+closed
+把|被 (!end) => $1+prep
+(num|这|那|哪) 把 => $1+clf
+将 (NOMINAL|det ANY* v) => $1=ເອົາ+prep
 (aux|adv|time|要|喜欢|高兴|START) 和|与 (HUMAN) => $1=ກັບ+prep
 (PERSONAL) 和 (HUMAN) => $1=ກັບ
 和|与 (ANY ANY? ANY? 一起|一样|不同|差不多|结婚|见面|商量|联系|聊天|说话|合作|接壤|相比|有关) => $1=ກັບ+prep
 (!v|要) 到 (LOCATION|name v) => $1=ໄປ
 向|对 (HUMAN speech) => $1=ກັບ
-对|对于 (ANY+ 来说|而言) => $1=ສຳລັບ+closed
 来说|而言 => $1=+closed
 (!v) 为 (HUMAN v) => $1=ໃຫ້
 为 (num) => $1=ແມ່ນ+v

@@ -1,15 +1,16 @@
 # Quantities. Lao counts as noun, numeral, classifier, and the noun selects the classifier.
 
 == zh-lo words
-num 分之 num => @3+quantity $2 $1   # 五分之一
+num 分 之 num => @4+quantity $2=ສ່ວນ $1                                  # 三分之二
+num 年 级 => @2=ຊັ້ນປີ+n $1
 num 分 之一 => @3=ໜຶ່ງ+quantity $2=ສ່ວນ $1
-num 块 num&short&!一&!半 毛? (FINAL) => $1 ຈຸດ $3 @2+quantity   # 五块五 is 5.5 yuan.
+num 块 num&short&!一&!半 毛? (FINAL) => $1 ຈຸດ $3 @2+quantity            # 五块五 is 5.5 yuan.
 打 (quantity&unit) => $1=+symbol
 百分之 num => @2+quantity $1
 num % => @1+quantity $2
 num -|~|/ num => @1 $2 $3
 num 到|至 num (clf) => @1 $2=ຫາ $3
-num&!digits&short num&!digits&!一&!半 => @1 $2                             # 两三天
+num&!digits&short num&!digits&!一&!半 => @1 $2                          # 两三天
 0.5 (片|粒|颗|包|袋|勺|瓶|支) => $1=ເຄິ່ງ                                 # A dose of 0,5 is misread as 5.
 0.5 (end&embedded) => $1=ເຄິ່ງ
 好 几 => $2=ຫຼາຍ
@@ -21,97 +22,97 @@ PERSONAL 个 (NOUN) => $1
 
 == zh-lo quantities
 (我们|你们|他们|咱们) num 个 (!NOUN) => $1 @2=ຄົນ+closed
-(closed&movable) 是|要? 多少 钱 => $2+quantity
-多少 钱 ONE 个? clf|人 => $5+closed $3=ລະ+closed $1+quantity   # 多少钱一个
-(!v) 是|要|卖? 多少 钱 => $3=ລາຄາ @2+quantity
+(closed&movable) 是|要? 多少 钱 => $2+quantity                          # 一公斤多少钱
+多少 钱 ONE 个? clf|人 => $5+closed $3=ລະ+closed $1+quantity            # 多少钱一个
+(!v) 是|要|卖? 多少 钱 => $3=ລາຄາ @2+quantity                           # 多少钱
 第 ONE 次 => @3+n $2=ທຳອິດ
-第 num clf NOUN => @4+determined $3~4 $1 $2
+第 num clf NOUN => @4+determined $3~4 $1 $2                             # 第三辆车
 第 num clf|NOUN => @3+n $1 $2
 第 num => $1 @2+adj
-num 号 NOUN => @3+determined $2=ເບີ $1                                 # 3号窗口
-num 楼 => @2=ຊັ້ນ+n+place $1
+num 号 NOUN => @3+determined $2=ເບີ $1                                   # 3号窗口
+num 楼 => @2=ຊັ້ນ+n+place $1                                              # 二楼
 digits 房间|房|室 => @2=ຫ້ອງ+n+place+determined $1
 ONE 斤 => $1=ເຄິ່ງ @2=ກິໂລ+quantity+unit
 半 斤 => $1=250 @2=ກຣາມ+quantity+unit
 wh 斤 => $1=ຈັກ @2=ກິໂລ+quantity+unit
-num 个 半 duration => $1 @4+quantity $3                                # 一个半小时
+num 个 半 duration => $1 @4+quantity $3                                 # 一个半小时
 num 个 多 duration => $1 @4+quantity $3=ກວ່າ
 num 个 duration => $1 @3+quantity
-num 多 clf => $1 $2=ກວ່າ @3+quantity
+num 多 clf => $1 $2=ກວ່າ @3+quantity                                     # 二十多公里
 多少 clf => $1=ຈັກ @2+quantity
-num 个|位|名|口? 人 => $1 @3+quantity+person
-一 clf&!unit&!currency&!duration => @2+quantity $1                     # 一个 is ອັນໜຶ່ງ.
-num clf => $1 @2+quantity
+num 个|位|名|口? 人 => $1 @3+quantity+person                            # 一个人
+一 clf&!unit&!currency&!duration => @2+quantity $1                      # 一个 is ອັນໜຶ່ງ.
+num clf => $1 @2+quantity                                               # 几天
 num foreign => $1 @2+quantity+unit
-quantity 半 => @1 $2
+quantity 半 => @1 $2                                                    # 两年半
 quantity&MEASURE 多 (!adj) => @1 $2=ກວ່າ
-quantity&currency 钱|人民币 => $1
+quantity&currency 钱|人民币 => $1                                       # 一百元人民币
 基普&clf|美元&clf|泰铢&clf => ເງິນ @1+n+money
 (!adj) 岁&quantity&!determined => ອາຍຸ @1+determined
 每 隔? quantity => $1 @3+pp
 每 次 => $1 @2+time
 
 == zh-lo determiners
-DURATION 的? NOUN&!时间 (!PREDICATE) => $3 $1                          # 三天假
+DURATION 的? NOUN&!时间 (!PREDICATE) => $3 $1                           # 三天假
 DURATION 的? 时间 => $3 $1
 quantity&MEASURE&!duration|次&quantity|遍&quantity|种&quantity|份&quantity|双&quantity|套&quantity|块&quantity|片&quantity NOUN&!determined => @2+determined $1
 quantity&!MEASURE&!person HUMAN&n&!determined => @2+determined $1=ຄົນ
-quantity&!MEASURE&!person NOUN&!determined => @2+determined $1~2       # 两个芒果
-num NOUN&!determined => @2+determined $1
+quantity&!MEASURE&!person NOUN&!determined => @2+determined $1~2        # 两个芒果
+num NOUN&!determined => @2+determined $1                                # 多少钱
 
 == zh-lo modifiers
 quantity&!MEASURE PERSONAL 的 NOUN => @4+determined $3=ຂອງ $2 $1~4
 
 == zh-lo predicates
-closed&movable&!已经&!已&!wh [PREVERB* v NOUN?] (quantity) => $2 $1+symbol   # 每次吃两片
+closed&movable&!已经&!已&!wh [PREVERB* v NOUN?] (quantity) => $2 $1+symbol  # 每次吃两片
 
 == lo-zh words
-n ຕື່ມ? ອີກ|ຕື່ມ [num ~clf] => $1 $4 $3   # ເບຍອີກສອງແກ້ວ
+n ຕື່ມ? ອີກ|ຕື່ມ [num ~clf] => $1 $4 $3                                      # ເບຍອີກສອງແກ້ວ
 num % => @1+quantity $2
 digits ເປີເຊັນ|ສ່ວນຮ້ອຍ => @1+quantity %
 num ເປີເຊັນ|ສ່ວນຮ້ອຍ => $2=百分之 @1+quantity
 num -|~|/ num => @1 $2 $3
 num ຫາ|ເຖິງ num (clf) => @1 $2=到 $3
-ຈັກ num&!ພັນ&!ແສນ&!ລ້ານ&!ຮ້ອຍ => $2                                    # ຈັກ 2 ມື້ is "about two days".
+ຈັກ num&!ພັນ&!ແສນ&!ລ້ານ&!ຮ້ອຍ => $2                                         # ຈັກ 2 ມື້ is "about two days".
 ພັນ&!merged|ຮ້ອຍ&!merged|ລ້ານ&!merged (clf) => 一 @1
-(!num) ~clf&!ເຄິ່ງ|ຄົນ ໜຶ່ງ|ນຶ່ງ|ດຽວ (!clf) => $2=一+num $1+clf          # ໝູ່ຄົນໜຶ່ງ
-ສອງ|ສາມ|ສີ່|ຫ້າ|ຫົກ|ເຈັດ|ແປດ|ຈັກ num&!digits => @1 $2   # ສອງສາມມື້
-(neg ANY*) ຈັກ (clf|ຄົນ) => $1=一
+(!num) ~clf&!ເຄິ່ງ|ຄົນ ໜຶ່ງ|ນຶ່ງ|ດຽວ (!clf) => $2=一+num $1+clf                # ໝູ່ຄົນໜຶ່ງ
+ສອງ|ສາມ|ສີ່|ຫ້າ|ຫົກ|ເຈັດ|ແປດ|ຈັກ num&!digits => @1 $2                         # ສອງສາມມື້
+(neg ANY*) ຈັກ (clf|ຄົນ) => $1=一                                         # ບໍ່ມີຈັກຄົນ
 (ລະ) ~clf (FINAL) => 一+num $1+clf
 
 == lo-zh quantities
 ເທື່ອ|ຄັ້ງ|ມື້|ຖ້ຽວ|ອັນ ສຸດທ້າຍ => $2 一 @1+n
-n|clf ຕໍ່ໄປ => $2=下一 个~1 @1+n+determined
+n|clf ຕໍ່ໄປ => $2=下一 个~1 @1+n+determined                               # ຜູ້ຕໍ່ໄປ
 ທີ|ທີ່ num (!clf) => $1=第 @2+det
 ທຳອິດ&!conj => $1=第一+det+merged
 ຊັ້ນ det&merged|num&!wh (!clf) => $2 @1=楼+n+place
 ເທື່ອ|ຄັ້ງ|ມື້|ປີ det&merged => $2 @1+n
-n ~clf det&merged => $3 $2=个~1 @1+determined
+n ~clf det&merged => $3 $2=个~1 @1+determined                           # ລົດຄັນທີສາມ
 n|clf det&merged => $2 个~1 @1+n+determined
 n ເບີ|ເລກ|ເລກທີ num&!wh (!clf) => $3 $2=号 @1+determined
 ຫ້ອງ digits (!clf) => $2 @1+determined
-ອາຍຸ ໄດ້? ປະມານ? num ປີ => $3 $4 @5=岁+adj
+ອາຍຸ ໄດ້? ປະມານ|ກວ່າ? num ປີ => $3 $4 @5=岁+adj
 ອາຍຸ ເທົ່າໃດ => @2=多大+adj
 (HUMAN&n) num ຄົນ => $1 @2=个+quantity
-num ຄົນ => $1 个 @2=人+quantity+person
-num ເດືອນ|ອາທິດ|ຊົ່ວໂມງ ເຄິ່ງ => $1 个 $3 @2+duration+quantity
+num ຄົນ => $1 个 @2=人+quantity+person                                   # ຈັກຄົນ
+num ເດືອນ|ອາທິດ|ຊົ່ວໂມງ ເຄິ່ງ => $1 个 $3 @2+duration+quantity                # ສອງຊົ່ວໂມງເຄິ່ງ
 num ເດືອນ|ອາທິດ|ຊົ່ວໂມງ => $1 个 @2+duration+quantity
 num ກວ່າ|ປາຍ clf => $1 $2=多 @3+quantity
-num clf => $1 @2+quantity
+num clf => $1 @2+quantity                                               # 几天
 num foreign => $1 @2+quantity+unit
-quantity ເຄິ່ງ => @1 $2
+quantity ເຄິ່ງ => @1 $2                                                   # ສາມກິໂລເຄິ່ງ
 ຫຼາຍ ~duration|ເທື່ອ|ຄັ້ງ|ຢ່າງ|ແນວ|ຊະນິດ => $1=很多 @2+clf+quantity
 ປະມານ|ເກືອບ|ພຽງ|ພຽງແຕ່|ກວ່າ&adv quantity|clock|num => $1 @2
 ເງິນ currency&clf => @2+n+money
 ທຸກ|ທຸກໆ quantity => $1 @2+time
 ຄົນ|ຜູ້ ລະ => $2=每 @1=人+pp+movable
-clf ລະ => $2=每 @1+pp+movable                                         # ມື້ລະສາມເທື່ອ
+clf ລະ => $2=每 @1+pp+movable                                           # ມື້ລະສາມເທື່ອ
 quantity ຕໍ່|/ ~clf|ຄົນ => $2=每 $3+clf @1
 
 == lo-zh determiners
 ເງິນ|ເວລາ quantity&currency|DURATION => $2
 n&!determined&!money quantity&unit|quantity&container|ຄູ່&quantity|ຊຸດ&quantity|ຢ່າງ&quantity|ແນວ&quantity|ຊະນິດ&quantity => $2 @1+determined
-n&!determined quantity&!MEASURE&!person&!ເທື່ອ&!ຄັ້ງ => $2~1 @1+determined    # ໝາກມ່ວງສອງໜ່ວຍ
-(v) n&!determined ເທົ່າໃດ => $2 @1+determined
+n&!determined quantity&!MEASURE&!person&!ເທື່ອ&!ຄັ້ງ => $2~1 @1+determined  # ໝາກມ່ວງສອງໜ່ວຍ
+(v) n&!determined ເທົ່າໃດ => $2 @1+determined                             # ຕ້ອງການຈຳນວນເທົ່າໃດ
 n&!determined ໜຶ່ງ|ນຶ່ງ => $2 个~1 @1+determined
 num n&!determined (!quantity) => $1 个~2 @2+determined

@@ -3,16 +3,16 @@
 
 == zh-lo words
 (说|讲) 的话 => $1=ຄຳເວົ້າ+n+movable
-又|既 [PREDICATE|neg+] 又 => $1=ທັງ+conj $2 $3=ທັງ+conj                  # 又好吃又便宜
+又|既 [PREDICATE|neg+] 又 => $1=ທັງ+conj $2 $3=ທັງ+conj                   # 又好吃又便宜
 一边|边 [v OBJECT*] 一边|边 => $1=ທັງ+conj $2 $3=ທັງ+conj
-(如果|要是|假如 ANY+) 的话&part => $1=+closed
-(start) [ANY+] 的话&part => $2=ຖ້າ+conj $1
+(如果|要是|假如 ANY+) 的话&part => $1=+closed                           # 如果下雨的话
+(start) [ANY+] 的话&part => $2=ຖ້າ+conj $1                               # 下雨的话
 还是 (ANY* 吧|好|比较) => $1=+adv
-(NOMINAL|start&!continuation) 还是 (neg|degree|PREDICATE ANY* end&!question) => $1=ຍັງ+adv
+(NOMINAL|start&!continuation) 还是 (neg|degree|PREDICATE ANY* end&!question) => $1=ຍັງ+adv  # 土还是湿的
 (先 ANY+) 再 => $1=ແລ້ວຈຶ່ງ+conj
-(continuation|了|完|AFTER) 再 (v !num&!一点&!一下) => $1=ແລ້ວຈຶ່ງ+conj       # 先断电，再修机器
+(continuation|了|完|AFTER) 再 (v !num&!一点&!一下) => $1=ແລ້ວຈຶ່ງ+conj     # 先断电，再修机器
 然后 再 => $1
-(先 ANY+) 后 (v) => $1=ແລ້ວຈຶ່ງ+conj
+(先 ANY+) 后 (v) => $1=ແລ້ວຈຶ່ງ+conj                                       # 先付款后发货
 一&num (v ANY* 就) => $1=ພໍ+conj
 还 有 (num 个? duration|unit 就|才|v) => $2=ອີກ+closed
 
@@ -23,10 +23,9 @@ NOUN 和|与|及|以及|或|或者|、|还是 NOUN (!PREVERB) => @1 $2 $3
 == zh-lo subordinates
 告诉|问|通知 HUMAN (NOMINAL|time|wh ANY* PREDICATE|prep|wh) => $1 $2 ວ່າ
 说|知道|感觉|发现|相信|担心|记得|宣布|指出|保证|确定|承认|显示|强调 (NOMINAL&!language|time|aux|conj ANY* PREDICATE|prep) => $1 ວ່າ
-谢谢|感谢|多谢 PERSONAL? (PREVERB|v|prep) => $1 $2 ທີ່
-谢谢|感谢|多谢 (n&!HUMAN) => $1 ສຳລັບ
-高兴|开心 能|可以? (v&!是|prep) => $1 ທີ່ໄດ້
-抱歉|对不起 (让) => $1 ທີ່
+谢谢|感谢|多谢 PERSONAL? (PREVERB|v|prep) => $1 $2 ທີ່                    # 谢谢你来
+谢谢|感谢|多谢 (n&!HUMAN) => $1 ສຳລັບ                                    # 感谢您的配合
+高兴|开心 能|可以? (v&!是|prep) => $1 ທີ່ໄດ້                               # 很高兴认识
 
 == zh-lo particles
 (start) NOMINAL 一&conj|如果|要是|虽然|因为 => $2 $1
@@ -38,12 +37,12 @@ NOUN 和|与|及|以及|或|或者|、|还是 NOUN (!PREVERB) => @1 $2 $3
 ທັງ (NOMINAL|num) => $1=+closed
 (v ANY?) ວ່າ => $1=+conj
 (PERSONAL) ວ່າ&!merged (ANY) => $1+conj
-(start) ແລ້ວ (ANY* ເດ) => $1=那+conj
+(start) ແລ້ວ (ANY* ເດ) => $1=那+conj                                     # ແລ້ວເຈົ້າເດ
 (start) ແລ້ວ&part (ANY) => $1=然后+conj
 ແລ້ວ ຈຶ່ງ|ຄ່ອຍ|ຈັ່ງ => $2=再+conj
 (v&!ໝົດ OBJECT*) ແລ້ວ&part (v) => $1=后+conj
-(ກ່ອນ) ແລ້ວ&conj => $1=再+conj
-ແຮງ|ຍິ່ງ [PREDICATE OBJECT*] ແຮງ|ຍິ່ງ (PREDICATE) => $1=越+adv $2 $3=越+adv
+(ກ່ອນ) ແລ້ວ (v) => $1=再+conj
+ແຮງ|ຍິ່ງ [PREDICATE OBJECT*] ແຮງ|ຍິ່ງ (PREDICATE) => $1=越+adv $2 $3=越+adv  # ແຮງກິນແຮງແຊບ
 ເຊິ່ງ|ຊຶ່ງ => $1=,+conj
 
 == lo-zh coordination
@@ -54,7 +53,7 @@ NOMINAL ແລະ|ກັບ&conj|ຫຼື NOMINAL (!PREVERB&!v) => @1 $2 $3
 
 == lo-zh senses
 ຫຼື (!ບໍ່* question) => $1=还是
-(START ເຈົ້າ ຊິ|ຈະ|ຢາກ|ມັກ|ເອົາ ANY*) ຫຼື (!ບໍ່&!ກໍ* end) => $1=还是
+(START ເຈົ້າ ຊິ|ຈະ|ຢາກ|ມັກ|ເອົາ ANY*) ຫຼື (!ບໍ່&!ກໍ* end) => $1=还是              # ເຈົ້າຊິຈ່າຍເງິນສົດຫຼືໂອນ
 
 == lo-zh particles
 (ANY&!conj) ແຕ່&conj|ແຕ່ວ່າ|ເພາະ|ເພາະວ່າ|ຍ້ອນ|ຍ້ອນວ່າ|ສະນັ້ນ|ດັ່ງນັ້ນ|ແລ້ວກໍ|ເພື່ອ&conj => , $1

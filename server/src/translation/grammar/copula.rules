@@ -3,10 +3,10 @@
 == zh-lo predicates
 (密码|号码|电话号码|手机号|电话|号|地址) 是 多少 => $1 $2=ຫຍັງ
 是 什么 做 的 => $3 ດ້ວຍ $2
-是 LOCATION&NOMINAL v 的 (FINAL) => $3 ຢູ່+v $2
+是 LOCATION&NOMINAL v 的 (FINAL) => $3 ຢູ່+v $2                           # 是哪里来的
 (!neg) 是 [ADJUNCT|time|PREVERB* v|adj TAIL*] 的 (FINAL) => $2          # 我是坐车来的
-(neg) 是 [ADJUNCT|time* v TAIL*] 的 (FINAL) => $1=ໄດ້+aux $2
-(HUMAN PREVERB&!neg*) 是 (role|n&person&!determined) => $1=ເປັນ            # 我是医生
+(neg) 是 [ADJUNCT|time* v TAIL*] 的 (FINAL) => $1=ໄດ້+aux $2             # 不是用来卖的
+(HUMAN PREVERB&!neg*) 是 (role|n&person&!determined) => $1=ເປັນ          # 我是医生
 (!neg&!abstract) 是 (v|adj|pp|prep|aux|多少) => $1=+adv
 
 == lo-zh predicates
@@ -15,9 +15,8 @@
 (ຢາກ|ຊິ|ຈະ|ເຮັດວຽກ|ມາ|ໄປ) ເປັນ (role) => $1=当
 (ປ່ຽນ|ແລກ|ແປ|ແບ່ງ|ຕັດ OBJECT*) ເປັນ => $1=成
 (NOMINAL) ຄື&v (NOMINAL|quantity|v) => $1=是
-(NOMINAL) ຂອງ&movable (FINAL) => 是+v $1                              # ປຶ້ມນີ້ຂອງໃຜ
-ລາຄາ ເທົ່າໃດ|ທໍ່ໃດ => $2=多少钱
-(GOODS&!money&!document|ອັນນີ້|ອັນນັ້ນ|pp&movable|ທັງໝົດ) ເທົ່າໃດ (FINAL) => $1=多少钱
+ລາຄາ ເທົ່າໃດ|ທໍ່ໃດ => $2=多少钱                                             # ລາຄາເທົ່າໃດ
+(GOODS&!money&!document|ອັນນີ້|ອັນນັ້ນ|pp&movable|ທັງໝົດ) ເທົ່າໃດ (FINAL) => $1=多少钱  # ມື້ລະເທົ່າໃດ
 
 == lo-zh particles
 # A bare Chinese adjective implies a comparison, so a plain statement has 很.

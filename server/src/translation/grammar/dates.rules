@@ -9,16 +9,16 @@ MONTH = ມັງກອນ|ກຸມພາ|ມີນາ|ເມສາ|ພຶດ�
 MONTH_NAME = 一月|二月|三月|四月|五月|六月|七月|八月|九月|十月|十一月|十二月
 
 == zh-lo words
-(DAY_PART) 一点 => $1=ໜຶ່ງໂມງ+time+clock
+(DAY_PART) 一点 => $1=ໜຶ່ງໂມງ+time+clock                                  # 下午一点
 一点 (半|钟) => $1=ໜຶ່ງໂມງ+time+clock
-num 点|点钟|时 => $1 @2=ໂມງ+time+clock
+num 点|点钟|时 => $1 @2=ໂມງ+time+clock                                  # 几点
 clock 钟|整 => $1
 clock 半 => @1 $2
-clock 十分 => @1 $2=ສິບນາທີ
-clock ONE 刻 => @1 $3=ສິບຫ້ານາທີ
-clock 零? num 分 => @1 $3 $4=ນາທີ
-clock num (!clf) => @1 $2
-下 个|一? PERIOD => @3+time $1=ໜ້າ                                     # 下个月
+clock 十分 => @1 $2=ສິບນາທີ                                               # 三点十分
+clock ONE 刻 => @1 $3=ສິບຫ້ານາທີ                                           # 五点一刻
+clock 零? num 分 => @1 $3 $4=ນາທີ                                        # 七点零五分
+clock num (!clf) => @1 $2                                               # 六点四十到
+下 个|一? PERIOD => @3+time $1=ໜ້າ                                       # 下个月
 上 个|一? PERIOD => @3+time $1=ແລ້ວ
 这个|这|本 月|星期|周|礼拜|周末|学期 => @2+time $1=ນີ້
 哪个|哪 一? 天|月|年|星期 => @3+time $1=ໃດ
@@ -27,17 +27,17 @@ clock num (!clf) => @1 $2
 这个|这|本 WEEKDAY => @2 $1=ນີ້
 星期|周|礼拜 几 => @1=ວັນ+time $2=ຫຍັງ
 几 月 几 号|日 => @4=ວັນທີ+time $3=ເທົ່າໃດ $2 $1=ໃດ
-num 月|月份 num 号|日 => @4=ວັນທີ+time $3 $2=ເດືອນ $1                    # 5月3日
+num 月|月份 num 号|日 => @4=ວັນທີ+time $3 $2=ເດືອນ $1                      # 5月3日
 几 月|月份 => @2=ເດືອນ+time $1=ໃດ
 num 月|月份 => @2=ເດືອນ+time $1
 year 年 => @2+time $1
-几 号 (!NOUN) => @2=ວັນທີ+time $1=ເທົ່າໃດ
+几 号 (!NOUN) => @2=ວັນທີ+time $1=ເທົ່າໃດ                                   # 几号
 num 号|日 (!NOUN) => @2=ວັນທີ+time $1
-每 个? clf|人 (num|最|至少|大约|不) => @3+closed+movable $1=ລະ   # 每天三次
-每 个? clf|人 (PREVERB* v|money num 个? MEASURE&!点&!container|次|片|粒|顿|班|勺) => @3+closed+movable $1=ລະ
-ONE 个? clf&!点|人 (多少|num currency|次|片|粒|钱|END) => @3+closed+movable $1=ລະ   # 一公斤多少钱
-ONE 个? duration|次 (PREVERB* v num 个? 次|片|粒|小时|currency|钱) => @3+closed+movable $1=ລະ
-每 个? 天|月|年|周|星期|DAY_PART|WEEKDAY => $1 @3+time+determined
+每 个? clf|人 (num|最|至少|大约|不) => @3+closed+movable $1=ລະ          # 每天三次
+每 个? clf|人 (PREVERB* v|money num 个? MEASURE&!点&!container|次|片|粒|顿|班|勺) => @3+closed+movable $1=ລະ  # 每天吃几次
+ONE 个? clf&!点|人 (多少|num currency|次|片|粒|钱|END) => @3+closed+movable $1=ລະ  # 一公斤多少钱
+ONE 个? duration|次 (PREVERB* v num 个? 次|片|粒|小时|currency|钱) => @3+closed+movable $1=ລະ  # 一天吃几次
+每 个? 天|月|年|周|星期|DAY_PART|WEEKDAY => $1 @3+time+determined       # 每天
 每 晚 => $1 @2=ຄືນ+time+determined
 
 == zh-lo times
@@ -47,16 +47,16 @@ MONTH_NAME&!一月 => ເດືອນ @1
 下午 clock => $1=ບ່າຍ @2
 天&determined 早上|上午|早晨 => @1=ເຊົ້າ
 天&determined 晚上 => @1=ແລງ
-time clock => $1 $2
+time clock => $1 $2                                                     # 现在几点
 今年|明年|去年|年&time|月&time|这个月|下个月|上个月|MONTH_NAME 的? 月&time|号&time|日&time|月份&time|MONTH_NAME => @3 $1
-time&!clock 的? time&!clock => @1 $3
+time&!clock 的? time&!clock => @1 $3                                    # 今天几号
 time|quantity 左右 => $2=ປະມານ @1
-大约|大概|约|差不多 clock|quantity => $1=ປະມານ @2
+大约|大概|约|差不多 clock|quantity => $1=ປະມານ @2                       # 大约一周
 
 == zh-lo predicates
-(start|conj|closed) HUMAN time&!clock&!wh&!determined&!天天 (ANY* PREDICATE) => $2 $1     # 我明天去
+(start|conj|closed) HUMAN time&!clock&!wh&!determined&!天天 (ANY* PREDICATE) => $2 $1  # 我明天去
 (start|conj) time NOMINAL time&!clock&!wh (ANY* PREDICATE) => $1 $3 $2
-clock|time&wh (PREVERB|ADJUNCT* v&!是|ability|方便|有空) => $1+pp
+clock|time&wh (PREVERB|ADJUNCT* v&!是|ability|方便|有空) => $1+pp       # 几点关门
 (NOMINAL) time&determined (PREVERB|ADJUNCT* v) => $1+pp
 (aux|mental) time&!wh (PREVERB|ADJUNCT* v) => $1+pp
 (NOMINAL&!HUMAN|是) time&merged&!wh (PREVERB|ADJUNCT* v&!是) => $1+pp
@@ -64,17 +64,17 @@ clock|time&wh (PREVERB|ADJUNCT* v&!是|ability|方便|有空) => $1+pp
 == lo-zh words
 ເດືອນ MONTH => $2
 (3|4|5|ສາມ|ສີ່|ຫ້າ ໂມງ ເຄິ່ງ?) ແລງ => $1+movable
-num ໂມງ => $1 @2=点+time+clock
+num ໂມງ => $1 @2=点+time+clock                                          # ຈັກໂມງ
 clock&digits ໂມງ => $1
 clock ເຄິ່ງ => @1 $2
 clock ປາຍ? num ນາທີ => @1 $3 $4=分
-clock ປາຍ? num (!clf) => @1 $3 分
-clock ກົງ => @1 $2=整
+clock ປາຍ? num (!clf) => @1 $3 分                                       # 7ໂມງປາຍ10
+clock ກົງ => @1 $2=整                                                    # 8ໂມງກົງ
 clock ເຊົ້າ => $2=早上 @1
 clock ແລງ&movable => $2=下午 @1
 clock ແລງ => $2=晚上 @1
-ບ່າຍ clock => $1=下午 @2
-ວັນທີ num / num / year => $6 年 $4 月 $2 @1=日+time
+ບ່າຍ clock => $1=下午 @2                                                 # ບ່າຍໜຶ່ງໂມງ
+ວັນທີ num / num / year => $6 年 $4 月 $2 @1=日+time                       # ວັນທີ3/5/2026
 ວັນທີ ເທົ່າໃດ|ຈັກ => $2=几 @1=号+time
 (ວັນທີ|ເດືອນ|ທີ|ຊັ້ນ|ເບີ|ເລກ) ສອງ (!clf) => $1=二
 ວັນທີ num => $2 @1=号+time
@@ -82,7 +82,6 @@ clock ແລງ => $2=晚上 @1
 ປີ year => $2 @1=年+time
 LAO_PERIOD ໜ້າ|ຕໍ່ໄປ => $2=下+det+movable $1+time
 (!num) LAO_PERIOD ແລ້ວ|ກ່ອນ|ກາຍ|ຜ່ານມາ|ທີ່ຜ່ານມາ ນີ້? => $2=上+det+movable $1+time
-(!num) ເດືອນ|ອາທິດ ນີ້ => $2+movable $1+time
 det&movable ອາທິດ => $1 @2=周+time
 det&movable ເດືອນ => $1 个 @2=月+time
 det&movable time => $1 @2
@@ -99,7 +98,7 @@ time&!clock ໜ້າ => $2=下 @1
 
 == lo-zh times
 clock -|~ clock => @1 $2 $3
-ວັນທີ&time time&!clock&!LAO_DAY_PART => $2 @1                         # ວັນທີ 3 ເດືອນ 5
+ວັນທີ&time time&!clock&!LAO_DAY_PART => $2 @1                             # ວັນທີ 3 ເດືອນ 5
 time&!clock year => $2 年 @1
 time ປີ&time|ປີນີ້|ປີໜ້າ|ປີກາຍ|ອາທິດ&time => $2 @1
 clock|LAO_DAY_PART ຂອງ? time&!clock => $3 @1

@@ -5,32 +5,32 @@ FUTURE = 明天|后天|明年|明晚|明早|改天|将来|下次|待会儿|一�
 
 == zh-lo senses
 能|可以 => $1+aux+ability
-会 (不 会? SKILL|FINAL|一点|一点儿) => $1=ເປັນ+aux+ability
-会 (SKILL|FINAL&!的|一点|一点儿) => $1=ເປັນ+aux+ability                   # 会开车
+会 (不 会? SKILL|FINAL|一点|一点儿) => $1=ເປັນ+aux+ability               # 会不会做
+会 (SKILL|FINAL&!的|一点|一点儿) => $1=ເປັນ+aux+ability                  # 会开车
 (FUTURE ANY*) 会&ability => $1=ຈະ+adv
-会&ability (说|讲? language) => $1=ໄດ້
+会&ability (说|讲? language) => $1=ໄດ້                                   # 会说中文
 (可能|也许|将) 会 => $1=+adv
 想要 (v) => $1=ຢາກ+aux
 需要 (v&!~n|prep) => $1=ຕ້ອງ+aux
-要 (v&!有|prep|adv&!degree|小心|按时|多|少|和) => $1=ຕ້ອງ+aux                  # 要戴安全帽
-(我|我们|他|她|他们|咱们|kin|朋友 time|也|还|就|clf|num|上|下*) 要&aux => $1=ຊິ
+要 (v&!有|prep|adv&!degree|小心|按时|多|少|和) => $1=ຕ້ອງ+aux            # 要戴安全帽
+(我|我们|他|她|他们|咱们|kin|朋友 time|也|还|就|clf|num|上|下*) 要&aux => $1=ຊິ  # 我要
 要&aux (ANY* 了 end) => $1=ຊິ
-(你|你们|您 time*) 要&aux (ANY* wh|吗|还是) => $1=ຊິ
+(你|你们|您 time*) 要&aux (ANY* wh|吗|还是) => $1=ຊິ                     # 你要去哪里
 (听说|如果|知道 PERSONAL? time*) 要&aux => $1=ຊິ
 (一定|必须|千万) 要&aux => $1=ຕ້ອງ
-要|需要 (多久|多长时间) => $1=ໃຊ້ເວລາ+v
-要|需要 (num 个? 半|多? duration) => $1=ໃຊ້ເວລາ+v
-快|快要 (要? PREDICATE ANY* 了) => $1=ໃກ້ຊິ+aux
+要|需要 (多久|多长时间) => $1=ໃຊ້ເວລາ+v                                  # 要多长时间
+要|需要 (num 个? 半|多? duration) => $1=ໃຊ້ເວລາ+v                        # 要几天
+快|快要 (要? PREDICATE ANY* 了) => $1=ໃກ້ຊິ+aux                           # 快到了
 
 == zh-lo words
 一定|必须|千万|快&aux 要 => $1=+adv $2
-要 不要 [ANY+] => $1 $3 $2=ບໍ່+part
-不 会&!ability => $2 $1                                               # 不会下雨
+要 不要 [ANY+] => $1 $3 $2=ບໍ່+part                                       # 要不要一起去
+不 会&!ability => $2 $1                                                 # 不会下雨
 
 == zh-lo modals
-(FUTURE 我|我们|他|她|他们) v&!是&!有&!mental&!neg => ຊິ+aux $1
-(!neg) ability&aux [PREVERB* PREDICATE TAIL&!wh&!degree*] (wh&!NOMINAL|一点|一点儿) => $2 $1+closed   # 几点可以入住
-[不|不太?] ability&aux [PREVERB* PREDICATE|language TAIL|一下*] => $3 $1 $2+closed   # 不能去
+(FUTURE 我|我们|他|她|他们) LEXICAL_VERB&!mental&!neg => ຊິ+aux $1
+(!neg) ability&aux [PREVERB* PREDICATE TAIL&!wh&!degree*] (wh&!NOMINAL|一点|一点儿) => $2 $1+closed  # 几点可以入住
+[不|不太?] ability&aux [PREVERB* PREDICATE|language TAIL|一下*] => $3 $1 $2+closed  # 不能去
 能够|无法|没法|没办法|未能 [v TAIL*] => $1 $2 ໄດ້
 最好 [PREVERB* v TAIL*] => $2 $1=ດີກວ່າ+closed
 
@@ -41,21 +41,21 @@ FUTURE = 明天|后天|明年|明晚|明早|改天|将来|下次|待会儿|一�
 (v OBJECT*) ໄດ້ (adj) => $1=得+closed+movable
 (v OBJECT* ບໍ່|ບໍ່ຄ່ອຍ?) ເປັນ (FINAL|ບໍ່|ໜ້ອຍໜຶ່ງ|conj) => $1=会+aux+ability
 ຊິ|ຈະ => $1=会+aux
-(HUMAN|start|time|ໄດ້ຍິນວ່າ|ກໍ) ຊິ|ຈະ (motion|ຮຽນຈົບ|ແຕ່ງງານ|ແຕ່ງດອງ|ກິນ|ຊື້|ເຮັດ|ພັກ|ນອນ|ຈ່າຍ|ສັ່ງ|ຮຽນ|ຢູ່) => $1=要+aux
+(HUMAN|start|time|ໄດ້ຍິນວ່າ|ກໍ) ຊິ|ຈະ (motion|ຮຽນຈົບ|ແຕ່ງງານ|ແຕ່ງດອງ|ກິນ|ຊື້|ເຮັດ|ພັກ|ນອນ|ຈ່າຍ|ສັ່ງ|ຮຽນ|ຢູ່) => $1=要+aux  # ຂ້ອຍຊິໄປ
 (aux|ຄື|ຄືຊິ|ເກືອບ|ທີ່|ເຖິງວ່າ) ຊິ|ຈະ => $1=+adv
 
 == lo-zh words
 (PERSONAL) ວ່າ ຊິ|ຈະ => $1=打算+aux
 ຊິ|ຈະ ເອົາ|ຕ້ອງ|ຕ້ອງໄດ້ => $2
 ຊິ|ຈະ ບໍ່ (ANY) => $2 $1=会+aux
-ກໍ|ກໍ່|ກະ ໄດ້ (FINAL) => $1 @2=可以+closed
+ກໍ|ກໍ່|ກະ ໄດ້ (FINAL) => $1 @2=可以+closed                                  # ກໍໄດ້
 (ສາມາດ ANY+) ໄດ້&aux => $1=+part
 
 == lo-zh modals
 v OBJECT* closed&movable&ໄດ້ => $2 $1 $3
-(ເວົ້າ|ອ່ານ|ຂຽນ language) ໄດ້&aux => $1=会+aux+ability
+(ເວົ້າ|ອ່ານ|ຂຽນ language) ໄດ້&aux => $1=会+aux+ability                      # ເວົ້າພາສາຈີນໄດ້
 (ເວົ້າ|ອ່ານ|ຂຽນ language) ບໍ່ໄດ້ => $1=不会+aux+ability
 ໄດ້&aux => $1+ability
-ບໍ່ໄດ້&!ability (!v&!ADJUNCT&!closed) => $1=不能+aux+ability
+ບໍ່ໄດ້&!ability (!v&!ADJUNCT&!closed) => $1=不能+aux+ability               # ບໍ່ໄດ້ແລ້ວ
 [ADJUNCT|ເອົາ|ໃຫ້|v|adj TAIL|ແດ່|ເອົາ|ໃຫ້*] [ບໍ່|ບໍ່ຄ່ອຍ? ability&aux] => $2 $1   # ໄປບໍ່ໄດ້
-(!v) ບໍ່ໄດ້&ability (FINAL) => $1=不行
+(!v) ບໍ່ໄດ້&ability (FINAL) => $1=不行                                     # ບໍ່ໄດ້ດອກ

@@ -1,5 +1,7 @@
 # The Lao head noun comes first. 的 becomes ຂອງ before a possessor, ທີ່ before a clause, or nothing.
 
+# A noun after one of these is always its object.
+OBJECT_TAKING = 提供|注意|使用|出示|提高|浪费|节省|节约|改变|安排|确认|告诉|填写|制定|签署|签订|参加|准备|收拾|包括|得到|收到|完成|带来|办理|提交|离开
 TWO_OBJECTS = 给|送|告诉|问|教|借|还|找|叫|请|让|帮|付|欠|递|卖|发
 
 == zh-lo words
@@ -7,61 +9,65 @@ TWO_OBJECTS = 给|送|告诉|问|教|借|还|找|叫|请|让|帮|付|欠|递|卖
 (NOMINAL 的) adj&!short&!wh (是|conj|loc) => ຄວາມ @1+n+abstract
 
 == zh-lo nouns
+HUMAN&n 吃的|喝的 NOUN => @3 $2=ສຳລັບ $1
 我们|你们|他们 班|公司|学校|厂|家|国家 => @2+determined $1
-我|你|他|她 家 => @2+determined $1
-(!aux&!adv&!请&!要) v&!short&!mental&!neg&!提供&!注意&!使用&!出示&!提高&!浪费&!节省&!节约&!改变&!安排&!确认&!告诉&!填写&!制定&!签署&!签订&!参加&!准备&!收拾&!包括&!得到&!收到&!完成&!带来&!办理&!提交&!离开 VERBAL_HEAD => @2 $1
+我|你|他|她 家 => @2+determined $1                                      # 你家
+(!aux&!adv&!请&!要) v&!short&!mental&!neg&!OBJECT_TAKING VERBAL_HEAD => @2 $1
 foreign|digits symbol&!、|foreign|digits&num (foreign) => @1+foreign $2
 foreign foreign|digits&num => @1 $2
 “|《|"|‘ [!”&!》&!"&!’+] ”|》|"|’ => $1 $2 @3+name
 unknown|name · unknown|name => @1 $2 $3
 name&person|unknown|foreign 先生|女士|小姐|老师|医生|经理|老板|师傅 => @2 $1
-adj&!merged colour&n => @2 $1
-(!HUMAN|TWO_OBJECTS) adj&!merged&!feeling n => @2 $1                   # 大房间
+adj&!merged colour&n => @2 $1                                           # 浅绿色
+(!HUMAN|TWO_OBJECTS) adj&!merged&!feeling n => @2 $1                    # 大房间
 adj&!merged&!feeling n&!HUMAN => @2 $1
-NOUN&!HUMAN&!determined|name n&!body => @2 $1                                      # 老挝咖啡
+NOUN&!HUMAN&!determined|name n&!body => @2 $1                           # 老挝咖啡
 HUMAN&n HUMAN&n|place&n|organization&n|abstract&n => @2 $1
 animal body => @2 $1
 country town|place&name|organization&name => @2 $1
 不|不太 adj 的 NOUN => @4 $3=ທີ່ $1 $2
-adj&merged 的 NOUN => @3 $2=ທີ່ $1                                      # 很贵的房间
+adj&merged 的 NOUN => @3 $2=ທີ່ $1                                        # 很贵的房间
 adj|colour|material 的 NOUN => @3 $1
 NOUN 们 => $2 @1
 adj&!merged&!short&!feeling HUMAN&n (!PREVERB) => @2 $1
 adj&short&!多&!少&!对 HUMAN&n => @2 $1
-左|右 n => @2 $1
+左|右 n => @2 $1                                                        # 右腿
+
+== zh-lo determiners
+quantity 以下|以上 的? NOUN => @4+determined $1 $2
 
 == zh-lo modifiers
 给&closed HUMAN 的 NOUN => @4 $1 $2
-PERSONAL kin|朋友|家|同事|老板|同学|公司|学校|国家|老师|房间|厂|工厂|村|班|男朋友|女朋友|家人 => @2 $1    # 我妈妈
+PERSONAL kin|朋友|家|同事|老板|同学|公司|学校|国家|老师|房间|厂|工厂|村|班|男朋友|女朋友|家人 => @2 $1  # 我妈妈
 (start|conj) PERSONAL object|machine|document|vehicle|money|clothing|名字|身体 (PREDICATE|adv|prep) => @2 $1
 PERSONAL&!自己 自己 (的) => @1 $2=ເອງ
-pron&!place 的 NOUN => @3 $2=ຂອງ $1                                    # 我的护照
+pron&!place 的 NOUN => @3 $2=ຂອງ $1                                     # 我的护照
 # A verb and its object before 的 are a relative clause when they cannot be the main predicate.
-[去|到|开往|飞往|往|回 LOCATION] 的 vehicle|document|路|航班 => @3 $1        # 去万象的车
-那个 (PREVERB|prep|NOMINAL* v&!是&!有 OBJECT? 的 NOUN) => $1=ນັ້ນ
-det|quantity&!duration&!currency|这个|那个 [PREVERB* prep? NOMINAL? v&!是&!有 OBJECT?] 的 NOUN => @4+determined $3=ທີ່ $2 $1
+[去|到|开往|飞往|往|回 LOCATION] 的 vehicle|document|路|航班 => @3 $1   # 去万象的车
+那个 (PREVERB|prep|NOMINAL* LEXICAL_VERB OBJECT? 的 NOUN) => $1=ນັ້ນ
+det|quantity&!duration&!currency|这个|那个 [PREVERB* prep? NOMINAL? LEXICAL_VERB OBJECT?] 的 NOUN => @4+determined $3=ທີ່ $2 $1
 (start|conj) [PREVERB* prep? LOCATION? v&!是 了|过? NOUN|quantity] 的 NOUN (adv|time* PREDICATE|prep) => @3 $2=ທີ່ $1
 (有|没有|是|找|要|需要|买|喜欢) [PREVERB* v&!是&!mental NOUN] 的 HUMAN|地方|medicine|店|房间 => @3 $2=ທີ່ $1
 (要|有|没有|找|订|需要|想要) [有|带 n] 的 NOUN => @3 $2=ທີ່ $1
-HUMAN&n 吃的|喝的 NOUN => @3 $2=ສຳລັບ $1
 [HUMAN? time? prep NOMINAL PREVERB* v 过?] 的 NOUN => @3 $2=ທີ່ $1
-[HUMAN|organization? time? PREVERB|DEGREE|新* 喜欢|要|需要? v&!是 过?] 的 NOUN => @3 $2=ທີ່ $1      # 我租的房子
+[HUMAN|organization? time? PREVERB|DEGREE|新* 喜欢|要|需要? v&!是 过?] 的 NOUN => @3 $2=ທີ່ $1  # 我租的房子
 [HUMAN? time? 说|讲] 的话&n => @2=ສິ່ງທີ່ $1
 located|loc|pron&place|楼 的 NOUN => @3 $1
 time|quantity 的 NOUN => @3 $1
 NOUN 的 NOUN|time => @3 $2=ຂອງ $1
 [HUMAN time? PREVERB|DEGREE* v+] 的 (是|adv|adj) => @2=ສິ່ງທີ່+n $1         # 你说的是
-(v&!是|start) [不? adj|colour] 的 => @2=ອັນ+n $1                        # 要大的
-(v|start|比|和) HUMAN|name 的 => @2=ຂອງ+n $1                          # 是我的
+(v&!是|start) [不? adj|colour] 的 => @2=ອັນ+n $1                         # 要大的
+(v|start|比|和) HUMAN|name 的 => @2=ຂອງ+n $1                            # 是我的
 
 == zh-lo particles
-的&part&!merged (FINAL) => $1=
+的&part&!merged (FINAL) => $1=                                          # 的吗
 (PREDICATE|pp|了) 的&part => $1=
 
 == lo-zh words
-(PERSONAL|kin) ຊື່ ວ່າ? [!wh&!name&!foreign&!part&!pron !part&!pron&!PREVERB?] (FINAL) => $1=叫+v $3+unknown   # ຂ້ອຍຊື່ແສງ
+(PERSONAL|kin) ຊື່ ວ່າ? [!wh&!name&!foreign&!part&!pron !part&!pron&!PREVERB?] (FINAL) => $1=叫+v $3+unknown  # ຂ້ອຍຊື່ແສງ
 
 == lo-zh nouns
+name - name => @1 $2 $3
 foreign|digits symbol|foreign|digits&num (foreign) => @1+foreign $2
 foreign foreign|digits&num => @1 $2
 “|"|‘ [!”&!"&!’+] ”|"|’ => $1 $2 @3+name
@@ -76,11 +82,11 @@ foreign foreign|digits&num => @1 $2
 colour&n ແກ່|ເຂັ້ມ => $2=深 @1
 colour&n ອ່ອນ => $2=浅 @1
 (v|prep) n clf&!MEASURE adj&!degree => $3 $2=的 @1                      # ເສື້ອໂຕໃຫຍ່
-(v|start) ອັນ|ໂຕ|ໜ່ວຍ|ແບບ|ແນວ adj&!degree|colour (!ກວ່າ) => $2 @1=的+n
+(v|start) ອັນ|ໂຕ|ໜ່ວຍ|ແບບ|ແນວ adj&!degree|colour (!ກວ່າ) => $2 @1=的+n     # ເອົາໂຕຂາວ
 n&!money&!ລາຄາ ລາຄາ => $1 $2+closed
 n colour&n => $2 的 @1
 n&!HUMAN&!determined HUMAN&n&!merged (!NOUN) => $2 的 @1
-n NOUN&!ລາຄາ&!ອາຍຸ (!LAO_DEMONSTRATIVE) => $2 @1                        # ກາເຟລາວ
+n NOUN&!ລາຄາ&!ອາຍຸ (!LAO_DEMONSTRATIVE) => $2 @1                         # ກາເຟລາວ
 n NOUN&!ລາຄາ&!ອາຍຸ&!ຄົນ => $2 @1
 # An adjective after a noun is its predicate, unless the noun is an object or another predicate follows.
 (v&!mental&!speech&!ເຮັດໃຫ້|prep|loc|ມັກ|ຕ້ອງການ|ແຕ່&adv) n adj&!degree&!wh&!merged&!ເກັ່ງ&!ໄວ&!ຊ້າ&!ດົນ&!ຫຼາຍ&!ແຮງ (!ກວ່າ) => $1 $2+movable
@@ -89,21 +95,21 @@ n adj&!degree&!wh (!conj&!part* v|adj|prep) => $1 $2+movable
 n adj&!degree&!wh (det|clf|quantity|ຂອງ) => $1 $2+movable
 n ໃຫຍ່&movable&!merged|ນ້ອຍ&movable&!merged|ໃໝ່&movable&!merged|ເກົ່າ&movable&!merged|ດີ&movable&!merged|ຮ້ອນ&movable|ເຢັນ&movable|colour&movable|ຍິງ|ຊາຍ => $2 @1
 n adj&movable (!ກວ່າ) => $2 的 @1
-(ເປັນ|ແມ່ນ) n adj&degree (FINAL|conj) => $2 的 @1   # ເປັນຄົນໃຈດີຫຼາຍ
+(ເປັນ|ແມ່ນ) n adj&degree (FINAL|conj) => $2 的 @1                         # ເປັນຄົນໃຈດີຫຼາຍ
 
 == lo-zh modifiers
-(start) n&!HUMAN&!place time&!clock (neg? adj|ແມ່ນ|ຍັງບໍ່ທັນ|quantity) => $2 的 @1   # ເງິນເດືອນເດືອນນີ້
-(start) n&!HUMAN&!animal ຢູ່&prep LOCATION&NOMINAL (adj|ເປັນແນວໃດ) => $3 $2=的 @1   # ອາກາດຢູ່ລາວ
-(start) n&!HUMAN ຢູ່ນີ້|ຢູ່ຫັ້ນ (neg? adj) => $2 的 @1
-(START) determined|ອັນນີ້|ອັນນັ້ນ ຂອງ HUMAN (FINAL) => $1 是+v $3 $2=的+closed
-kin|ໝູ່|ບໍລິສັດ|ຄອບຄົວ PERSONAL&!wh => $2 @1                            # ແມ່ຂ້ອຍ
-ເຮືອນ&!merged|ບ້ານ&!merged PERSONAL&!wh => $2 @1=家
-n&!determined&!ເວລາ&!ຕອນ PERSONAL (!PREVERB&!mental|ບໍ່|ຍັງ) => $2 的 @1
-NOUN|loc ຂອງ|ແຫ່ງ NOMINAL|time => $3 $2=的 @1                          # ປຶ້ມຂອງຂ້ອຍ
-ຂອງ&part NOMINAL => $2 @1=的+n+movable
+(start) n&!HUMAN&!place time&!clock (neg? adj|ແມ່ນ|ຍັງບໍ່ທັນ|quantity) => $2 的 @1  # ເງິນເດືອນເດືອນນີ້
+(start) n&!HUMAN&!animal ຢູ່&prep LOCATION&NOMINAL (adj|ເປັນແນວໃດ) => $3 $2=的 @1  # ອາກາດຢູ່ລາວ
+(start) n&!HUMAN ຢູ່ນີ້|ຢູ່ຫັ້ນ (neg? adj) => $2 的 @1                          # ອາຫານຢູ່ນີ້ແຊບ
+(START) determined|ອັນນີ້|ອັນນັ້ນ ຂອງ HUMAN (FINAL) => $1 是+v $3 $2=的+closed  # ອັນນີ້ຂອງໃຜ
+kin|ໝູ່|ບໍລິສັດ|ຄອບຄົວ PERSONAL&!wh => $2 @1                                  # ແມ່ຂ້ອຍ
+ເຮືອນ&!merged|ບ້ານ&!merged PERSONAL&!wh => $2 @1=家                       # ເຮືອນຂ້ອຍ
+n&!determined&!ເວລາ&!ຕອນ PERSONAL (!PREVERB&!mental|ບໍ່|ຍັງ) => $2 的 @1   # ລົດຂ້ອຍເພ
+NOUN|loc ຂອງ|ແຫ່ງ NOMINAL|time => $3 $2=的 @1                            # ປຶ້ມຂອງຂ້ອຍ
+ຂອງ&part NOMINAL => $2 @1=的+n                                          # ຂອງໃຜ
 vehicle|ປີ້|ປີ້ລົດໄຟ|ປີ້ຍົນ|ປີ້ລົດ|ຖ້ຽວບິນ [ໄປ town|country] (ANY) => $2 的 @1
 # A relative clause in a subject ends before the main predicate; elsewhere it ends with the clause.
-(start|conj) NOMINAL|clf ທີ່ [NOMINAL? PREVERB|ໄດ້* PREDICATE|prep v&!ແມ່ນ&!ມີ&!ບໍ່ມີ&!ເປັນ* OBJECT|time|prep*] (PREDICATE|PREVERB|prep|closed) => $3 $2=的 @1+n
+(start|conj) NOMINAL|clf ທີ່ [NOMINAL? PREVERB|ໄດ້* PREDICATE|prep v&!ແມ່ນ&!ມີ&!ບໍ່ມີ&!ເປັນ* OBJECT|time|prep*] (PREDICATE|PREVERB|prep|closed) => $3 $2=的 @1+n  # ປາທີ່ຂ້ອຍຊື້ແພງຫຼາຍ
 NOMINAL|clf ທີ່ [NOMINAL? PREVERB|ຖືກ* PREDICATE|prep TAIL|prep|PREVERB*] => $3 $2=的 @1+n
 ທີ່&part (LOCATION) => $1=在+prep
 (start|v) ຜູ້&!merged [v OBJECT?] => $2 的 @1=人+n+person

@@ -4,22 +4,23 @@
 EVENT = v&!是|OBJECT|prep|了|adj|neg|closed
 
 == zh-lo senses
-(NOUN&!HUMAN) 上 (!大学&!夜班&!厕所&!vehicle&!楼&!了&!来&!去&!个&!PERIOD) => $1=ເທິງ+loc
+(NOUN&!HUMAN) 上 (!大学&!夜班&!厕所&!vehicle&!楼&!了&!来&!去&!个&!PERIOD) => $1=ເທິງ+loc  # 桌子上
 (NOUN&!HUMAN&!雨&!雪) 下 (!vehicle&!楼&!了&!来&!去&!个&!PERIOD) => $1=ກ້ອງ+loc
-(NOUN) 里|中|内|外|边|旁 => $1+loc
+(NOUN) 里|中|内|外|边|旁 => $1+loc                                      # 房间里
 (document|abstract|machine|event|organization|世界|市场|网|书) 上&loc => $1=ໃນ
+(abstract) 下&loc => $1=ພາຍໃຕ້
 (NOMINAL 的?) 里面|里边 => $1=ໃນ
-(NOMINAL 的?) 上面|上边 => $1=ເທິງ
+(NOMINAL 的?) 上面|上边 => $1=ເທິງ                                       # 桌子上面
 (NOMINAL 的?) 下面|下边 => $1=ກ້ອງ
 (NOMINAL 的?) 前面|前边 => $1=ໜ້າ
-(NOMINAL 的?) 后面|后边 => $1=ຫຼັງ
-(NOMINAL 的?) 外面|外边 => $1=ນອກ
+(NOMINAL 的?) 后面|后边 => $1=ຫຼັງ                                        # 学校后面
+(NOMINAL 的?) 外面|外边 => $1=ນອກ                                       # 医院外面
 (!NOUN&!的) 附近 => $1=ແຖວນີ້
-饭|餐 (BEFORE|AFTER) => $1=ອາຫານ+event
+饭|餐 (BEFORE|AFTER) => $1=ອາຫານ+event                                  # 饭后
 
 == zh-lo times
 这|这里|这儿 附近 => $2
-DURATION BEFORE => $1 @2=ກ່ອນ+time                                     # 三天前
+DURATION BEFORE => $1 @2=ກ່ອນ+time                                       # 三天前
 DURATION AFTER => @2=ອີກ+time $1
 DURATION|time 内|以内|之内 => @2=ພາຍໃນ+pp $1
 time BEFORE => $2=ກ່ອນ @1+clock
@@ -27,16 +28,16 @@ time AFTER => $2=ຫຼັງ @1+clock
 time 的时候|时 => $1
 
 == zh-lo positions
-event BEFORE => @2=ກ່ອນ+time $1
-event AFTER => @2=ຫຼັງ+time $1
-NOUN 的? loc&!的时候&!时&!之前&!之后&!以前&!以后&!前&!后&!左&!右 => $3 @1+located   # 桌子上
+event BEFORE => @2=ກ່ອນ+time $1                                          # 饭前
+event AFTER => @2=ຫຼັງ+time $1                                            # 饭后
+NOUN 的? loc&!的时候&!时&!之前&!之后&!以前&!以后&!前&!后&!左&!右 => $3 @1+located  # 桌子上
 (!v) NOUN 前|后 => $2 @1+located
 (prep) PERSONAL 的? loc => $3 @1+located
 
 == zh-lo subordinates
-(start|conj|time) 在|当? [PERSONAL? EVENT+] 的时候|时 => @3=ເວລາ+closed $2       # 吃饭的时候
+(start|conj|time) 在|当? [PERSONAL? EVENT+] 的时候|时 => @3=ເວລາ+closed $2  # 吃饭的时候
 (start|conj|time|aux|请) 在? [v EVENT*] BEFORE => @3=ກ່ອນ+closed $2
-(start|conj|time|aux|请) 在? [v EVENT*] AFTER => @3=ຫຼັງຈາກ+closed $2
+(start|conj|time|aux|请) 在? [v EVENT*] AFTER => @3=ຫຼັງຈາກ+closed $2     # 退后
 (NOMINAL) 在? [v EVENT*] BEFORE (ANY* v) => @3=ກ່ອນ+pp $2
 (NOMINAL) 在? [v EVENT*] AFTER (ANY* v) => @3=ຫຼັງຈາກ+pp $2
 (start|conj) 在|当? [ANY+] 的时候&loc|时&loc => @3=ເວລາ+closed $2
@@ -44,11 +45,11 @@ NOUN 的? loc&!的时候&!时&!之前&!之后&!以前&!以后&!前&!后&!左&!�
 (start|conj) 在? [ANY+] AFTER&!merged (end) => @3=ຫຼັງຈາກ+closed $2
 
 == zh-lo predicates
-(START) located|loc (PREVERB* 有|没有) => ຢູ່ $1                        # 冰箱里有水
+(START) located|loc (PREVERB* 有|没有) => ຢູ່ $1                          # 冰箱里有水
 
 == lo-zh times
 DURATION ກ່ອນ|ຜ່ານມາ|ທີ່ຜ່ານມາ => $1 @2=前+time
-(start|NOMINAL) ອີກ DURATION (ANY* v) => $2 @1=后+time
+(start|NOMINAL) ອີກ DURATION (ANY* v) => $2 @1=后+time                   # ອີກຈັກມື້ຊິດີຂຶ້ນ
 ຫຼັງ|ຫຼັງຈາກ DURATION|time => $2 @1=以后+time
 ກ່ອນ time => $2 @1=以前+time
 ພາຍໃນ|ໃນ DURATION|time => $2 @1=内+time
@@ -56,19 +57,19 @@ DURATION ກ່ອນ|ຜ່ານມາ|ທີ່ຜ່ານມາ => $1 @2=�
 
 == lo-zh coordination
 ໃກ້&loc|ໃກ້ໆ|ກົງກັນຂ້າມ|ຂ້າງ ກັບ => $1
-ແຖວ|ໃກ້ໆ|ໃກ້&loc ນີ້ => $2=这 @1=附近+pron+place
+ແຖວ|ໃກ້ໆ|ໃກ້&loc ນີ້ => $2=这 @1=附近+pron+place                            # ແຖວນີ້
 ໃນ country|town => $1=在+prep $2
 ໃນ abstract|event => @2+located $1=中
 (!prep&!start&!motion&!ໄວ້&!ໃສ່&!ຢູ່) loc&!ຫຼັງ&!ຫຼັງຈາກ&!ກ່ອນ&!ເມື່ອ&!ຕອນ&!ພາຍຫຼັງ NOMINAL => 在 $2 @1+pp
-loc&!ຫຼັງ&!ຫຼັງຈາກ&!ກ່ອນ&!ເມື່ອ&!ຕອນ&!ພາຍຫຼັງ NOMINAL => @2+located $1       # ເທິງໂຕະ
+loc&!ຫຼັງ&!ຫຼັງຈາກ&!ກ່ອນ&!ເມື່ອ&!ຕອນ&!ພາຍຫຼັງ NOMINAL => @2+located $1           # ເທິງໂຕະ
 ຫຼັງ&loc LOCATION|vehicle|object => @2+located $1
 
 == lo-zh subordinates
-ເວລາ|ຕອນ|ເມື່ອ|ກ່ອນ|ຫຼັງຈາກ|ຫຼັງ|ພາຍຫຼັງ ທີ່? ຈະ|ຊິ? (v|PREVERB|NOMINAL) => $1+movable
+ເວລາ|ຕອນ|ເມື່ອ|ກ່ອນ|ຫຼັງຈາກ|ຫຼັງ|ພາຍຫຼັງ ທີ່? ຈະ|ຊິ? (v|PREVERB|NOMINAL) => $1+movable  # ກ່ອນໄດ້
 (v&!motion|det) ເວລາ&movable => $1+n+determined
 ເວລາ&movable&!determined|ຕອນ&movable|ເມື່ອ&movable => $1=的时候+loc
 ກ່ອນ&movable => $1=之前+loc
 ຫຼັງຈາກ&movable|ຫຼັງ&movable|ພາຍຫຼັງ&movable => $1=以后+loc
-(start|conj) loc&movable [NOMINAL? PREVERB* v|adj+ NOUN*] ແລ້ວ? (PERSONAL|PREVERB|ໃຫ້|ຫ້າມ) => $2 @1+closed    # ກ່ອນນອນຂ້ອຍມັກ…
-(start|conj) loc&movable [ANY+] => $2 @1+closed
+(start|conj) loc&movable [NOMINAL? PREVERB* v|adj+ NOUN*] ແລ້ວ? (PERSONAL|PREVERB|ໃຫ້|ຫ້າມ) => $2 @1+closed  # ກ່ອນນອນຂ້ອຍມັກ…
+(start|conj) loc&movable [ANY+] => $2 @1+closed                         # ເວລາຜ່ານໄປໄວແທ້
 loc&movable [TAIL|prep+] => $2 @1+time

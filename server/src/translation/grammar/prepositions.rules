@@ -4,31 +4,31 @@
 PLACING = ພັກ|ນັ່ງ|ວາງ|ຈອດ|ອາໄສ|ຕັ້ງ|ຢືນ|ແຂວນ|ປະ|ຕົກ|ເກີດ
 
 == zh-lo prepositions
-跟|和|与 OBJECT 没关系|无关 => $3=ບໍ່ກ່ຽວ+v $1=ກັບ+v $2
-在|到|从|离|去|来 这里|这儿 => $1 $2=ນີ້
-在|到|从|离|去 那里|那儿 => $1 $2=ຫັ້ນ
-(!prep&!v) 哪里|哪儿 (PREDICATE) => $1=ຢູ່ໃສ+pp
-对 OBJECT+ [PREVERB|DEGREE*] 过敏|感兴趣|满意 => $3 $4+v $2               # 对花生过敏
-给|跟 HUMAN [PREVERB*] 打电话 => $3 $4=ໂທ $1=ຫາ+v $2
-打电话 给 => $1=ໂທ $2=ຫາ+v
+跟|和|与 OBJECT 没关系|无关 => $3=ບໍ່ກ່ຽວ+v $1=ກັບ+v $2                     # 和我无关
+在|到|从|离|去|来 这里|这儿 => $1 $2=ນີ້                                  # 在这里
+在|到|从|离|去 那里|那儿 => $1 $2=ຫັ້ນ                                    # 在那里
+(!prep&!v) 哪里|哪儿 (PREDICATE) => $1=ຢູ່ໃສ+pp                           # 哪里可以
+对 OBJECT+ [PREVERB|DEGREE*] 过敏|感兴趣|满意 => $3 $4+v $2             # 对花生过敏
+给|跟 HUMAN [PREVERB*] 打电话 => $3 $4=ໂທ $1=ຫາ+v $2                    # 给我打电话
+打电话 给 => $1=ໂທ $2=ຫາ+v                                              # 给打电话
 离 OBJECT [PREVERB*] 近 => $3 $4 $2
-离 OBJECT [PREVERB*] adj => $3 $4 $1+closed $2                        # 离这里很远
+离 OBJECT [PREVERB*] adj => $3 $4 $1+closed $2                          # 离这里很远
 离&prep OBJECT => $1=ຫ່າງຈາກ+v $2
-从 OBJECT|time 到 OBJECT|time => @1=ແຕ່+closed $2 $3=ຫາ $4
-time 到|至 time => @1 $2=ຫາ $3
+从 OBJECT|time 到 OBJECT|time => @1=ແຕ່+closed $2 $3=ຫາ $4               # 从膝盖到脚
+time 到|至 time => @1 $2=ຫາ $3                                          # 星期一到星期五
 从 time 开始|起? => @1=ຕັ້ງແຕ່+pp $2
 在&prep time => $2
-帮|帮忙 HUMAN [ADJUNCT* v TAIL|一下*] => $1=ຊ່ວຍ $3 ໃຫ້+v $2               # 帮我拿行李
+帮|帮忙 HUMAN [ADJUNCT* v TAIL|一下*] => $1=ຊ່ວຍ $3 ໃຫ້+v $2              # 帮我拿行李
 用 language (ADJUNCT* speech|写) => @1=ເປັນ+pp $2
-给&prep (HUMAN 看|吃|喝|用|听|尝 FINAL) => $1+v
-prep&!为了&!除了 OBJECT|time => @1+pp $2
+给&prep (HUMAN 看|吃|喝|用|听|尝 FINAL) => $1+v                         # 给我看
+prep&!为了&!除了 OBJECT|time => @1+pp $2                                # 在哪里
 
 == zh-lo adjuncts
-ADJUNCT [PREVERB+] ADJUNCT (ADJUNCT|PREVERB* v) => $2 $1 $3
+ADJUNCT [PREVERB+] ADJUNCT (ADJUNCT|PREVERB* v) => $2 $1 $3             # 哪里可以给车充电
 跟&pp|和&pp|与&pp 一起 => $1
 ADJUNCT ADJUNCT (ADJUNCT|PREVERB* v) => $2 @1
-往&pp|向&pp|朝&pp 走|去 => $1+v
-ADJUNCT [PREVERB* v|adj TAIL*] => $2 $1   # 在家吃饭
+往&pp|向&pp|朝&pp 走|去 => $1+v                                         # 往前走
+ADJUNCT [PREVERB* v|adj TAIL*] => $2 $1                                 # 在家吃饭
 
 == lo-zh prepositions
 [PREVERB*] ສົນໃຈ NOMINAL => 对 $3 $1 $2
@@ -36,33 +36,33 @@ n ກ່ຽວກັບ NOMINAL => $2 $3 的 @1
 ເກີດ time => $2 $1
 ເຮັດ ດ້ວຍ|ຈາກ|ມາຈາກ NOMINAL => 是 $2=用+closed $3 $1 的
 ໂທ|ໂທລະສັບ ໄປ|ມາ? ຫາ HUMAN => $3=给 $4 @1=打电话+v
-ໂທຫາ HUMAN => 给 $2 @1=打电话+v
+ໂທຫາ HUMAN => 给 $2 @1=打电话+v                                         # ໂທຫາຂ້ອຍ
 [PREVERB*] ແພ້ NOMINAL => 对 $3 $1 $2=过敏+v
 ຢູ່? [neg?] ໄກ|ໃກ້&adj|ຫ່າງ ຈາກ|ກັບ NOMINAL => $4=离+closed $5 $2 $3
-[v&!mental&!speech? vehicle?] ມາ ແຕ່|ຈາກ NOMINAL => $3=从+closed $4 $1 $2
+[v&!mental&!speech? vehicle?] ມາ ແຕ່|ຈາກ NOMINAL => $3=从+closed $4 $1 $2  # ມາແຕ່ໃສ
 ແຕ່&prep|ຈາກ|ຕັ້ງແຕ່ OBJECT|time ຫາ|ເຖິງ|ຮອດ|ຈົນຮອດ OBJECT|time => @1=从+pp $2 $3=到 $4
-time ຫາ|ເຖິງ time => @1 $2=到 $3
-ໄປ|ມາ [v&!PLACING OBJECT*] ຢູ່&prep|ທີ່&prep NOMINAL => $1 $4 $2           # ໄປຊື້ຜັກຢູ່ຕະຫຼາດ
-ລືມ|ປະ|ວາງ|ເກັບ NOUN ຢູ່|ໄວ້ LOCATION => 把 $2 $1 $3=在+v $4   # ລືມກະແຈຢູ່ເຮືອນ
+time ຫາ|ເຖິງ time => @1 $2=到 $3                                         # ວັນຈັນຫາວັນສຸກ
+ໄປ|ມາ [v&!PLACING OBJECT*] ຢູ່&prep|ທີ່&prep NOMINAL => $1 $4 $2            # ໄປຊື້ຜັກຢູ່ຕະຫຼາດ
+ລືມ|ປະ|ວາງ|ເກັບ NOUN ຢູ່|ໄວ້ LOCATION => 把 $2 $1 $3=在+v $4                 # ລືມກະແຈຢູ່ເຮືອນ
 ຂຽນ|ເຊັນ|ຈົດ|ຕິດ NOUN ໃສ່ NOMINAL => 把 $2 $1 $3=在+v $4
-ສົ່ງ|ຂົນ|ຍ້າຍ|ໂອນ NOUN&!HUMAN ໄປ LOCATION => 把 $2 $1 $3=到+v $4
+ສົ່ງ|ຂົນ|ຍ້າຍ|ໂອນ NOUN&!HUMAN ໄປ LOCATION => 把 $2 $1 $3=到+v $4            # ຂົນດິນຈີ່ໄປພຸ້ນ
 ບອກ ໃຫ້ (HUMAN) => $2=让+closed
-(PLACING) ຢູ່&prep => $1=在+v
+(PLACING) ຢູ່&prep => $1=在+v                                             # ພັກຢູ່
 (PLACING) ຢູ່ນີ້|ຢູ່ຫັ້ນ => 在+v $1
-(!start&!prep&!v&!conj|v&!motion&!ມັກ) ຢູ່ນີ້|ຢູ່ຫັ້ນ => 在 @1+pp
+(!start&!prep&!v&!conj|v&!motion&!ມັກ) ຢູ່ນີ້|ຢູ່ຫັ້ນ => 在 @1+pp                # ກິນຢູ່ນີ້
 (ບອກ|ຂໍ|ສັ່ງ|ອະນຸຍາດ|ຕ້ອງການ|ຫ້າມ|PREVERB|start|conj|ເພື່ອ|HUMAN) ໃຫ້ (NOMINAL? PREVERB* PREDICATE|ຖືກ) => $1=让+closed
 (ບອກ|ສັ່ງ HUMAN) ໃຫ້ (v) => $1=要+aux
 (start|time|closed|conj|mental&!ຕ້ອງການ) ໃຫ້ (v) => $1=要+aux
 (v&!ສົ່ງ&!ໂອນ&!ຈ່າຍ&!ມອບ&!ຂາຍ&!ຄືນ&!ທອນ OBJECT*) ໃຫ້&v HUMAN => @1=给+pp $2
-(v OBJECT*) ໃຫ້&v (ແດ່|ແນ່) => @1=帮+pp 我
+(v OBJECT*) ໃຫ້&v (ແດ່|ແນ່) => @1=帮+pp 我                                 # ຂຽນໃຫ້ແດ່
 (v OBJECT*) ໃຫ້&v (FINAL|ໄດ້) => $1=+symbol
-prep&!ເພື່ອ&!ເຖິງ&!ຫາ&!ກວ່າ OBJECT|time => @1+pp $2
+prep&!ເພື່ອ&!ເຖິງ&!ຫາ&!ກວ່າ OBJECT|time => @1+pp $2                         # ຢູ່ໃສ
 
 == lo-zh adjuncts
-[v OBJECT*] ໄດ້ time|ADJUNCT&wh => $3+closed $2+closed $1   # ມາໄດ້ມື້ໃດ
+[v OBJECT*] ໄດ້ time|ADJUNCT&wh => $3+closed $2+closed $1                # ມາໄດ້ມື້ໃດ
 [v&!mental&!speech OBJECT|v*] ໃຫ້&pp => $2 $1
 ເພື່ອ (v|aux|closed) => $1=以便+conj
-[motion* v&!ແມ່ນ OBJECT|adj*] [ADJUNCT+] => $2 $1                       # ກິນເຂົ້າຢູ່ເຮືອນ
+[motion* v&!ແມ່ນ OBJECT|adj*] [ADJUNCT+] => $2 $1                        # ກິນເຂົ້າຢູ່ເຮືອນ
 adj ADJUNCT => $2 $1
-[PREVERB|ADJUNCT* v&!ແມ່ນ&!ເປັນ TAIL&!time*] time (FINAL|conj|ໄດ້|ບໍ່ໄດ້|time) => $2 $1
+[PREVERB|ADJUNCT* v&!ແມ່ນ&!ເປັນ TAIL&!time*] time (FINAL|conj|ໄດ້|ບໍ່ໄດ້|time) => $2 $1  # ອອກຈັກໂມງ
 (start) ຢູ່&pp (PREVERB* ມີ|ບໍ່ມີ) => $1=

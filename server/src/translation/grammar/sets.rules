@@ -7,6 +7,8 @@ FINAL = end|part
 NOUN = n|name|foreign|unknown
 NOMINAL = NOUN|pron
 PREDICATE = v|adj|aux
+LEXICAL_VERB = v&!是&!有&!ມີ&!ແມ່ນ&!ເປັນ
+ACTION = LEXICAL_VERB&!mental
 PREVERB = aux|adv&!degree&!manner&!sentence
 ADJUNCT = pp|adv&manner
 # What can follow a verb without starting another verb phrase.
@@ -23,7 +25,6 @@ DURATION = quantity&duration
 MEASURE = unit|currency|duration|container
 ONE = 一|1|ໜຶ່ງ|ນຶ່ງ
 # Nouns that a verb before them modifies: 登机手续.
-
 VERBAL_HEAD = 手续|用品|时间|方式|方法|地点|人员|费用|费|设备|工具|材料|记录|报告|情况|经验|计划|中心|公司|合同|许可|标准|能力|条件|过程|结果|日期|地址|速度|率|者|处|室|区|单|机|站|项目|活动|服务|系统|技术|政策|协议|机构|部门|水平|目标
 BEFORE = 前|之前|以前
 AFTER = 后|之后|以后

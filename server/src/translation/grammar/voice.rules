@@ -1,23 +1,23 @@
 # 把 becomes ເອົາ or plain verb-object order, and 被 becomes ຖືກ.
 
 == zh-lo prepositions
-把|将&prep OBJECT+ 拿|带|递|交|送? 给 => $1=ເອົາ+v $2 $4=ໃຫ້+v              # 把书给他
+把|将&prep OBJECT+ 拿|带|递|交|送? 给 => $1=ເອົາ+v $2 $4=ໃຫ້+v            # 把书给他
 把|将&prep OBJECT+ 放|摆|挂|停|留|存 在|到 => $1=ເອົາ+v $2 $3 $4=ໄວ້+v
 把|将&prep OBJECT+ 带来 => $1=ເອົາ+v $2 $3=ມາ
-把|将&prep OBJECT+ 带走|拿走|带去 => $1=ເອົາ+v $2 $3=ໄປ
+把|将&prep OBJECT+ 带走|拿走|带去 => $1=ເອົາ+v $2 $3=ໄປ                  # 把垃圾带走
 把|将&prep OBJECT+ 拿|带 (来|去|过来|过去|到|回|出来|出去|进来|上来|下来) => $1=ເອົາ+v $2
 把&prep OBJECT+ 放 回 => $1+v $2 $4=ໄປ $3=ໄວ້
-把&prep|将&prep OBJECT+ 都? [ADJUNCT|PREVERB* v] => $4 $2                    # 把门关上
+把&prep|将&prep OBJECT+ 都? [ADJUNCT|PREVERB* v] => $4 $2               # 把门关上
 把&prep => $1+v
 被 => $1=ຖືກ+v
 
 == lo-zh words
-(ເຮັດ&movable NOUN) ແຕກ|ເພ|ເສຍ|ເປື້ອນ|ຫັກ|ຂາດ => 弄 @1   # ເຮັດຈອກແຕກ
+(ເຮັດ&movable NOUN) ແຕກ|ເພ|ເສຍ|ເປື້ອນ|ຫັກ|ຂາດ => 弄 @1                      # ເຮັດຈອກແຕກ
 
 == lo-zh prepositions
-ເອົາ OBJECT+ ມາ? ໃຫ້ HUMAN (!v) => $4=给+v $5 $2                        # ເອົານ້ຳໃຫ້ຂ້ອຍ
-ເອົາ OBJECT+ ມາ? ໃຫ້ (ແດ່|ແນ່) => $4=给+v 我+pron $2
-ເອົາ OBJECT+ ໄປ|ມາ? ໄວ້|ໃສ່ (LOCATION|NOUN|pp) => $1=把+closed $2 $4=放在+v
+ເອົາ OBJECT+ ມາ? ໃຫ້ HUMAN (!v) => $4=给+v $5 $2                          # ເອົານ້ຳໃຫ້ຂ້ອຍ
+ເອົາ OBJECT+ ມາ? ໃຫ້ (ແດ່|ແນ່) => $4=给+v 我+pron $2                        # ເອົາຄ້ອນຕີມາໃຫ້ແດ່
+ເອົາ OBJECT+ ໄປ|ມາ? ໄວ້|ໃສ່ (LOCATION|NOUN|pp) => $1=把+closed $2 $4=放在+v  # ເອົາກະເປົາໄວ້ໃສ
 ເອົາ OBJECT* ໃຫ້ (!NOMINAL&!v) => $3 $2
 ເອົາ ໃຫ້ => $2
 ເອົາ OBJECT+ ມາ|ໄປ? ຄືນ => $4 $2

@@ -10,7 +10,7 @@ use crate::language::{Direction, Language};
 use crate::text::numbers::{
     Notation, format_numeral, parse_clock_time, parse_numerals, spell_number,
 };
-use crate::text::script::is_in_script;
+use crate::text::script::{LAO_REPETITION_MARK, is_in_script};
 use crate::translation::vocabulary::{Headword, Vocabulary};
 
 const NUMBER_COST: f32 = 10.0;
@@ -24,7 +24,6 @@ const UNKNOWN_CHARACTER_COST: f32 = 5.5;
 /// A stray consonant shows that the neighbouring syllable is part of the unknown word too.
 const MISSING_VOWEL_COST: f32 = 20.0;
 const MAXIMUM_LAO_SYLLABLE_LENGTH: usize = 7;
-const LAO_REPETITION_MARK: char = 'ໆ';
 
 pub struct Candidate<'a> {
     pub text: &'a str,
@@ -52,7 +51,7 @@ pub fn find_candidates<'a>(
         .filter(|&(prefix, headword)| {
             !headword.is_split_compound || (previous.is_none() && prefix == text)
         })
-        .filter_map(|(prefix, headword)| create_known_word(text, prefix, headword, follows_number))
+        .filter_map(|(prefix, headword)| create_known_word(text, prefix, headword))
         .collect();
     add_numbers(&mut candidates, text, language, follows_number);
     if text.starts_with(|character| is_in_script(character, language)) {
@@ -68,6 +67,9 @@ pub fn find_candidates<'a>(
             cost: UNKNOWN_WORD_COST,
         });
     }
+    if follows_number {
+        candidates.iter_mut().for_each(favor_classifier);
+    }
     candidates
 }
 
@@ -75,16 +77,23 @@ fn create_known_word<'a>(
     text: &'a str,
     prefix: &str,
     headword: &'a Headword,
-    follows_number: bool,
 ) -> Option<Candidate<'a>> {
-    let is_exact = prefix == headword.text;
-    if !is_word_boundary(text, prefix.len())
-        || !(is_exact || is_spelling_variant(prefix, &headword.text))
-    {
+    if !is_word_boundary(text, prefix.len()) {
         return None;
     }
-    let spelling_cost = if is_exact { 0.0 } else { SPELLING_VARIANT_COST };
-    let cost = calculate_word_cost(headword, follows_number) + spelling_cost;
+    // The content has slots in place of most numbers, so its counts underrate them.
+    let cost = match (
+        prefix == headword.text,
+        headword.can_be(PartOfSpeech::Numeral),
+    ) {
+        (true, true) => headword.cost.min(NUMBER_COST),
+        (true, false) => headword.cost,
+        (false, false) if is_spelling_variant(prefix, &headword.text) => {
+            headword.cost + SPELLING_VARIANT_COST
+        }
+        // A guess never makes a number: ຫາ (to) is not ຫ້າ (five).
+        (false, _) => return None,
+    };
     let rest = &text[prefix.len()..];
     let rest = rest
         .trim_start_matches(' ')
@@ -97,22 +106,14 @@ fn create_known_word<'a>(
     })
 }
 
-/// The content has slots in place of most quantities, so its counts underrate their words.
-fn calculate_word_cost(headword: &Headword, follows_number: bool) -> f32 {
-    let can_be = |tag| {
-        headword
-            .senses
-            .iter()
-            .any(|sense| sense.tags.intersects(tag))
-    };
-    if can_be(PartOfSpeech::Numeral) {
-        headword.cost.min(NUMBER_COST)
-    } else if !follows_number {
-        headword.cost
-    } else if can_be(PartOfSpeech::Classifier) {
-        CLASSIFIER_COST
-    } else {
-        headword.cost + MISSING_CLASSIFIER_COST
+fn favor_classifier(candidate: &mut Candidate) {
+    match candidate.kind {
+        WordKind::Known(headword)
+            if headword.can_be(PartOfSpeech::Classifier) && candidate.text == headword.text =>
+        {
+            candidate.cost = CLASSIFIER_COST
+        }
+        _ => candidate.cost += MISSING_CLASSIFIER_COST,
     }
 }
 

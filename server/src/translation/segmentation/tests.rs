@@ -35,6 +35,11 @@ fn accepts_missing_tone_marks() {
 }
 
 #[test]
+fn never_corrects_a_word_to_a_number() {
+    assert_lemmas(Lo, "2 ຫາ 3 ເມັດ", &["2", "ຫາ", "3", "ເມັດ"]);
+}
+
+#[test]
 fn accepts_ro_for_lo() {
     assert_lemmas(Lo, "ຣົດໄຟ", &["ລົດໄຟ"]);
 }

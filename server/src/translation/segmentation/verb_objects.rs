@@ -1,11 +1,11 @@
 //! Regroups verbs that the lexicon lists together with their object, such as "take medicine".
 
 use super::{Word, WordKind};
-use crate::content::PartOfSpeech::{self, Classifier, Noun, Numeral, Verb};
+use crate::content::PartOfSpeech::{Classifier, Noun, Numeral, Verb};
 use crate::content::SemanticClass::{Colour, Country, Currency, Duration, Unit};
 use crate::language::Language;
 use crate::translation::tags::{Feature, TagSet};
-use crate::translation::vocabulary::{Headword, Vocabulary};
+use crate::translation::vocabulary::Vocabulary;
 
 /// Lao words that modify the noun before them.
 const NOUN_MODIFIERS: [&str; 6] = ["ນີ້", "ນັ້ນ", "ໃດ", "ຫຍັງ", "ຂອງ", "ອື່ນ"];
@@ -57,7 +57,7 @@ fn join_separated_verb<'a, 'words>(
     let object = following.get(infix_count).filter(|_| infix_count > 0)?;
     let headword = vocabulary
         .get_headword(&[verb.text, object.text].concat())
-        .filter(|headword| is_usually(headword, Verb))?;
+        .filter(|headword| headword.is_usually(Verb))?;
     Some((
         Word {
             text: &headword.text,
@@ -82,7 +82,7 @@ fn split_modified_object<'a>(
     }
     let [verb, object] = vocabulary
         .find_splits(word.text)
-        .find(|[verb, object]| is_usually(verb, Verb) && is_usually(object, Noun))?;
+        .find(|[verb, object]| verb.is_usually(Verb) && object.is_usually(Noun))?;
     Some([
         Word {
             text: &verb.text,
@@ -114,8 +114,4 @@ fn starts_with_noun_modifier(words: &[Word]) -> bool {
         }
         [] => false,
     }
-}
-
-fn is_usually(headword: &Headword, part_of_speech: PartOfSpeech) -> bool {
-    headword.senses[0].tags.intersects(part_of_speech)
 }

@@ -122,6 +122,11 @@ proptest! {
     }
 
     #[test]
+    fn knows_a_word_wherever_it_stands(text in generate_text(CHINESE_WORDS, &["5", "四十", "几"])) {
+        prop_assert_eq!(translate(ZhLo, &text).unknown_words, Vec::<String>::new());
+    }
+
+    #[test]
     fn ignores_how_chinese_is_typed(text in generate_text(CHINESE_WORDS, &["25个", "?"])) {
         let variants = [("医", "醫"), ("这", "這"), ("个", "個"), ("买", "買\u{200B}"), ("药", "藥"), ("25", "２５"), ("?", "？")];
         prop_assert_eq!(translate(ZhLo, &replace_all(&text, &variants)), translate(ZhLo, &text));
