@@ -56,7 +56,7 @@ export const courses = {
     en: 'Courses need a connection',
     lo: 'ຕ້ອງມີເນັດເພື່ອໂຫຼດຫຼັກສູດ',
   },
-  playDialogue: {zh: '播放整段对话', en: 'Play the dialogue', lo: 'ຟັງທັງໝົດ'},
+  playDialogue: {zh: '播放整段对话', en: 'Play all', lo: 'ຟັງທັງໝົດ'},
   preparing: {zh: '视频准备中', en: 'Preparing videos', lo: 'ກຳລັງກຽມວິດີໂອ'},
   preparingHint: {
     zh: '视频和课程包还在准备，单词和关卡现在就能学。',

@@ -11,7 +11,7 @@ async function openDialogue() {
 it('plays every line in order', async () => {
   const fetchAudio = jest.spyOn((await openDialogue()).api, 'fetchAudio');
 
-  await pressControl('Play the dialogue');
+  await pressControl('Play all');
 
   expect(fetchAudio.mock.calls.map(([{text}]) => text)).toEqual(
     CANNED_MANIFEST.units[0].dialogue.map(line => line.lao),
@@ -26,7 +26,7 @@ it.each(['Stop', 'Back'])('plays no further line after %s', async name => {
         audioPlayer.stopPlayback.mockImplementation(resolve),
       ),
   );
-  await pressControl('Play the dialogue');
+  await pressControl('Play all');
 
   await pressControl(name);
 
@@ -37,7 +37,7 @@ it('stops at the first line that fails', async () => {
   const {audioPlayer} = await openDialogue();
   audioPlayer.playFile.mockRejectedValue(new Error('decoder failed'));
 
-  await pressControl('Play the dialogue');
+  await pressControl('Play all');
 
   expect(audioPlayer.playFile).toHaveBeenCalledTimes(1);
 });

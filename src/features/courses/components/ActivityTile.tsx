@@ -47,8 +47,10 @@ const useStyles = createStyleHook(({colors}) => ({
   content: {
     alignItems: 'center',
     flexDirection: 'row',
-    gap: spacing.sm,
-    padding: 10,
+    gap: 6,
+    paddingLeft: 10,
+    paddingRight: spacing.xs,
+    paddingVertical: 10,
   },
   iconCircle: {
     backgroundColor: colors.primarySoft,

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {Notice, Skeleton, StatusView, Text, TileGrid} from '@ui/components';
-import {radius, spacing, useIsSingleColumn} from '@ui/theme';
+import {radius, spacing, useIsSingleColumn, useTheme} from '@ui/theme';
 
 import {
   arrangeCatalogue,
@@ -15,11 +15,19 @@ import {CourseTile} from './CourseTile';
 import {CourseUnavailable} from './CourseUnavailable';
 
 const SKELETON_TILE_COUNT = 4;
+/** Below this window width, in dp at a font scale of 1, a long title breaks inside a half-width tile. */
+const MIN_TWO_TILE_WIDTH = 336;
+
+function useColumnCount(): number {
+  const {width, fontScale} = useWindowDimensions();
+  return width / fontScale / useTheme().fontScale < MIN_TWO_TILE_WIDTH ? 1 : 2;
+}
 
 function CategoryRow({groups}: {groups: CategoryGroup[]}): ReactElement {
   const {t} = useTranslation();
+  const hasTwoColumns = useColumnCount() > 1 && countCourses(groups) > 1;
   // Large text needs the full width, so it stays below the picture.
-  const isWide = !useIsSingleColumn() && countCourses(groups) === 1;
+  const isWide = !useIsSingleColumn() && !hasTwoColumns;
   return (
     <View style={styles.row}>
       {groups.map(({category, courses}) => {
@@ -37,7 +45,11 @@ function CategoryRow({groups}: {groups: CategoryGroup[]}): ReactElement {
             >
               {t(`courses.category_${category}`)}
             </Text>
-            {courses.length > 1 ? <TileGrid>{tiles}</TileGrid> : tiles}
+            {hasTwoColumns && courses.length > 1 ? (
+              <TileGrid>{tiles}</TileGrid>
+            ) : (
+              tiles
+            )}
           </View>
         );
       })}
@@ -78,7 +90,7 @@ export function Catalogue(): ReactElement {
   const {t} = useTranslation();
   const courses = useCatalogue(state => state.courses);
   const isOffline = useCatalogue(state => state.status === 'failed');
-  const columnCount = useIsSingleColumn() ? 1 : 2;
+  const columnCount = useColumnCount();
   if (courses.length === 0) {
     return <EmptyCatalogue />;
   }
@@ -96,6 +108,6 @@ export function Catalogue(): ReactElement {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.md},
-  group: {flex: 1, gap: 6},
+  group: {flex: 1, gap: spacing.sm},
   category: {paddingLeft: spacing.xs},
 });

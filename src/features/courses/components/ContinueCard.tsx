@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {Button, HeroCard, Illustration, Tag, Text} from '@ui/components';
-import {spacing, useIsSingleColumn} from '@ui/theme';
+import {spacing, useIsSingleColumn, useTheme} from '@ui/theme';
 import {getTitles} from '@core/api';
 import {useUiLanguage} from '@core/i18n';
 
@@ -15,6 +15,7 @@ export function ContinueCard(): ReactElement {
   const {t} = useTranslation();
   const language = useUiLanguage();
   const navigation = useNavigation();
+  const {fontScale} = useTheme();
   const isSingleColumn = useIsSingleColumn();
   const {courseId, unitId, order, title} = useLatestUnit(
     state => state.latestUnit,
@@ -32,7 +33,7 @@ export function ContinueCard(): ReactElement {
           }
           tone="hero"
         />
-        <Text variant="heading" size={23} color="onHero">
+        <Text variant="heading" color="onHero">
           {title[language]}
         </Text>
         <Button
@@ -44,7 +45,9 @@ export function ContinueCard(): ReactElement {
           style={!isSingleColumn && styles.button}
         />
       </View>
-      {!isSingleColumn && <Illustration name="elephant" size={108} />}
+      {!isSingleColumn && (
+        <Illustration name="elephant" size={108 / fontScale} />
+      )}
     </HeroCard>
   );
 }

@@ -25,16 +25,17 @@ export function DialogueBubble({
 }: DialogueBubbleProps): ReactElement {
   const styles = useStyles();
   const isSingleColumn = useIsSingleColumn();
+  const avatar = (
+    <IllustrationTile
+      name={isSecondSpeaker ? 'elephant' : 'panda'}
+      size={40}
+      backgroundColor={isSecondSpeaker ? 'accentSoft' : 'primarySoft'}
+      isRound
+    />
+  );
   return (
     <View style={[styles.row, isSecondSpeaker && styles.mirroredRow]}>
-      {!isSingleColumn && (
-        <IllustrationTile
-          name={isSecondSpeaker ? 'elephant' : 'panda'}
-          size={40}
-          backgroundColor={isSecondSpeaker ? 'accentSoft' : 'primarySoft'}
-          isRound
-        />
-      )}
+      {!isSingleColumn && avatar}
       <Card
         style={[
           styles.bubble,
@@ -47,7 +48,10 @@ export function DialogueBubble({
           <SentenceTexts sentence={line} />
           <VoiceTag utterance={utterance} />
         </View>
-        <PlayButton utterance={utterance} onPress={onPlay} />
+        <View style={[styles.actions, isSecondSpeaker && styles.mirroredRow]}>
+          {isSingleColumn && avatar}
+          <PlayButton utterance={utterance} onPress={onPlay} />
+        </View>
       </Card>
     </View>
   );
@@ -55,6 +59,7 @@ export function DialogueBubble({
 
 const useStyles = createStyleHook(({colors}) => ({
   row: {flexDirection: 'row', gap: spacing.sm, paddingBottom: spacing.md},
+  actions: {flexDirection: 'row', justifyContent: 'space-between'},
   mirroredRow: {flexDirection: 'row-reverse'},
   bubble: {flex: 1, gap: spacing.sm, padding: spacing.md},
   inlineBubble: {alignItems: 'center', flexDirection: 'row'},

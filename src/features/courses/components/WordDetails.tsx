@@ -113,5 +113,10 @@ const styles = StyleSheet.create({
   hero: {paddingTop: spacing.sm},
   meaningRow: {alignItems: 'center', flexDirection: 'row', gap: spacing.sm},
   meaning: {flex: 1},
-  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  actions: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+  },
 });

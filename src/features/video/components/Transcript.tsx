@@ -65,6 +65,8 @@ export function Transcript({
 }: TranscriptProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  // With large text the top bar has no room for the voice tag.
+  const isSingleColumn = useIsSingleColumn();
   const {captions, credit, kind, voice} = video;
   return (
     <AutoScrollList
@@ -76,7 +78,10 @@ export function Transcript({
           )}
           <View style={styles.tags}>
             <Tag label={t(`courses.video_${kind}`)} tone="accent" />
-            <Tag label={credit ?? t(`audio.voice_${voice}`)} tone="neutral" />
+            {isSingleColumn && (
+              <Tag label={t(`audio.voice_${voice}`)} tone="neutral" />
+            )}
+            {credit ? <Tag label={credit} /> : null}
           </View>
         </View>
       }

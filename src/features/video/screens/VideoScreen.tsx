@@ -3,8 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {UnitLoader} from '@features/courses';
-import {Screen, StatusView, TopBar} from '@ui/components';
-import {BORDER_WIDTH, createStyleHook, depth} from '@ui/theme';
+import {Screen, StatusView, Tag, TopBar} from '@ui/components';
+import {
+  BORDER_WIDTH,
+  createStyleHook,
+  depth,
+  useIsSingleColumn,
+} from '@ui/theme';
 import {getTitles} from '@core/api';
 import {useUiLanguage} from '@core/i18n';
 import type {RootScreenProps} from '@core/navigation';
@@ -19,10 +24,22 @@ import type {Lesson} from '../logic/useVideoSource';
 function LessonPlayer(lesson: Lesson): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const language = useUiLanguage();
+  const isSingleColumn = useIsSingleColumn();
   const {VideoView} = useServices();
   const player = useVideoPlayer(lesson);
   const {course, unit, video} = lesson;
-  const header = <TopBar title={getTitles(unit)[useUiLanguage()]} />;
+  const header = (
+    <TopBar title={getTitles(unit)[language]}>
+      {!isSingleColumn && (
+        <Tag
+          label={t(`audio.voice_${video.voice}`)}
+          tone="neutral"
+          style={styles.voiceTag}
+        />
+      )}
+    </TopBar>
+  );
 
   if (player.hasFailed) {
     const isLocal = course.packageDirectory !== undefined;
@@ -76,7 +93,12 @@ export function VideoScreen({route}: RootScreenProps<'Video'>): ReactElement {
 }
 
 const useStyles = createStyleHook(({colors}) => ({
-  picture: {aspectRatio: 16 / 9, backgroundColor: colors.surfaceMuted},
+  voiceTag: {alignSelf: 'center'},
+  picture: {
+    aspectRatio: 16 / 9,
+    backgroundColor: colors.surfaceMuted,
+    boxShadow: `0 -${BORDER_WIDTH}px 0 ${colors.border}`,
+  },
   controls: {
     backgroundColor: colors.surface,
     borderBottomWidth: depth.card,
