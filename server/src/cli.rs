@@ -8,7 +8,7 @@ use clap::{Parser, Subcommand};
 
 use crate::audio::recordings::RecordingCommand;
 use crate::config::Config;
-use crate::content::{Content, read_content, read_language_content};
+use crate::content::{Content, read_content};
 use crate::courses::teacher_video::VideoImport;
 use crate::db::content::{ImportOutcome, replace_content};
 use crate::server::{Server, listen_for_shutdown_signal};
@@ -97,7 +97,7 @@ fn export_openapi(path: &Path) -> Result<()> {
 }
 
 fn export_dictionary(config: &Config, path: &Path) -> Result<()> {
-    let content = read_language_content(&config.content_directory)?;
+    let content = read_content(&config.content_directory)?;
     write_export(path, &dictionary_export::export_dictionary(&content)?)
 }
 

@@ -11,13 +11,14 @@ use crate::audio::DEFAULT_GCIN_VOICE_DIRECTORY;
 #[derive(Clone, Args)]
 #[command(next_help_heading = "Settings")]
 pub struct Config {
-    /// PostgreSQL address; the default is the local server, as the current user
+    /// PostgreSQL address, such as postgres:///champa; required except to check or export content
     #[arg(
         long,
         env,
         global = true,
         hide_env_values = true,
-        default_value = "postgres:///champa"
+        default_value = "",
+        hide_default_value = true
     )]
     pub database_url: String,
 

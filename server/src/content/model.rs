@@ -3,6 +3,7 @@
 use serde::Serialize;
 use strum::{Display, EnumString, VariantNames};
 
+use super::fields::create_id;
 use crate::language::{Direction, Language};
 
 #[derive(Debug, Clone, Default, PartialEq, Eq, Serialize)]
@@ -144,6 +145,16 @@ pub struct Phrase {
 }
 
 impl Phrase {
+    pub fn new(topic: String, zh: Vec<String>, lao: Vec<String>, en: String) -> Self {
+        Self {
+            id: create_id('p', &[&zh[0], &lao[0]]),
+            topic,
+            zh,
+            lao,
+            en,
+        }
+    }
+
     pub fn wordings(&self, language: Language) -> &[String] {
         match language {
             Language::Zh => &self.zh,

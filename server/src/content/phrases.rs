@@ -4,7 +4,7 @@ use std::path::Path;
 
 use anyhow::{Result, ensure};
 
-use super::fields::{UniqueKeys, create_id, parse_lao_text, parse_wordings};
+use super::fields::{UniqueKeys, parse_lao_text, parse_wordings};
 use super::model::Phrase;
 use super::table::{Columns, Row, list_files, read_table};
 
@@ -67,11 +67,6 @@ fn parse_topic(path: &Path) -> Result<String> {
 fn parse_phrase(row: &Row, topic: &str) -> Result<Phrase> {
     let zh = parse_wordings(row.get_required("zh")?)?;
     let lao = parse_wordings(&parse_lao_text(row.get_required("lao")?)?)?;
-    Ok(Phrase {
-        id: create_id('p', &[&zh[0], &lao[0]]),
-        topic: topic.to_owned(),
-        zh,
-        lao,
-        en: row.get_required("en")?.to_owned(),
-    })
+    let en = row.get_required("en")?.to_owned();
+    Ok(Phrase::new(topic.to_owned(), zh, lao, en))
 }

@@ -151,16 +151,17 @@ impl CourseManifest {
             .collect()
     }
 
+    /// Lists every example and dialogue line.
+    pub fn list_sentences(&self) -> impl Iterator<Item = Sentence> {
+        let lines = self.units.iter().flat_map(|unit| &unit.dialogue);
+        let examples = self.words.iter().map(Word::example);
+        examples.chain(lines.map(|line| line.sentence.clone()))
+    }
+
     /// Lists every word, example and dialogue line.
     pub fn list_spoken_texts(&self) -> Vec<Sentence> {
-        let words = self
-            .words
-            .iter()
-            .flat_map(|word| [word.headword(), word.example()]);
-        let lines = self.units.iter().flat_map(|unit| &unit.dialogue);
-        words
-            .chain(lines.map(|line| line.sentence.clone()))
-            .collect()
+        let headwords = self.words.iter().map(Word::headword);
+        headwords.chain(self.list_sentences()).collect()
     }
 
     /// Lists each file that the manifest refers to once, in sorted order.

@@ -10,7 +10,7 @@ mod templates;
 
 use std::time::Duration;
 
-use anyhow::{Context, Result, anyhow};
+use anyhow::{Context, Result, anyhow, ensure};
 use sqlx::migrate::MigrateDatabase;
 use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
 use sqlx::{Connection, PgConnection, PgPool, Postgres};
@@ -84,6 +84,10 @@ fn has_sqlstate_prefix(error: &sqlx::Error, prefix: &str) -> bool {
 }
 
 fn parse_database_url(database_url: &str) -> Result<PgConnectOptions> {
+    ensure!(
+        !database_url.is_empty(),
+        "DATABASE_URL is not set; for the local PostgreSQL, set it to postgres:///champa"
+    );
     database_url.parse().map_err(|error| {
         anyhow!("DATABASE_URL must have the form postgres://USER:PASSWORD@HOST/DATABASE: {error}")
     })

@@ -10,7 +10,7 @@ async fn run_export(environment: &TestEnvironment, subcommand: &str) -> String {
     let status = environment
         .create_command(subcommand)
         .arg(&path)
-        .env("DATABASE_URL", "")
+        .env_remove("DATABASE_URL")
         .status()
         .await;
     assert!(status.unwrap().success());
@@ -69,6 +69,19 @@ async fn a_dictionary_example_is_a_phrase_that_uses_the_word() {
         .unwrap();
 
     assert_eq!(dictionary["phrases"][index as usize]["zh"], "芒果多少钱？");
+}
+
+#[tokio::test]
+async fn a_course_sentence_is_an_example_outside_the_phrasebook() {
+    let dictionary = export_json(&TestApp::builder().with_course(), "export-dictionary").await;
+
+    let index = find_record(&dictionary["entries"], "市场")["examples"][0]
+        .as_u64()
+        .unwrap();
+
+    let example = &dictionary["phrases"][index as usize];
+    assert_eq!(example["zh"], "去市场。");
+    assert_eq!(example["topic"], Value::Null);
 }
 
 #[tokio::test]

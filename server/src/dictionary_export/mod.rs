@@ -2,14 +2,17 @@
 //!
 //! Every field comes from the translator, so the app's offline answers equal the server's.
 
+mod examples;
+
 use std::cmp::Reverse;
-use std::collections::HashMap;
 
 use itertools::Itertools;
 use jieba_rs::Jieba;
 use serde::Serialize;
 
-use crate::content::{Classifier, LanguageContent, LexiconEntry};
+use self::examples::ExampleIndex;
+use crate::content::{Classifier, Content, LanguageContent, LexiconEntry, Phrase};
+use crate::courses::manifest::CourseManifest;
 use crate::courses::word::list_syllables;
 use crate::display_phrase::DisplayPhrase;
 use crate::language::{Direction, Language};
@@ -60,7 +63,8 @@ type TokenRecord = (String, String, Option<String>);
 struct PhraseRecord<'a> {
     #[serde(flatten)]
     phrase: DisplayPhrase,
-    topic: &'a str,
+    /// `None` for a course sentence, which serves only as an example and is never matched.
+    topic: Option<&'a str>,
     zh_keys: Vec<String>,
     lao_keys: Vec<String>,
     lao_tokens: Vec<TokenRecord>,
@@ -70,13 +74,14 @@ struct PhraseRecord<'a> {
 }
 
 /// Returns JSON with one record per line, so that a content change gives a readable diff.
-pub fn export_dictionary(content: &LanguageContent) -> serde_json::Result<String> {
+pub fn export_dictionary(Content { language, courses }: &Content) -> serde_json::Result<String> {
     let exporter = Exporter {
-        content,
-        translator: Translator::new(content),
+        content: language,
+        translator: Translator::new(language),
     };
-    let phrases = (0..content.phrases.len())
+    let phrases = (0..language.phrases.len())
         .map(|index| exporter.create_phrase_record(index))
+        .chain(exporter.create_course_sentence_records(courses))
         .collect_vec();
     Ok(format!(
         "{{\n\"simplifiedCharacters\":{},\n\"entries\":{},\n\"phrases\":{}\n}}",
@@ -105,7 +110,7 @@ impl<'a> Exporter<'a> {
             .find_related_phrases(Direction::ZhLo, &phrase.zh[0]);
         PhraseRecord {
             phrase: DisplayPhrase::new(phrase, &self.translator),
-            topic: &phrase.topic,
+            topic: Some(&phrase.topic),
             zh_keys: self.list_match_keys(index, Language::Zh),
             lao_keys: self.list_match_keys(index, Language::Lo),
             lao_tokens: self.list_tokens(index, Language::Lo),
@@ -115,6 +120,36 @@ impl<'a> Exporter<'a> {
                 .filter_map(|related| phrases.iter().position(|other| other.id == related.id))
                 .collect(),
         }
+    }
+
+    fn create_course_sentence_records(&self, courses: &[CourseManifest]) -> Vec<PhraseRecord<'a>> {
+        courses
+            .iter()
+            .flat_map(CourseManifest::list_sentences)
+            .filter(|sentence| {
+                self.translator
+                    .find_phrase_index(Language::Lo, &sentence.lao)
+                    .is_none()
+            })
+            .unique_by(|sentence| create_match_key(&sentence.lao))
+            .map(|sentence| {
+                Phrase::new(
+                    String::new(),
+                    vec![sentence.zh],
+                    vec![sentence.lao],
+                    sentence.en,
+                )
+            })
+            .map(|phrase| PhraseRecord {
+                phrase: DisplayPhrase::new(&phrase, &self.translator),
+                topic: None,
+                zh_keys: Vec::new(),
+                lao_keys: Vec::new(),
+                lao_tokens: Vec::new(),
+                zh_tokens: Vec::new(),
+                related: Vec::new(),
+            })
+            .collect()
     }
 
     /// A wording that two phrases share is listed only for the one that it translates to.
@@ -142,15 +177,14 @@ impl<'a> Exporter<'a> {
     /// Returns the most frequent entries first.
     fn create_entry_records(&self, phrases: &[PhraseRecord]) -> Vec<EntryRecord<'a>> {
         let jieba = Jieba::new();
-        let candidates = group_phrase_indexes_by_entry(phrases);
+        let sentences = phrases.iter().map(|record| &record.phrase).collect();
+        let example_index = ExampleIndex::new(sentences, &self.translator);
         let ranked_records = self.content.lexicon.iter().map(|entry| {
-            let mut uses = candidates
-                .get(entry.id.as_str())
-                .cloned()
-                .unwrap_or_default();
-            uses.retain(|&index| contains_both_headwords(&phrases[index].phrase, entry));
-            let record = self.create_entry_record(entry, select_examples(&uses, phrases));
-            (estimate_frequency_band(&jieba, &record, uses.len()), record)
+            let mut examples = example_index.find_examples(entry);
+            let use_count = examples.len();
+            examples.truncate(MAX_EXAMPLE_COUNT);
+            let record = self.create_entry_record(entry, examples);
+            (estimate_frequency_band(&jieba, &record, use_count), record)
         });
         ranked_records
             .sorted_by_key(|(band, _)| Reverse(*band))
@@ -197,35 +231,6 @@ impl<'a> Exporter<'a> {
             (false, false) => Preference::None,
         }
     }
-}
-
-fn group_phrase_indexes_by_entry<'a>(phrases: &'a [PhraseRecord]) -> HashMap<&'a str, Vec<usize>> {
-    phrases
-        .iter()
-        .enumerate()
-        .flat_map(|(index, phrase)| {
-            let tokens = phrase.lao_tokens.iter().chain(&phrase.zh_tokens);
-            tokens.filter_map(move |(_, _, entry_id)| Some((entry_id.as_deref()?, index)))
-        })
-        .unique()
-        .into_group_map()
-}
-
-/// A word without a counterpart in the phrase is linked to its default sense, which may not be meant.
-fn contains_both_headwords(phrase: &DisplayPhrase, entry: &LexiconEntry) -> bool {
-    phrase.zh.contains(&entry.zh) && phrase.lao.contains(&entry.lao)
-}
-
-/// Selects the shortest phrases that are more than the word itself.
-fn select_examples(phrase_indexes: &[usize], phrases: &[PhraseRecord]) -> Vec<usize> {
-    let count_words = |index: &usize| phrases[*index].lao_tokens.len();
-    phrase_indexes
-        .iter()
-        .copied()
-        .filter(|index| count_words(index) > 1)
-        .sorted_by_key(count_words)
-        .take(MAX_EXAMPLE_COUNT)
-        .collect()
 }
 
 /// Returns the binary logarithm of the frequency. Jieba computes its count in floating point, so
