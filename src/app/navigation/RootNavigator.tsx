@@ -32,6 +32,9 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 /** From iOS 26 a swipe anywhere goes back, which competes with a screen's own horizontal drags. */
 const EDGE_SWIPE_OPTIONS = {fullScreenGestureEnabled: false};
 
+/** For screens with their own drags or holds, which iOS would otherwise take for a swipe back. */
+const EDGE_SWIPE_OPTIONS = {fullScreenGestureEnabled: false};
+
 export function RootNavigator(): ReactElement {
   const {colors, isNight} = useTheme();
   const stopAudio = useAudio(state => state.stopAudio);
@@ -49,8 +52,16 @@ export function RootNavigator(): ReactElement {
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="About" component={AboutScreen} />
-        <Stack.Screen name="Camera" component={CameraScreen} />
-        <Stack.Screen name="Conversation" component={ConversationScreen} />
+        <Stack.Screen
+          name="Camera"
+          component={CameraScreen}
+          options={EDGE_SWIPE_OPTIONS}
+        />
+        <Stack.Screen
+          name="Conversation"
+          component={ConversationScreen}
+          options={EDGE_SWIPE_OPTIONS}
+        />
         <Stack.Screen name="Correction" component={CorrectionScreen} />
         <Stack.Screen name="Course" component={CourseScreen} />
         <Stack.Screen name="DailyGoal" component={DailyGoalScreen} />
@@ -75,7 +86,11 @@ export function RootNavigator(): ReactElement {
           options={EDGE_SWIPE_OPTIONS}
         />
         <Stack.Screen name="Progress" component={ProgressScreen} />
-        <Stack.Screen name="SavedPhoto" component={SavedPhotoScreen} />
+        <Stack.Screen
+          name="SavedPhoto"
+          component={SavedPhotoScreen}
+          options={EDGE_SWIPE_OPTIONS}
+        />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen
           name="Video"

@@ -171,6 +171,18 @@ describe('recognition', () => {
     expect(api.translateText).not.toHaveBeenCalled();
   });
 
+  it('removes its empty result when the other person takes a turn', async () => {
+    const {api} = await openConversation();
+    api.mode = 'empty';
+    await recordTurn('lo');
+    api.mode = 'success';
+    await recordTurn('zh');
+
+    expect(
+      screen.queryByText(getString('lo', 'recording.noSpeech')),
+    ).toBeNull();
+  });
+
   it('offers alternatives to the speaker alone and plays none', async () => {
     const {api, audioPlayer} = await openConversation();
     api.recognizeSpeech.mockResolvedValue(UNCERTAIN_SPEECH);

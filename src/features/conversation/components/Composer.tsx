@@ -49,6 +49,8 @@ export function Composer({
     >
       <Screen isScrollable={false}>
         <View
+          // Flattening this view when its rotation ends would move the input and drop its focus.
+          collapsable={false}
           style={[styles.content, side === 'top' && !isTyping && ROTATED_STYLE]}
           testID="composer"
         >

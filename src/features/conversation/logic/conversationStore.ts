@@ -14,6 +14,7 @@ import type {Services} from '@core/services';
 import {
   detectLanguage,
   getDirectionFrom,
+  getTargetLanguage,
   isBlank,
   type Language,
 } from '@core/text';
@@ -96,6 +97,12 @@ export function createConversationStore(
     const turn = {...content, id};
     store.setState(({turns}) => ({turns: [...turns, turn]}));
     playTurn(services, turn);
+
+    const listener = getTargetLanguage(direction);
+    // Below the new turn, an earlier "Didn't catch that" would seem to refer to it.
+    if (store.getState().pendingTurns[listener]?.status === 'unrecognized') {
+      replacePendingTurn(listener, undefined);
+    }
   }
 
   async function submitClip(

@@ -43,5 +43,6 @@ export function TalkButton({
 }
 
 const styles = StyleSheet.create({
-  button: {minHeight: BUTTON_HEIGHT},
+  // The icon is replaced during a hold, and a touch whose target unmounts may never end.
+  button: {minHeight: BUTTON_HEIGHT, pointerEvents: 'box-only'},
 });
