@@ -32,9 +32,6 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 /** From iOS 26 a swipe anywhere goes back, which competes with a screen's own horizontal drags. */
 const EDGE_SWIPE_OPTIONS = {fullScreenGestureEnabled: false};
 
-/** For screens with their own drags or holds, which iOS would otherwise take for a swipe back. */
-const EDGE_SWIPE_OPTIONS = {fullScreenGestureEnabled: false};
-
 export function RootNavigator(): ReactElement {
   const {colors, isNight} = useTheme();
   const stopAudio = useAudio(state => state.stopAudio);
