@@ -6,22 +6,11 @@ use crate::phonology::{convert_words_to_pinyin, romanize_lao_word};
 use crate::text::script::is_lao;
 
 pub fn romanize_words(words: &[Word], language: Language) -> String {
-    let texts = words.iter().map(|word| match word.text {
-        "。" => ".",
-        "、" => ",",
-        text => text,
-    });
     let readings = match language {
-        Language::Zh => convert_words_to_pinyin(&texts.collect::<Vec<_>>()),
-        Language::Lo => texts
-            .map(|text| {
-                if text.contains(is_lao) {
-                    romanize_lao_word(text)
-                } else {
-                    text.to_owned()
-                }
-            })
-            .collect(),
+        Language::Zh => {
+            convert_words_to_pinyin(&words.iter().map(convert_punctuation).collect::<Vec<_>>())
+        }
+        Language::Lo => words.iter().map(read_lao_word).collect(),
     };
     let mut output = String::new();
     for (index, (word, reading)) in words.iter().zip(readings).enumerate() {
@@ -31,6 +20,25 @@ pub fn romanize_words(words: &[Word], language: Language) -> String {
         output += &reading;
     }
     output
+}
+
+fn convert_punctuation<'a>(word: &Word<'a>) -> &'a str {
+    match word.text {
+        "。" => ".",
+        "、" => ",",
+        text => text,
+    }
+}
+
+fn read_lao_word(word: &Word) -> String {
+    match word.kind {
+        WordKind::Known(headword) if headword.text == word.text => headword
+            .reading
+            .get_or_init(|| romanize_lao_word(word.text))
+            .clone(),
+        _ if word.text.contains(is_lao) => romanize_lao_word(word.text),
+        _ => word.text.to_owned(),
+    }
 }
 
 fn needs_space(left: &Word, right: &Word) -> bool {

@@ -1,6 +1,6 @@
 //! The lexicon as seen from one language: each headword with its senses and frequency.
 
-use std::sync::Arc;
+use std::sync::{Arc, OnceLock};
 
 use itertools::Itertools;
 use rustc_hash::{FxHashMap, FxHashSet};
@@ -47,6 +47,8 @@ pub struct Headword {
     pub cost: f32,
     /// Whether the headword is one word only when it is the whole text.
     pub is_split_compound: bool,
+    /// Caches the romanisation of a Lao headword.
+    pub reading: OnceLock<String>,
 }
 
 impl Headword {
@@ -184,6 +186,7 @@ fn group_senses(entries: &[Arc<LexiconEntry>], direction: Direction) -> Vec<Head
             text: text.to_owned(),
             senses: group.map(create_sense).collect(),
             corpus_count: 0,
+            reading: OnceLock::new(),
             cost: INITIAL_COST,
             is_split_compound: split_compounds.contains(text),
         })

@@ -45,6 +45,7 @@ adv 地 => $1
 (v OBJECT*) ຕື່ມ|ອີກ => $1=再+adv+manner
 (ມີ|ເອົາ|ເຫຼືອ|ຕ້ອງການ|ຢາກໄດ້ OBJECT*) ຕື່ມ|ອີກ (FINAL|ບໍ່) => $1=还+adv+manner    # ມີອີກບໍ່
 (ຍັງ ANY*) ອີກ => $1=+symbol                                              # ຍັງອີກ
+(ບໍ່ໄດ້) ອີກ (ແລ້ວ) => $1=+part
 (v&!ມີ&!ຊື້&!ແມ່ນ&!ເປັນ) ໃໝ່ => $1=重新+adv+manner
 (PREDICATE OBJECT|adj+) ໝົດ (end) => $1=都+adv+manner
 (PERSONAL) ເອງ => $1+closed

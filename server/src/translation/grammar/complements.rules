@@ -21,7 +21,8 @@ LEXICAL_VERB&!mental 不 完|懂|见|清|清楚|干净|明白 => @1 $2 $3
 v 得 完|懂|见 => @1 $3
 (买|收|拿|得|接|学|做|订|吃) 到 (!LOCATION&!time&!num) => $1=ໄດ້+v+movable
 v 到&movable => $2 @1
-LEXICAL_VERB&!mental 好 (了) => $1                                      # 弄好了
+ACTION 好 (了) => $1                                      # 弄好了
+(没|还没|没有) ACTION 好 => @1 $2=ແລ້ວ
 LEXICAL_VERB&!mental&!speech 好 (!吗&!不) => $1 $2=ໃຫ້ດີ+closed+movable   # 戴好安全帽
 LEXICAL_VERB&!要&!去&!来&!在&!mental 上|掉 (!clf&!LOCATION&!vehicle&!来&!去) => $1  # 戴上口罩
 LEXICAL_VERB&!要&!去&!来&!mental 住|着 => @1 $2=ໄວ້

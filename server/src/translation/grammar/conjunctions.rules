@@ -44,6 +44,7 @@ NOUN 和|与|及|以及|或|或者|、|还是 NOUN (!PREVERB) => @1 $2 $3
 (ກ່ອນ) ແລ້ວ (v) => $1=再+conj
 ແຮງ|ຍິ່ງ [PREDICATE OBJECT*] ແຮງ|ຍິ່ງ (PREDICATE) => $1=越+adv $2 $3=越+adv  # ແຮງກິນແຮງແຊບ
 ເຊິ່ງ|ຊຶ່ງ => $1=,+conj
+(ຂອບໃຈ) ທີ່ (!PERSONAL) => $1=你+pron   # ຂອບໃຈທີ່ມາ
 
 == lo-zh coordination
 NOMINAL ແລະ|ກັບ&conj|ຫຼື NOMINAL (!PREVERB&!v) => @1 $2 $3

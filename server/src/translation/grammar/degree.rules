@@ -8,6 +8,7 @@ A_LITTLE = 一点|一点儿|点|点儿|一些|些
 特别|真的|十分|相当 (adj|mental) => $1+adv
 (!degree&!不&!num&!clf) 多 (v&!了&!~n) => $1=ຫຼາຍໆ+adv+manner            # 多喝水
 (!degree&!不) 少&adj (v) => $1=ໜ້ອຍໆ+adv+manner
+少&adv (发|给|找|算|付) => $1=ຂາດ
 很 少 (v|prep) => $2=ບໍ່ຄ່ອຍ+adv+neg   # 很少喝酒
 
 == zh-lo words

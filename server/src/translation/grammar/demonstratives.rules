@@ -17,7 +17,7 @@ DEMONSTRATIVE 一 (clf) => $1
 
 == zh-lo determiners
 过去&det 的? DURATION => @3+time $1
-DEMONSTRATIVE 种|双|套|份|MEASURE&clf NOUN => @3+determined $2 $1
+DEMONSTRATIVE 种|双|套|份|批|MEASURE&clf NOUN => @3+determined $2 $1
 DEMONSTRATIVE clf place|organization|abstract|event|nature|food|人 => @3+determined $2= $1  # 这家饭店
 DEMONSTRATIVE clf HUMAN&n => @3+determined $2=ຄົນ $1
 DEMONSTRATIVE clf&!duration&!次 NOUN => @3+determined $2~3 $1           # 这本书
@@ -34,6 +34,9 @@ det NOUN => @2+determined $1                                            # 这个
 别的|其他 => $1=ອັນອື່ນ
 det (!PREDICATE&!prep|是|有|adj|aux) => $1+pron                         # 这是
 多&adj|不少|许多 的? NOUN => @3+determined $1
+
+== lo-zh words
+(num|currency) ~clf ນີ້|ນັ້ນ (num|ລາຄາ) => , $2 @1=个+pron   # ໂຕນີ້ແສນໜຶ່ງ ໂຕນັ້ນສອງແສນ
 
 == lo-zh determiners
 n ຄົນ|ຜູ້ LAO_DEMONSTRATIVE => $3 $2=个 @1+determined

@@ -131,6 +131,7 @@ SUBJECT_START = start|conj|time|adv&sentence
 ເຮືອນ (ທີ່|ຫຼັງ|adj) => $1=房子
 (ເບີ|ຮັບ|ໄດ້ຮັບ|ຕູ້|ລົມ) ໂທລະສັບ => $1=电话
 (ຂໍ|ຢຸດ) ພັກ => $1=休息
+(event|ບຸນ ANY*) ພັກ => $1=放假
 (n|start|prep|ຂອງ) ພັກ (organization|abstract|ປະຊາຊົນ) => $1=党
 ເມົາ (vehicle) => $1=晕+v
 (vehicle ANY?) ແລ່ນ => $1=行驶
@@ -149,6 +150,7 @@ SUBJECT_START = start|conj|time|adv&sentence
 (clothing|start|ມີ|ເອົາ|ໃສ່) ເບີ (ໃຫຍ່|ນ້ອຍ) => $1=号
 (ໃສ່|ນຸ່ງ) ສູດ => $1=西装
 (tool) ບາດ => $1=划伤
+(v&!ແລກ&!ຮັບ&!ເປັນ&!ຈ່າຍ|START) ບາດ => $1=伤口+n
 (ໄປ|ມາ) ເອົາ (NOUN) => $1=取
 (ໄປ|ມາ|aux) ຂໍໂທດ => $1=道歉
 (ເບິ່ງ) ດຸ => $1=+part
@@ -191,6 +193,7 @@ SUBJECT_START = start|conj|time|adv&sentence
 (ໄປ|ມາ) ຮຽນ (FINAL) => $1=上课
 (ບໍ່) ຮັບ (v|money|document) => $1=接受
 ຮັບ (money) => $1=收
+ວາງ (money) => $1=交
 ຈັກ (!~clf&!num&!n&!ໃຜ&!ໜ້ອຍ) => $1=机器+n
 (ລະຫັດ|ລະຫັດຜ່ານ|ມີ|ບໍ່ມີ|ໃຊ້|ສັນຍານ) ໄວໄຟ => $1=无线网
 (ລ້ຽງ|ຊີ້ນ|ຂົນ) ແກະ => $1+n

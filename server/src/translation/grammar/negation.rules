@@ -1,4 +1,4 @@
-# Negation. A rule here may change a negator, but never removes one.
+# Negators and prohibitions.
 
 == zh-lo senses
 不要 (NOMINAL|det|num|clf|taste|conj|symbol* FINAL) => $1=ບໍ່ເອົາ+v        # 不要香菜
@@ -14,6 +14,7 @@
 不用 (NOMINAL) => $1=ບໍ່ໃຊ້+v                                              # 不用签证
 
 == zh-lo words
+(NOMINAL) 不 见 (了) => $2=ຫາຍໄປ   # 不见了 is "has disappeared".
 还没 有 (v|prep|adj) => $1
 还没 (v 过|有) => $1=ຍັງບໍ່
 还 没|没有 (v&!有|adj !过) => $1 $2=ບໍ່ທັນ+adv
@@ -44,6 +45,7 @@ wh&!谁&NOMINAL 也|都 [neg PREVERB* v*] => $3 $1 ເລີຍ+part            
 ຝົນ|ຫິມະ [PREVERB+] ຕົກ => $2 $3 $1
 (neg ANY*) ຈັກ ເທື່ອ|ໜ້ອຍ (FINAL) => $1=+part
 v [OBJECT*] ບໍ່ທັນ&closed => $3 $1 $2
+(START) ຍັງ (END) => $1=还没
 
 == lo-zh predicates
 [neg&!part PREVERB* v*] ຫຍັງ|ໃສ (FINAL&!ບໍ່&!question) => $2 都+adv $1     # ບໍ່ກິນຫຍັງ

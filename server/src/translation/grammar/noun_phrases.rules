@@ -21,7 +21,8 @@ name&person|unknown|foreign 先生|女士|小姐|老师|医生|经理|老板|师
 adj&!merged colour&n => @2 $1                                           # 浅绿色
 (!HUMAN|TWO_OBJECTS) adj&!merged&!feeling n => @2 $1                    # 大房间
 adj&!merged&!feeling n&!HUMAN => @2 $1
-NOUN&!HUMAN&!determined|name n&!body => @2 $1                           # 老挝咖啡
+NOUN&!HUMAN&!determined|name n&!body&!HUMAN => @2 $1                           # 老挝咖啡
+NOUN&!HUMAN&!determined&!medicine&!EDIBLE&!object&!clothing|name HUMAN&n => @2 $1
 HUMAN&n HUMAN&n|place&n|organization&n|abstract&n => @2 $1
 animal body => @2 $1
 country town|place&name|organization&name => @2 $1

@@ -1,7 +1,7 @@
 # Words of place and time follow their noun or clause in Chinese, and precede it in Lao.
 
 # What a clause of time can hold.
-EVENT = v&!是|OBJECT|prep|了|adj|neg|closed
+EVENT = v&!是&!听说&!觉得&!希望&!以为|OBJECT|prep|了|adj|neg|closed
 
 == zh-lo senses
 (NOUN&!HUMAN) 上 (!大学&!夜班&!厕所&!vehicle&!楼&!了&!来&!去&!个&!PERIOD) => $1=ເທິງ+loc  # 桌子上
@@ -35,7 +35,7 @@ NOUN 的? loc&!的时候&!时&!之前&!之后&!以前&!以后&!前&!后&!左&!�
 (prep) PERSONAL 的? loc => $3 @1+located
 
 == zh-lo subordinates
-(start|conj|time) 在|当? [PERSONAL? EVENT+] 的时候|时 => @3=ເວລາ+closed $2  # 吃饭的时候
+(start|conj|time|closed|听说|觉得|希望|以为) 在|当? [PERSONAL? EVENT+] 的时候|时 => @3=ເວລາ+closed $2  # 吃饭的时候
 (start|conj|time|aux|请) 在? [v EVENT*] BEFORE => @3=ກ່ອນ+closed $2
 (start|conj|time|aux|请) 在? [v EVENT*] AFTER => @3=ຫຼັງຈາກ+closed $2     # 退后
 (NOMINAL) 在? [v EVENT*] BEFORE (ANY* v) => @3=ກ່ອນ+pp $2
@@ -54,6 +54,9 @@ DURATION ກ່ອນ|ຜ່ານມາ|ທີ່ຜ່ານມາ => $1 @2=�
 ກ່ອນ time => $2 @1=以前+time
 ພາຍໃນ|ໃນ DURATION|time => $2 @1=内+time
 (motion|ອອກ|ເລີ່ມ) ອີກ DURATION (FINAL) => $2 @1=后+time
+
+== lo-zh nouns
+(v) n ຂ້າງໆ|ໃກ້ໆ (FINAL|ເບິ່ງ) => $2 的 @1   # ຮ້ານຂ້າງໆ
 
 == lo-zh coordination
 ໃກ້&loc|ໃກ້ໆ|ກົງກັນຂ້າມ|ຂ້າງ ກັບ => $1

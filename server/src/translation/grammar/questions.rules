@@ -31,7 +31,7 @@ PREDICATE|prep 不|没 same [!呢&!啊*] => $1 $4 $2=ບໍ່+part             
 
 == lo-zh words
 ແລ້ວ? ຫຼື|ລະ ຍັງ (FINAL) => $3=了吗+part                                    # ແລ້ວຫຼືຍັງ
-(ANY) ບໍ່ ແມ່ນ ບໍ່|ຫວາ (end) => , $1+part $2+part $3=吗+part
+(ANY) ບໍ່ ແມ່ນ ບໍ່|ຫວາ (end) => , $1=不+part $2+part $3=吗+part
 (PREDICATE|num ANY*) ແມ່ນ&v ບໍ່ (end) => , $1+part $2=吗+part
 (ANY&!ວ່າ&!ຕອບ&!ແຕ່&!ກໍ&!ຍັງ&!ຄືຊິ&!ຄິດວ່າ&!intj) ຫຼື? ບໍ່ (end|ນໍ|ເດ|ລະ|ເນາະ) => $2=吗+part  # ໄດ້ບໍ່
 (PREDICATE ANY*) ບໍ່ (ເຈົ້າ|ອ້າຍ|ເອື້ອຍ|ນ້ອງ|time end) => $1=吗+part            # ແຊບບໍ່ອ້າຍ

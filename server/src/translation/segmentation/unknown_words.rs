@@ -10,8 +10,8 @@ use super::{Word, WordKind};
 use crate::content::PartOfSpeech;
 use crate::translation::tags::{Category, TagSet};
 
-/// Jieba's tags of foreign names and place names.
-const NAME_TAGS: [&str; 2] = ["nrt", "ns"];
+// Jieba's part-of-speech tags.
+const PLACE_NAME_TAG: &str = "ns";
 const IDIOM_TAG: &str = "i";
 
 static WORD_LIST: LazyLock<Jieba> = LazyLock::new(Jieba::new);
@@ -63,7 +63,7 @@ fn merge_run<'a>(merged: &mut Vec<Word<'a>>, mut run: &[Word<'a>], text: &'a str
 
 fn is_sum_of_parts(tag: &str, parts: &[Word]) -> bool {
     // Jieba also tags verb phrases such as 坐船去 as names.
-    let is_name = NAME_TAGS.contains(&tag)
+    let is_name = tag == PLACE_NAME_TAG
         && !parts
             .iter()
             .any(|part| part.tags().intersects(PartOfSpeech::Verb));
