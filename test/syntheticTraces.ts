@@ -77,7 +77,7 @@ export function createScribble(letter: string, random: RandomSource): Stroke {
 }
 
 export function measureAcceptanceRate(
-  pairs: LetterPair[],
+  pairs: readonly LetterPair[],
   generateTrace: TraceGenerator,
   {seed, tracesPerPair}: {seed: number; tracesPerPair: number},
 ) {
@@ -101,7 +101,7 @@ function createRandomSource(seed: number): RandomSource {
     numRuns: 1,
     unbiased: true,
   });
-  return () => stream.next().value;
+  return () => stream!.next().value;
 }
 
 function createAxisDistortion(random: RandomSource) {

@@ -9,11 +9,18 @@ import {
 } from './stroke';
 
 const SAMPLE_SPACING = 20;
+/** A shorter stroke is an accidental tap. */
+const MIN_STROKE_SAMPLE_COUNT = 3;
 const SMOOTHING_WINDOW_RADIUS = 2;
+const SMOOTHING_PASS_COUNT = 2;
+/** Alignment needs only a mean offset, which every third sample gives as well as all. */
+const ALIGNMENT_SAMPLE_STRIDE = 3;
 const ALIGNMENT_ITERATION_COUNT = 3;
 const MAX_ALIGNMENT_STEP = 25;
 /** Few enough that one missing tail or loop determines `peakDistance`. */
 const PEAK_SAMPLE_COUNT = 3;
+/** A perpendicular line counts as this fraction further away, so it cannot cover a missing part. */
+const CROSSING_PENALTY = 0.5;
 
 export interface Sample extends Vector {
   /** Direction of the stroke at this point, in radians. */
@@ -33,14 +40,15 @@ interface SamplePair {
   nearest: Sample;
 }
 
-/** Returns evenly spaced samples without tremor. A tap has no direction and gives none. */
+/** Returns evenly spaced samples without tremor. A tap gives none. */
 export function sampleStroke(stroke: Stroke): Sample[] {
-  const smoothedStroke = smoothStroke(
-    resampleStroke(stroke, SAMPLE_SPACING),
-    SMOOTHING_WINDOW_RADIUS,
-  );
-  const points = resampleStroke(smoothedStroke, SAMPLE_SPACING);
-  if (points.length < 2) {
+  let points = resampleStroke(stroke, SAMPLE_SPACING);
+  // Tremor lengthens a stroke, so each pass resamples the shorter result of the previous one.
+  for (let pass = 0; pass < SMOOTHING_PASS_COUNT; pass++) {
+    const smoothedPoints = smoothStroke(points, SMOOTHING_WINDOW_RADIUS);
+    points = resampleStroke(smoothedPoints, SAMPLE_SPACING);
+  }
+  if (points.length < MIN_STROKE_SAMPLE_COUNT) {
     return [];
   }
   return points.map((point, index) => ({
@@ -75,11 +83,7 @@ export function compareSamples(
     meanSquaredDistance: calculateMean(
       [...surplusDistances, ...missingDistances].map(distance => distance ** 2),
     ),
-    parallelism: calculateMean(
-      tracePairs.map(
-        ({source, nearest}) => Math.cos(source.angle - nearest.angle) ** 2,
-      ),
-    ),
+    parallelism: calculateMean(tracePairs.map(calculateParallelism)),
   };
 }
 
@@ -88,8 +92,11 @@ function translateTowardsTemplate(
   trace: Sample[],
   template: Sample[],
 ): Sample[] {
+  const subset = trace.filter(
+    (_, index) => index % ALIGNMENT_SAMPLE_STRIDE === 0,
+  );
   const offset = calculateMeanVector(
-    pairWithNearest(trace, template).map(({source, nearest}) => ({
+    pairWithNearest(subset, template).map(({source, nearest}) => ({
       x: nearest.x - source.x,
       y: nearest.y - source.y,
     })),
@@ -124,8 +131,13 @@ function pairWithNearest(sources: Sample[], targets: Sample[]): SamplePair[] {
   });
 }
 
-function calculatePairDistance({source, nearest}: SamplePair): number {
-  return calculateDistance(source, nearest);
+function calculateParallelism({source, nearest}: SamplePair): number {
+  return Math.cos(source.angle - nearest.angle) ** 2;
+}
+
+function calculatePairDistance(pair: SamplePair): number {
+  const weight = 1 + CROSSING_PENALTY * (1 - calculateParallelism(pair));
+  return calculateDistance(pair.source, pair.nearest) * weight;
 }
 
 function calculatePeak(distances: number[]): number {

@@ -5,11 +5,24 @@ import type {Stroke} from './stroke';
 export const MIN_TRACE_SIMILARITY = 0.7;
 
 /** Scores exactly `MIN_TRACE_SIMILARITY`. About half of the ascender that distinguishes ປ from ບ. */
-const MAX_PEAK_DISTANCE = 85;
+const MAX_PEAK_DISTANCE = 88;
 /** Trace length over template length. It allows tracing the letter twice. */
 const MAX_LENGTH_RATIO = 2.5;
 /** Letters of a group differ by little more than an unsteady trace differs from its own letter. */
-const CONFUSABLE_GROUPS = ['ຄດຕ', 'ຍນບມ', 'ສອ', 'ທຫ', 'ຣຮ', 'ລວ', 'ໜໝ', 'ປຢ'];
+const CONFUSABLE_GROUPS = [
+  'ກຄດຕ',
+  'ຍນບມ',
+  'ສອ',
+  'ທຫ',
+  'ຣຮ',
+  'ລວ',
+  'ໜໝ',
+  'ບປ',
+  'ຍຢ',
+  'ພຟ',
+  'ຂຊ',
+  'ປຢ',
+];
 /** A confusable letter matches when its error is below this fraction of the expected letter's. */
 const CONFUSABLE_ERROR_RATIO = 0.8;
 const CONFUSABLE_SCORE_FACTOR = 0.6;
@@ -26,6 +39,9 @@ export function scoreTrace(letter: string, strokes: readonly Stroke[]): number {
     template,
   );
   const similarity = Math.min(scorePeakDistance(peakDistance), parallelism);
+  if (similarity < MIN_TRACE_SIMILARITY) {
+    return similarity;
+  }
   const matchesOtherLetter = listConfusableLetters(letter).some(
     otherLetter =>
       compareSamples(trace, sampleLetter(otherLetter)).meanSquaredDistance <

@@ -28,7 +28,7 @@ export function calculateMeanVector(vectors: readonly Vector[]): Vector {
   return {x: sumX / vectors.length, y: sumY / vectors.length};
 }
 
-/** Returns points at intervals of `spacing` along `stroke`, starting at its first point. */
+/** Returns points at intervals of `spacing` along `stroke`. The last interval can be half as long. */
 export function resampleStroke(stroke: Stroke, spacing: number): Stroke {
   const points = stroke.slice(0, 1);
   let offset = spacing;
@@ -44,7 +44,10 @@ export function resampleStroke(stroke: Stroke, spacing: number): Stroke {
     }
     offset -= segmentLength;
   });
-  return points;
+  const remainingLength = spacing - offset;
+  return remainingLength < spacing / 2
+    ? points
+    : [...points, ...stroke.slice(-1)];
 }
 
 /** Applies a moving average. The window narrows towards the end points, so they do not move. */
