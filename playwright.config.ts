@@ -42,6 +42,8 @@ export default defineConfig({
   use: {
     actionTimeout: 20_000,
     baseURL: preview.url,
+    // Vite would compress the whole preview again for each test.
+    extraHTTPHeaders: {'Accept-Encoding': 'identity'},
     locale: 'en-GB',
     timezoneId: 'Asia/Vientiane',
     viewport: {width: 390, height: 844},
