@@ -47,7 +47,9 @@ export function createDictionary(file: DictionaryFile): Dictionary {
     }
   }
   for (const phrase of file.phrases) {
-    (phrasesByTopic[phrase.topic] ??= []).push(phrase);
+    if (phrase.topic) {
+      (phrasesByTopic[phrase.topic] ??= []).push(phrase);
+    }
     phrase.zhKeys.forEach(key => phrasesByKey.set(`zh-lo${key}`, phrase));
     phrase.laoKeys.forEach(key => phrasesByKey.set(`lo-zh${key}`, phrase));
   }

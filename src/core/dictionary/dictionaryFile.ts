@@ -61,7 +61,8 @@ export interface DictionaryEntry {
 export type PhraseToken = [zh: string, lao: string, entryId: string | null];
 
 export interface DictionaryPhrase extends Phrase {
-  topic: PhraseTopic;
+  /** `null` for a sentence that is only an example, which has no keys, tokens or related phrases. */
+  topic: PhraseTopic | null;
   /** Match keys of every wording. */
   zhKeys: string[];
   laoKeys: string[];

@@ -45,7 +45,8 @@ export function isEntry(result: SearchResult): result is DictionaryEntry {
 }
 
 export function createSearchIndex(dictionary: Dictionary): SearchIndex {
-  const {entries, phrases} = dictionary;
+  const {entries} = dictionary;
+  const phrases = dictionary.phrases.filter(phrase => phrase.topic);
   const rows = [...entries, ...phrases];
   const scriptKeys = [
     ...entries.map(({zh, lao}) =>
