@@ -1,6 +1,10 @@
 //! Measures accuracy: `cargo run --example evaluate -- DATA_DIRECTORY [SUBJECT]...`
 
+mod character_errors;
 mod dataset;
+mod photo;
+#[path = "../../tests/api/support/plain_tesseract.rs"]
+mod plain_tesseract;
 mod pronunciation;
 mod translation;
 
@@ -27,6 +31,7 @@ struct Arguments {
 
 #[derive(Debug, Clone, Copy, ValueEnum)]
 enum Subject {
+    Photo,
     Pronunciation,
     Translation,
 }
@@ -46,6 +51,7 @@ async fn main() -> Result<()> {
     for subject in subjects {
         println!("\n{subject:?} ({split:?} split)");
         match subject {
+            Subject::Photo => photo::run_evaluation(&dataset, &config).await?,
             Subject::Pronunciation => pronunciation::run_evaluation(&dataset)?,
             Subject::Translation => translation::evaluate_translation(&dataset, &config)?,
         }

@@ -6,9 +6,12 @@ use crate::text::script::is_han;
 
 /// Rules, frames and leaders are read as these.
 const DECORATIONS: [char; 9] = ['.', '·', '_', '|', '-', '—', ',', '"', '\''];
+const KIP: &str = "ກີບ";
 
 pub fn clean_text(text: &str) -> String {
-    let characters = remove_decorations(text).chars().collect_vec();
+    let characters = correct_currency(&remove_decorations(text))
+        .chars()
+        .collect_vec();
     let clean_character = |(index, &character): (usize, &char)| {
         let neighbors = [
             characters.get(index.wrapping_sub(1)),
@@ -35,6 +38,15 @@ pub fn clean_text(text: &str) -> String {
         .enumerate()
         .filter_map(clean_character)
         .collect()
+}
+
+/// The kip's name is read apart from its amount, which is the only context that could correct it.
+fn correct_currency(text: &str) -> String {
+    let is_misread_kip = |word: &str| strsim::levenshtein(word, KIP) == 1;
+    match text.rsplit_once("000") {
+        Some((amount, word)) if is_misread_kip(word.trim()) => format!("{amount}000 {KIP}"),
+        _ => text.to_owned(),
+    }
 }
 
 pub fn is_chinese_character(character: char) -> bool {
@@ -80,6 +92,14 @@ mod tests {
     #[test]
     fn removes_a_frame_that_was_read_as_punctuation() {
         assert_eq!(clean_text("| Keep at -18. _"), "Keep at -18.");
+    }
+
+    #[test]
+    fn corrects_the_currency_after_an_amount_only() {
+        assert_eq!(
+            ["25.000ກົບ", "ປີ້ງກົບ", "1.000 ຄົນ"].map(clean_text),
+            ["25.000 ກີບ", "ປີ້ງກົບ", "1.000 ຄົນ"]
+        );
     }
 
     #[test]

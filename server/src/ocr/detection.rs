@@ -1,15 +1,17 @@
 //! Finds text lines with PP-OCR's DB (differentiable binarisation) detector.
 
+use std::f32::consts::FRAC_PI_2;
 use std::path::Path;
 
 use anyhow::Result;
-use image::RgbImage;
+use image::{RgbImage, imageops};
 use rten_imageproc::{Point, Polygon, RetrievalMode, find_contours, min_area_rect};
 use rten_tensor::NdTensorView;
 use rten_tensor::prelude::*;
 
-use super::geometry::{TextBox, Vec2};
+use super::geometry::{TextBox, Vec2, rotate_vector};
 use super::model::{ImageModel, Normalization};
+use super::noise::remove_fragments;
 use super::rectification::resize_image;
 use super::statistics::{calculate_mean, calculate_median};
 
@@ -27,18 +29,10 @@ const MAX_ENLARGEMENT: f32 = 2.0;
 /// A lower median line height, in input pixels, repeats the detection at the higher resolution.
 const SMALL_PRINT_HEIGHT: f32 = 14.0;
 const TEXT_PIXEL_PROBABILITY: f32 = 0.3;
-const MIN_SCORE: f32 = 0.5;
+const MIN_MEAN_PROBABILITY: f32 = 0.5;
 const MIN_KERNEL_SIDE: f32 = 2.0;
 /// The model marks a shrunken kernel of each line. This is the margin, in area / perimeter.
 const EXPANSION_RATIO: f32 = 1.6;
-
-#[derive(Debug, Clone, Copy)]
-pub struct Detection {
-    /// Its angle is within 45° of horizontal, whatever the direction of the text.
-    pub text_box: TextBox,
-    /// The mean text probability of its pixels.
-    pub score: f32,
-}
 
 pub struct Detector(ImageModel);
 
@@ -47,22 +41,41 @@ impl Detector {
         ImageModel::load(&model_directory.join(MODEL_FILE), NORMALIZATION).map(Self)
     }
 
-    pub fn detect_lines(&self, image: &RgbImage) -> Result<Vec<Detection>> {
-        let scale = calculate_input_scale(image, INPUT_PIXEL_COUNT);
-        let detections = self.detect_at_scale(image, scale)?;
-        let sides = detections
-            .iter()
-            .map(|line| line.text_box.height.min(line.text_box.width));
-        let has_small_print =
-            !detections.is_empty() && calculate_median(sides) * scale < SMALL_PRINT_HEIGHT;
-        let larger_scale = calculate_input_scale(image, SMALL_PRINT_PIXEL_COUNT);
-        if has_small_print && larger_scale > scale {
-            return self.detect_at_scale(image, larger_scale);
+    /// Detects in a copy that is turned so that text in the direction `text_angle` is upright.
+    pub fn detect_turned_lines(&self, image: &RgbImage, text_angle: f32) -> Result<Vec<TextBox>> {
+        let (upright, angle) = if text_angle.sin() > 0.0 {
+            (imageops::rotate270(image), FRAC_PI_2)
+        } else {
+            (imageops::rotate90(image), -FRAC_PI_2)
+        };
+        let get_center =
+            |image: &RgbImage| Vec2::from_xy(image.width() as f32, image.height() as f32) * 0.5;
+        let mut boxes = self.detect_lines(&upright)?;
+        for text_box in &mut boxes {
+            text_box.center =
+                get_center(image) + rotate_vector(text_box.center - get_center(&upright), angle);
+            text_box.angle += angle;
         }
-        Ok(detections)
+        Ok(boxes)
     }
 
-    fn detect_at_scale(&self, image: &RgbImage, scale: f32) -> Result<Vec<Detection>> {
+    /// The angle of each box is that of one of its sides, not yet the direction of its text.
+    pub fn detect_lines(&self, image: &RgbImage) -> Result<Vec<TextBox>> {
+        let scale = calculate_input_scale(image, INPUT_PIXEL_COUNT);
+        let boxes = remove_fragments(&self.detect_at_scale(image, scale)?);
+        let sides = boxes.iter().map(|line| line.height.min(line.width));
+        let has_small_print =
+            !boxes.is_empty() && calculate_median(sides) * scale < SMALL_PRINT_HEIGHT;
+        let larger_scale = calculate_input_scale(image, SMALL_PRINT_PIXEL_COUNT);
+        if has_small_print && larger_scale > scale {
+            return Ok(remove_fragments(
+                &self.detect_at_scale(image, larger_scale)?,
+            ));
+        }
+        Ok(boxes)
+    }
+
+    fn detect_at_scale(&self, image: &RgbImage, scale: f32) -> Result<Vec<TextBox>> {
         let [width, height] = [image.width(), image.height()]
             .map(|side| ((side as f32 * scale).round() as u32).max(1));
         // Padding, unlike stretching, keeps the angles of the lines.
@@ -71,13 +84,13 @@ impl Detector {
             height.next_multiple_of(SIDE_MULTIPLE),
         );
         let resized = resize_image(image.clone(), width, height).into_rgb8();
-        image::imageops::replace(&mut input, &resized, 0, 0);
+        imageops::replace(&mut input, &resized, 0, 0);
         let probabilities = self.0.run::<4>(&input)?;
-        let mut detections = extract_detections(probabilities.slice((0, 0)));
-        for detection in &mut detections {
-            detection.text_box = detection.text_box.scale(1.0 / scale);
-        }
-        Ok(detections)
+        let boxes = extract_boxes(probabilities.slice((0, 0)));
+        Ok(boxes
+            .iter()
+            .map(|text_box| text_box.scale(1.0 / scale))
+            .collect())
     }
 }
 
@@ -89,19 +102,17 @@ fn calculate_input_scale(image: &RgbImage, pixel_count: f32) -> f32 {
         .min(MAX_ENLARGEMENT)
 }
 
-fn extract_detections(probabilities: NdTensorView<f32, 2>) -> Vec<Detection> {
+fn extract_boxes(probabilities: NdTensorView<f32, 2>) -> Vec<TextBox> {
     let mask = probabilities.map(|&probability| probability > TEXT_PIXEL_PROBABILITY);
-    let create_detection = |contour: &[Point]| {
-        let pixels = Polygon::new(contour).fill_iter();
-        Some(Detection {
-            text_box: expand_kernel(contour)?,
-            score: calculate_mean(pixels.map(|pixel| probabilities[pixel.coord()])),
-        })
+    let is_text = |contour: &&[Point]| {
+        let pixels = Polygon::new(*contour).fill_iter();
+        calculate_mean(pixels.map(|pixel| probabilities[pixel.coord()])) >= MIN_MEAN_PROBABILITY
     };
-    find_contours(mask.view(), RetrievalMode::External)
+    let contours = find_contours(mask.view(), RetrievalMode::External);
+    contours
         .iter()
-        .filter_map(create_detection)
-        .filter(|detection| detection.score >= MIN_SCORE)
+        .filter(is_text)
+        .filter_map(expand_kernel)
         .collect()
 }
 
@@ -129,12 +140,12 @@ mod tests {
 
     use super::*;
 
-    fn detect_kernel(height: usize, probability: f32) -> Vec<Detection> {
+    fn detect_kernel(height: usize, probability: f32) -> Vec<TextBox> {
         let mut probabilities = NdTensor::zeros([64, 128]);
         probabilities
             .slice_mut((20..20 + height, 20..100))
             .fill(probability);
-        extract_detections(probabilities.view())
+        extract_boxes(probabilities.view())
     }
 
     #[test]
@@ -144,7 +155,7 @@ mod tests {
             width,
             height,
             ..
-        } = detect_kernel(10, 0.9)[0].text_box;
+        } = detect_kernel(10, 0.9)[0];
         assert_eq!(
             [center.x, center.y, width, height].map(f32::round),
             [60.0, 25.0, 92.0, 22.0]

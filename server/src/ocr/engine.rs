@@ -1,18 +1,19 @@
 //! The whole pipeline, from uploaded bytes to blocks of text.
 
 use std::path::Path;
-use std::sync::{Mutex, PoisonError};
+use std::sync::{Mutex, MutexGuard, PoisonError};
 
 use anyhow::Result;
 use tokio::runtime::Handle;
 
 use super::TextBlock;
 use super::decode::{Photo, decode_photo};
-use super::detection::{self, Detection, Detector};
+use super::detection::{self, Detector};
+use super::geometry::TextBox;
 use super::lao::LaoLanguageModel;
 use super::layout::arrange_blocks;
-use super::orientation::read_page;
-use super::reader::LineReader;
+use super::orientation::{PageReader, read_page};
+use super::reader::{LineReader, LineReading};
 use super::recognition::{self, Recognizer};
 use super::tesseract::{self, Tesseract};
 use crate::priority::run_at_low_priority;
@@ -66,14 +67,20 @@ impl OcrEngine {
 
     /// Blocks the thread. Fails with a `DecodeError` if `bytes` is not an acceptable image.
     pub fn read_photo(&self, bytes: &[u8], language_model: &LaoLanguageModel) -> Result<PhotoText> {
-        let (photo, detections) = self.decode_and_detect(bytes)?;
-        let reader = LineReader {
+        let (photo, boxes) = self.decode_and_detect(bytes)?;
+        let line_reader = LineReader {
             image: &photo.image,
             recognizer: &self.recognizer,
             tesseract: &self.tesseract,
             language_model,
         };
-        let page = read_page(detections, |detections| reader.read_lines(detections))?;
+        let page = read_page(
+            boxes,
+            &PhotoReader {
+                engine: self,
+                line_reader,
+            },
+        )?;
         let mut blocks = arrange_blocks(page);
         for block in &mut blocks {
             block.text_box = block.text_box.scale(photo.scale);
@@ -88,11 +95,32 @@ impl OcrEngine {
         })
     }
 
-    fn decode_and_detect(&self, bytes: &[u8]) -> Result<(Photo, Vec<Detection>)> {
-        // The detector has no state that a panic could leave inconsistent.
-        let detector = self.detector.lock().unwrap_or_else(PoisonError::into_inner);
+    fn decode_and_detect(&self, bytes: &[u8]) -> Result<(Photo, Vec<TextBox>)> {
+        let detector = self.lock_detector();
         let photo = decode_photo(bytes)?;
-        let detections = detector.detect_lines(&photo.image)?;
-        Ok((photo, detections))
+        let boxes = detector.detect_lines(&photo.image)?;
+        Ok((photo, boxes))
+    }
+
+    fn lock_detector(&self) -> MutexGuard<'_, Detector> {
+        // The detector has no state that a panic could leave inconsistent.
+        self.detector.lock().unwrap_or_else(PoisonError::into_inner)
+    }
+}
+
+struct PhotoReader<'a> {
+    engine: &'a OcrEngine,
+    line_reader: LineReader<'a>,
+}
+
+impl PageReader for PhotoReader<'_> {
+    fn read_lines(&self, boxes: &[TextBox]) -> Result<Vec<LineReading>> {
+        self.line_reader.read_lines(boxes)
+    }
+
+    fn detect_turned_lines(&self, page_angle: f32) -> Result<Vec<TextBox>> {
+        self.engine
+            .lock_detector()
+            .detect_turned_lines(self.line_reader.image, page_angle)
     }
 }

@@ -1,6 +1,6 @@
 //! Rotated rectangles in image coordinates, where y points down.
 
-use std::f32::consts::FRAC_PI_2;
+use std::f32::consts::{FRAC_1_SQRT_2, FRAC_PI_2};
 use std::ops::Range;
 
 pub use rten_imageproc::Vec2;
@@ -43,14 +43,14 @@ impl TextBox {
         })
     }
 
-    /// Returns the offset of `point` from the centre, along and across the reading direction.
-    pub fn measure_offset(&self, point: Vec2) -> Vec2 {
-        rotate_vector(point - self.center, -self.angle)
+    pub fn contains(&self, point: Vec2) -> bool {
+        let offset = rotate_vector(point - self.center, -self.angle);
+        offset.x.abs() <= self.width / 2.0 && offset.y.abs() <= self.height / 2.0
     }
 
-    pub fn contains(&self, point: Vec2) -> bool {
-        let offset = self.measure_offset(point);
-        offset.x.abs() <= self.width / 2.0 && offset.y.abs() <= self.height / 2.0
+    /// Whether the reading direction is within 45° of `angle`.
+    pub fn is_aligned_with(&self, angle: f32) -> bool {
+        (self.angle - angle).cos() > FRAC_1_SQRT_2
     }
 
     /// Returns the same rectangle, read along the side whose direction is closest to `angle`.

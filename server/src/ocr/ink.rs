@@ -1,9 +1,11 @@
 //! Separates the text of a strip from its background, whatever their colours and the lighting.
 
+use std::ops::Range;
+
 use image::{GrayImage, RgbImage};
 use itertools::Itertools;
 
-use super::rectification::{LINE_HEIGHT, STRIP_HEIGHT, VERTICAL_MARGIN};
+use super::rectification::{LINE_HEIGHT, LINE_ROWS, STRIP_HEIGHT};
 use super::statistics::{calculate_mean, calculate_median, calculate_quantile, find_best};
 
 /// In an ink image, 0 is background and 255 is text. A pixel from this value on belongs to a glyph.
@@ -19,17 +21,27 @@ const CHANNELS: [([u16; 3], f32); 4] = [
 const FILTER_OFFSETS: [usize; 3] = [1, 3, 5];
 /// In grey levels. It keeps sensor noise on a blank strip from being stretched into ink.
 const MIN_CONTRAST: f32 = 20.0;
-/// The share of the contrast that is cut off as background noise.
-const NOISE_FLOOR: f32 = 0.2;
+/// The least contrast of shaded text, relative to that of its line.
+const MIN_SHADOW_CONTRAST: f32 = 0.4;
+const CONTRAST_RADIUS: usize = LINE_HEIGHT as usize * 2 / 3;
+/// The shares of the contrast that become 0 and 255.
+const BACKGROUND_LEVEL: f32 = 0.18;
+const TEXT_LEVEL: f32 = 0.8;
+pub const MIDDLE_ROWS: Range<u32> =
+    LINE_ROWS.start + LINE_HEIGHT / 4..LINE_ROWS.end - LINE_HEIGHT / 4;
 
 pub fn extract_ink(strip: &RgbImage) -> GrayImage {
     let gray = convert_to_gray(strip);
     let mut ink = estimate_background(&gray);
     for (output, &value) in ink.iter_mut().zip(gray.iter()) {
-        *output = calculate_relative_contrast(value, *output);
+        *output = value.abs_diff(*output);
     }
     stretch_contrast(&mut ink);
     ink
+}
+
+pub fn is_ink(ink: &GrayImage, x: u32, y: u32) -> bool {
+    ink[(x, y)][0] >= INK_THRESHOLD
 }
 
 /// Erases the strokes with a morphological opening or closing.
@@ -43,16 +55,6 @@ fn estimate_background(gray: &GrayImage) -> GrayImage {
         apply_rank_filter(&mut background, u8::min);
     }
     background
-}
-
-/// A shadow scales text and background alike, so their ratio does not depend on it.
-fn calculate_relative_contrast(value: u8, background: u8) -> u8 {
-    let reference = if value < background {
-        background.max(64)
-    } else {
-        u8::MAX
-    };
-    (u16::from(value.abs_diff(background)) * 255 / u16::from(reference)) as u8
 }
 
 /// Uses the channel with the most contrast, since red on green can have none in luma.
@@ -82,12 +84,11 @@ fn convert_to_gray(strip: &RgbImage) -> GrayImage {
 
 /// Compares the middle of each column with the top and bottom of the text box, which are background.
 fn is_light_on_dark(gray: &GrayImage) -> bool {
-    let (top, bottom) = (VERTICAL_MARGIN, VERTICAL_MARGIN + LINE_HEIGHT);
+    let (top, bottom) = (LINE_ROWS.start, LINE_ROWS.end);
     let differences = (0..gray.width()).step_by(3).map(|x| {
         let get_value = |y| f32::from(gray[(x, y)][0]);
         let edge_rows = (top..top + 5).chain(bottom - 5..bottom);
-        let middle_rows = top + LINE_HEIGHT / 4..bottom - LINE_HEIGHT / 4;
-        calculate_mean(middle_rows.map(get_value)) - calculate_median(edge_rows.map(get_value))
+        calculate_mean(MIDDLE_ROWS.map(get_value)) - calculate_median(edge_rows.map(get_value))
     });
     differences.sum::<f32>() > 0.0
 }
@@ -115,14 +116,55 @@ fn apply_rank_filter(image: &mut GrayImage, select: impl Fn(u8, u8) -> u8) {
 }
 
 fn stretch_contrast(ink: &mut GrayImage) {
-    let middle_rows = &ink.as_raw()[ink.len() * 3 / 8..ink.len() * 5 / 8];
-    let samples = middle_rows.iter().step_by(3).map(|&value| f32::from(value));
-    let contrast = calculate_quantile(samples, 0.97).max(MIN_CONTRAST);
-    let floor = contrast * NOISE_FLOOR;
-    let gain = 255.0 / (contrast * 0.9 - floor);
-    for value in ink.iter_mut() {
-        *value = ((f32::from(*value) - floor) * gain) as u8;
+    let contrasts = measure_column_contrasts(ink);
+    for row in ink.chunks_mut(contrasts.len()) {
+        for (value, contrast) in row.iter_mut().zip(&contrasts) {
+            let level =
+                (f32::from(*value) / contrast - BACKGROUND_LEVEL) / (TEXT_LEVEL - BACKGROUND_LEVEL);
+            *value = (255.0 * level) as u8;
+        }
     }
+}
+
+/// Measures the contrast of the strokes near each column, because a shadow lowers it.
+fn measure_column_contrasts(ink: &GrayImage) -> Vec<f32> {
+    let find_peak = |x| {
+        MIDDLE_ROWS
+            .map(|y| ink[(x, y)][0])
+            .max()
+            .map_or(0.0, f32::from)
+    };
+    let peaks = (0..ink.width()).map(find_peak).collect_vec();
+    let line_contrast = calculate_quantile(peaks.iter().copied(), 0.9);
+    let minimum = MIN_CONTRAST.max(MIN_SHADOW_CONTRAST * line_contrast);
+    // A closing bridges the gaps between strokes, and keeps the edge of a shadow where it is.
+    let apply_window = |values: &[f32], select: fn(f32, f32) -> f32| {
+        let get_window = |x: usize| {
+            &values[x.saturating_sub(CONTRAST_RADIUS)..values.len().min(x + CONTRAST_RADIUS + 1)]
+        };
+        (0..values.len())
+            .map(|x| {
+                get_window(x)
+                    .iter()
+                    .copied()
+                    .fold(values[x], select)
+                    .max(minimum)
+            })
+            .collect_vec()
+    };
+    apply_window(&apply_window(&peaks, f32::max), f32::min)
+}
+
+/// Returns ink with solid rectangles, each given as columns and rows.
+#[cfg(test)]
+pub fn draw_ink(rectangles: impl IntoIterator<Item = (Range<u32>, Range<u32>)>) -> GrayImage {
+    let mut ink = GrayImage::new(480, STRIP_HEIGHT);
+    for (columns, rows) in rectangles {
+        for pixel in columns.cartesian_product(rows) {
+            ink[pixel][0] = u8::MAX;
+        }
+    }
+    ink
 }
 
 #[cfg(test)]
@@ -132,7 +174,7 @@ mod tests {
     use super::*;
 
     fn is_stroke(x: u32, y: u32) -> bool {
-        (30..58).contains(&y) && (8..12).contains(&(x % 20))
+        (40..68).contains(&y) && (8..12).contains(&(x % 20))
     }
 
     fn assert_strokes_extracted(get_color: impl Fn(u32, bool) -> [u8; 3]) {

@@ -1,186 +1,186 @@
-//! The ink of one line, without its neighbours, frames and dot leaders.
+//! One level line: its colours for PP-OCR, and its ink for Tesseract.
 
 use std::ops::Range;
 
-use image::{GrayImage, Luma, imageops};
-use imageproc::contrast::{ThresholdType, threshold};
-use imageproc::region_labelling::{Connectivity, connected_components};
+use image::{GrayImage, RgbImage, imageops};
 use itertools::Itertools;
 
-use super::ink::INK_THRESHOLD;
-use super::rectification::{LINE_HEIGHT, STRIP_HEIGHT, VERTICAL_MARGIN, resize_image};
-use super::statistics::calculate_quantile;
+use super::clutter::erase_clutter;
+use super::geometry::TextBox;
+use super::ink::{MIDDLE_ROWS, extract_ink, is_ink};
+use super::ranges::find_runs;
+use super::rectification::{
+    HORIZONTAL_MARGIN, LINE_HEIGHT, LINE_ROWS, STRIP_HEIGHT, crop_strip, resize_image,
+};
+use super::skew::{estimate_skew, estimate_slant};
+use super::statistics::{calculate_correlation, calculate_median, calculate_quantile};
 
-/// A row of the body has at least this share of the ink of a typical row.
+/// A line whose ends differ by more strip pixels than this is cut out again.
+const MAX_SKEW_OFFSET: f32 = 2.0;
+const MIN_SLANT: f32 = 0.12;
+/// In line heights. The diagonals of a few glyphs, such as 77, look like a slant.
+const MIN_SLANTED_LENGTH: f32 = 2.0;
+/// A row of the body has at least this share of the stroke edges of a typical row.
 const BODY_ROW_DENSITY: f32 = 0.5;
-const MIN_BODY_HEIGHT: u32 = 12;
-/// Includes the blurred edge of a glyph in its connected component.
-const COMPONENT_THRESHOLD: u8 = 80;
+const MIN_BODY_HEIGHT: usize = 12;
+/// Marks overhang the first and the last letter by up to this many body heights.
+const MARK_OVERHANG: f32 = 0.25;
+/// The pixels over which a glyph fades out.
+const GLYPH_EDGE_WIDTH: u32 = 2;
+/// In body heights.
+const NORMAL_STROKE_PITCH: f32 = 0.6;
+const WIDTH_PRIOR: f32 = 4.0;
+const MAX_WIDTH_CORRECTION: f32 = 1.5;
 
-// In body heights.
-const MAX_ASCENT: f32 = 1.1;
-const MAX_DESCENT: f32 = 0.55;
-const MAX_LEADER_THICKNESS: f32 = 0.35;
-const MIN_LEADER_LENGTH: f32 = 2.0;
-
-/// How a part of a line is drawn for Tesseract, whose errors differ between renderings.
+/// How text is drawn for Tesseract, whose errors differ between renderings.
 #[derive(Debug, Clone, Copy)]
 pub struct Rendering {
-    /// The space above and below the body, in body heights.
-    pub ascent: f32,
-    pub descent: f32,
-    pub horizontal_stretch: f32,
+    /// The least space above and below the body, in body heights.
+    pub body_margin: f32,
+    /// The least space above and below the marks, in body heights.
+    pub ink_margin: f32,
+    /// How far the letters are brought to a normal width, from 0 to 1.
+    pub width_correction: f32,
 }
 
 pub struct LineImage {
+    pub text_box: TextBox,
+    pub strip: RgbImage,
     ink: GrayImage,
     /// The rows from the top of the consonants or small letters to the baseline.
     body: Range<u32>,
 }
 
 impl LineImage {
-    pub fn new(ink: GrayImage) -> Self {
-        let body = find_body_rows(&ink);
-        let mut line = Self { ink, body };
-        line.erase_foreign_components();
-        line.erase_leaders();
-        line.body = find_body_rows(&line.ink);
-        line
+    /// Also corrects the angle of `text_box`, which the detector gives only roughly.
+    pub fn crop(image: &RgbImage, mut text_box: TextBox) -> Self {
+        let mut strip = crop_strip(image, &text_box, 0.0);
+        let mut ink = extract_ink(&strip);
+        let skew = estimate_skew(&ink);
+        text_box.angle += skew;
+        let slant = Some(estimate_slant(&ink) - skew).filter(|slant| {
+            slant.abs() >= MIN_SLANT && text_box.aspect_ratio() >= MIN_SLANTED_LENGTH
+        });
+        if slant.is_some() || skew.abs() * strip.width() as f32 > MAX_SKEW_OFFSET {
+            strip = crop_strip(image, &text_box, slant.unwrap_or(0.0));
+            ink = extract_ink(&strip);
+        }
+        let rough_body = find_body_rows(&ink);
+        erase_clutter(&mut ink, &rough_body);
+        Self {
+            text_box,
+            strip,
+            body: find_body_rows(&ink),
+            ink,
+        }
     }
 
     pub fn body_height(&self) -> f32 {
         self.body.len() as f32
     }
 
-    /// Returns the runs of columns that have ink in the body.
+    /// Returns the runs of columns that have ink between the top of the capitals and the baseline.
     pub fn find_glyph_columns(&self) -> Vec<Range<u32>> {
+        let rows = self.body.start - self.body.len() as u32 / 3..self.body.end;
         find_runs(0..self.ink.width(), |x| {
-            self.body.clone().any(|y| self.is_ink(x, y))
+            rows.clone().any(|y| is_ink(&self.ink, x, y))
         })
     }
 
-    /// Draws `columns` as black text on white, at the input height of the recogniser.
-    pub fn render_columns(&self, columns: &Range<u32>, rendering: Rendering) -> GrayImage {
-        let to_pixels = |length: f32| (length * self.body_height()).round() as u32;
-        // Marks overhang the first and last letter.
-        let left = columns.start.saturating_sub(to_pixels(0.25));
-        let width = columns.end + to_pixels(0.25) - left;
-        let text = imageops::crop_imm(&self.ink, left, 0, width, STRIP_HEIGHT).to_image();
+    /// Counts the strokes that cross the middle of the body.
+    pub fn count_strokes(&self, columns: Range<u32>) -> usize {
+        let y = self.body.start.midpoint(self.body.end);
+        find_runs(columns, |x| is_ink(&self.ink, x, y)).len()
+    }
 
-        let padding = to_pixels(0.2);
-        let height = to_pixels(rendering.ascent + 1.0 + rendering.descent);
-        let mut canvas = GrayImage::new(width + 2 * padding, height);
-        let top = i64::from(to_pixels(rendering.ascent)) - i64::from(self.body.start);
-        imageops::replace(&mut canvas, &text, padding.into(), top);
+    /// Returns how well ink on a plain background explains the colours, from 0 to 1.
+    pub fn measure_clarity(&self) -> f32 {
+        let measure_window = |left: u32| {
+            let pixels = (left..self.ink.width().min(left + LINE_HEIGHT))
+                .cartesian_product(LINE_ROWS)
+                .step_by(5);
+            let correlate_channel = |channel: usize| {
+                let pairs = pixels
+                    .clone()
+                    .map(|pixel| (self.ink[pixel][0].into(), self.strip[pixel][channel].into()));
+                calculate_correlation(&pairs.collect_vec()).abs()
+            };
+            (0..3).map(correlate_channel).fold(0.0, f32::max)
+        };
+        // In short windows, a shadow is as good as uniform.
+        let window_starts = (HORIZONTAL_MARGIN..self.ink.width() - 2 * HORIZONTAL_MARGIN)
+            .step_by(LINE_HEIGHT as usize);
+        calculate_median(window_starts.map(measure_window))
+    }
+
+    /// Returns the factor that gives condensed, wide or foreshortened letters a normal width.
+    fn calculate_width_correction(&self, columns: Range<u32>) -> f32 {
+        let normal_width =
+            self.count_strokes(columns.clone()) as f32 * NORMAL_STROKE_PITCH * self.body_height();
+        // The prior keeps a short word, whose pitch depends on its letters, near its own width.
+        let prior = WIDTH_PRIOR * self.body_height();
+        ((normal_width + prior) / (columns.len() as f32 + prior))
+            .clamp(MAX_WIDTH_CORRECTION.recip(), MAX_WIDTH_CORRECTION)
+    }
+
+    /// Draws `columns` as black text on white, at the input height of the recogniser.
+    pub fn render_columns(&self, columns: Range<u32>, rendering: Rendering) -> GrayImage {
+        let overhang = (MARK_OVERHANG * self.body_height()) as u32;
+        let text = self.isolate_columns(&columns, overhang);
+        let rows = choose_rendered_rows(&text, rendering);
+        let mut canvas = GrayImage::new(text.width() + overhang, rows.len() as u32);
+        imageops::replace(
+            &mut canvas,
+            &text,
+            (overhang / 2).into(),
+            (-rows.start).into(),
+        );
         imageops::invert(&mut canvas);
 
-        let scale = rendering.horizontal_stretch * LINE_HEIGHT as f32 / height as f32;
-        let output_width = (canvas.width() as f32 * scale).ceil() as u32;
-        resize_image(canvas, output_width, LINE_HEIGHT).into_luma8()
+        let stretch = self
+            .calculate_width_correction(columns)
+            .powf(rendering.width_correction);
+        let scale = stretch * LINE_HEIGHT as f32 / canvas.height() as f32;
+        let width = (canvas.width() as f32 * scale).ceil() as u32;
+        resize_image(canvas, width, LINE_HEIGHT).into_luma8()
     }
 
-    fn is_ink(&self, x: u32, y: u32) -> bool {
-        self.ink[(x, y)][0] >= INK_THRESHOLD
-    }
-
-    fn erase_foreign_components(&mut self) {
-        let mask = threshold(&self.ink, COMPONENT_THRESHOLD, ThresholdType::Binary);
-        let labels = connected_components(&mask, Connectivity::Four, Luma([0]));
-        let components = labels
-            .enumerate_pixels()
-            .filter(|(_, _, label)| label[0] != 0)
-            .map(|(x, y, label)| (label[0], (x, y)))
-            .into_group_map();
-        let mut cleaned = GrayImage::new(self.ink.width(), self.ink.height());
-        let own_components = components
-            .values()
-            .filter(|pixels| self.is_own_component(pixels));
-        for &(x, y) in own_components.flatten() {
-            // The four neighbours hold the faint edge of the glyph.
-            for (x, y) in [
-                (x, y),
-                (x.wrapping_sub(1), y),
-                (x + 1, y),
-                (x, y.wrapping_sub(1)),
-                (x, y + 1),
-            ] {
-                if let Some(&pixel) = self.ink.get_pixel_checked(x, y) {
-                    cleaned[(x, y)] = pixel;
-                }
-            }
+    /// Crops the ink with a margin that keeps overhanging marks, but no part of adjacent letters.
+    fn isolate_columns(&self, columns: &Range<u32>, margin: u32) -> GrayImage {
+        let widen = |distance| columns.start.saturating_sub(distance)..columns.end + distance;
+        let (cropped, own) = (widen(margin), widen(GLYPH_EDGE_WIDTH));
+        let mut text = imageops::crop_imm(
+            &self.ink,
+            cropped.start,
+            0,
+            cropped.len() as u32,
+            STRIP_HEIGHT,
+        )
+        .to_image();
+        let foreign_columns = (0..text.width()).filter(|x| !own.contains(&(cropped.start + x)));
+        for pixel in foreign_columns.cartesian_product(self.body.clone()) {
+            text[pixel][0] = 0;
         }
-        self.ink = cleaned;
-    }
-
-    /// `pixels` are in row order.
-    fn is_own_component(&self, pixels: &[(u32, u32)]) -> bool {
-        let (top, bottom) = (pixels[0].1, pixels[pixels.len() - 1].1 + 1);
-        if top < self.body.end && bottom > self.body.start {
-            let is_near_side = |&(x, _): &(u32, u32)| x.min(self.ink.width() - 1 - x) < 9;
-            let is_frame =
-                top == 0 && bottom == STRIP_HEIGHT && pixels.len() < 12 * STRIP_HEIGHT as usize;
-            return !is_frame && !pixels.iter().all(is_near_side);
-        }
-        if top >= self.body.end {
-            let center = (top + bottom) as f32 / 2.0;
-            return bottom < STRIP_HEIGHT
-                && center - self.body.end as f32 <= MAX_DESCENT * self.body_height();
-        }
-        let center = (top + bottom) as f32 / 2.0;
-        top > 0 && self.body.start as f32 - center <= MAX_ASCENT * self.body_height()
-    }
-
-    /// Erases the dots or the rule between a dish and its price.
-    fn erase_leaders(&mut self) {
-        let body_height = self.body_height().max(LINE_HEIGHT as f32 / 2.5);
-        let is_thin = |x| {
-            let rows =
-                (VERTICAL_MARGIN..VERTICAL_MARGIN + LINE_HEIGHT).filter(|&y| self.is_ink(x, y));
-            let thickness = rows
-                .minmax()
-                .into_option()
-                .map_or(0, |(top, bottom)| bottom - top);
-            thickness as f32 <= MAX_LEADER_THICKNESS * body_height
-        };
-        let mut leaders = find_runs(0..self.ink.width(), is_thin);
-        leaders.retain(|columns| columns.len() as f32 >= MIN_LEADER_LENGTH * body_height);
-        for columns in leaders {
-            // The thin ends of the adjacent glyphs are kept, up to the first blank column.
-            let is_blank = |x: &u32| !(0..STRIP_HEIGHT).any(|y| self.is_ink(*x, y));
-            let start = columns
-                .clone()
-                .take(LINE_HEIGHT as usize / 3)
-                .find(is_blank)
-                .unwrap_or(columns.start);
-            let end = columns
-                .clone()
-                .rev()
-                .take(LINE_HEIGHT as usize / 3)
-                .find(is_blank)
-                .unwrap_or(columns.end);
-            for (x, y) in (start..end).cartesian_product(0..STRIP_HEIGHT) {
-                self.ink[(x, y)] = Luma([0]);
-            }
-        }
+        text
     }
 }
 
-/// Returns the maximal runs of `indices` that satisfy `predicate`.
-pub fn find_runs(indices: Range<u32>, predicate: impl Fn(u32) -> bool) -> Vec<Range<u32>> {
-    let matches = indices.filter(|&index| predicate(index));
-    join_ranges(matches.map(|index| index..index + 1), 1.0)
-}
-
-/// Joins consecutive `ranges` that are less than `min_gap` apart.
-pub fn join_ranges(ranges: impl IntoIterator<Item = Range<u32>>, min_gap: f32) -> Vec<Range<u32>> {
-    let join = |left: Range<u32>, right: Range<u32>| {
-        if ((right.start - left.end) as f32) < min_gap {
-            Ok(left.start..right.end)
-        } else {
-            Err((left, right))
-        }
+/// Lao beside digits or Han characters is smaller than they are, so its own body is measured.
+fn choose_rendered_rows(text: &GrayImage, rendering: Rendering) -> Range<i32> {
+    let body = find_body_rows(text);
+    let ink_rows = (0..STRIP_HEIGHT).filter(|&y| (0..text.width()).any(|x| is_ink(text, x, y)));
+    let (ink_top, ink_bottom) = ink_rows
+        .minmax()
+        .into_option()
+        .unwrap_or((body.start, body.end));
+    let offset_row = |row: u32, body_heights: f32| {
+        (row as f32 + body_heights * body.len() as f32).round() as i32
     };
-    ranges.into_iter().coalesce(join).collect()
+    let top = offset_row(body.start, -rendering.body_margin)
+        .min(offset_row(ink_top, -rendering.ink_margin));
+    let bottom = offset_row(body.end, rendering.body_margin)
+        .max(offset_row(ink_bottom + 1, rendering.ink_margin));
+    top..bottom
 }
 
 /// Counts stroke edges rather than ink, so that horizontal strokes and rules do not dominate.
@@ -194,67 +194,52 @@ fn find_body_rows(ink: &GrayImage) -> Range<u32> {
         .chunks(ink.width() as usize)
         .map(sum_edges)
         .collect_vec();
-    let line_rows = VERTICAL_MARGIN..VERTICAL_MARGIN + LINE_HEIGHT;
-    let typical = calculate_quantile(line_rows.clone().map(|y| profile[y as usize]), 0.75);
-    let runs = find_runs(line_rows, |y| {
+    let typical = calculate_quantile(LINE_ROWS.map(|y| profile[y as usize]), 0.75);
+    let runs = find_runs(LINE_ROWS, |y| {
         profile[y as usize] > BODY_ROW_DENSITY * typical
     });
     let longest = runs.into_iter().max_by_key(Range::len);
-    let default_rows = VERTICAL_MARGIN + LINE_HEIGHT / 4..VERTICAL_MARGIN + LINE_HEIGHT * 3 / 4;
     longest
-        .filter(|rows| rows.end - rows.start >= MIN_BODY_HEIGHT)
-        .unwrap_or(default_rows)
-}
-
-/// Returns a line with solid rectangles, each given as columns and rows.
-#[cfg(test)]
-pub fn draw_line(rectangles: impl IntoIterator<Item = (Range<u32>, Range<u32>)>) -> LineImage {
-    let mut ink = GrayImage::new(480, STRIP_HEIGHT);
-    for (columns, rows) in rectangles {
-        for pixel in columns.cartesian_product(rows) {
-            ink[pixel] = Luma([255]);
-        }
-    }
-    LineImage::new(ink)
+        .filter(|rows| rows.len() >= MIN_BODY_HEIGHT)
+        .unwrap_or(MIDDLE_ROWS)
 }
 
 #[cfg(test)]
 mod tests {
     use super::*;
+    use crate::ocr::geometry::create_level_box;
+    use crate::ocr::ink::draw_ink;
 
-    fn draw_letters_with(extras: impl IntoIterator<Item = (Range<u32>, Range<u32>)>) -> LineImage {
-        let letters = [20, 40, 60, 80, 400, 420].map(|x| (x..x + 14, 34..54));
-        draw_line(letters.into_iter().chain(extras))
+    const RENDERING: Rendering = Rendering {
+        body_margin: 0.5,
+        ink_margin: 0.2,
+        width_correction: 0.0,
+    };
+
+    fn draw_word_with_mark() -> GrayImage {
+        let letters = [20, 40, 60, 80].map(|x| (x..x + 14, 44..64));
+        draw_ink(letters.into_iter().chain([(20..34, 30..40)]))
     }
 
     #[test]
     fn excludes_marks_from_the_body() {
-        assert_eq!(draw_letters_with([(20..34, 22..30)]).body, 34..54);
+        assert_eq!(find_body_rows(&draw_word_with_mark()), 44..64);
     }
 
     #[test]
-    fn keeps_a_tone_mark_above_a_vowel() {
-        assert!(draw_letters_with([(20..34, 24..31), (26..29, 14..21)]).is_ink(27, 16));
+    fn renders_a_margin_around_both_the_marks_and_the_body() {
+        assert_eq!(
+            choose_rendered_rows(&draw_word_with_mark(), RENDERING),
+            26..74
+        );
     }
 
     #[test]
-    fn erases_the_letters_of_the_next_line() {
-        assert!(!draw_letters_with([(20..34, 70..88)]).is_ink(25, 75));
-    }
-
-    #[test]
-    fn erases_the_frame_of_a_sign() {
-        assert!(!draw_letters_with([(450..454, 0..STRIP_HEIGHT)]).is_ink(451, 40));
-    }
-
-    #[test]
-    fn erases_dot_leaders() {
-        let dots = (100..390).step_by(10).map(|x| (x..x + 4, 50..54));
-        assert_eq!(draw_letters_with(dots).find_glyph_columns().len(), 6);
-    }
-
-    #[test]
-    fn keeps_a_decimal_point() {
-        assert!(draw_letters_with([(415..419, 50..54)]).is_ink(416, 52));
+    fn finds_no_glyph_on_a_blank_surface() {
+        let line = LineImage::crop(
+            &RgbImage::new(50, 50),
+            create_level_box(-20.0, 0.0, 200.0, 30.0),
+        );
+        assert!(line.find_glyph_columns().is_empty());
     }
 }

@@ -2,48 +2,61 @@
 
 use anyhow::Result;
 use image::{GrayImage, RgbImage};
-use itertools::{Itertools, izip};
+use itertools::Itertools;
 
-use super::arbitration::{ScoredText, choose_reading, may_be_thai, score_pp_ocr};
+use super::arbitration::ScoredText;
 use super::cleanup::clean_text;
-use super::detection::Detection;
+use super::first_pass::{SplitLine, read_alone};
 use super::geometry::TextBox;
-use super::ink::extract_ink;
-use super::lao::{LaoLanguageModel, LaoReading, correct_readings};
-use super::line_image::{LineImage, Rendering};
+use super::lao::{LaoLanguageModel, correct_readings};
+use super::line_image::Rendering;
 use super::model::map_in_parallel;
+use super::numbers::{find_confident_numbers, find_numbers, replace_numbers};
 use super::recognition::Recognizer;
-use super::rectification::{HORIZONTAL_MARGIN, crop_strip, estimate_skew, remove_margins};
-use super::splitting::{Segment, split_line};
-use super::symbol::Symbol;
+use super::segment::Segment;
+use super::splitting::split_words;
 use super::tesseract::{LAO_MODEL_FILE, THAI_MODEL_FILE, Tesseract};
 use super::{TextBlock, UNREADABLE_MARK};
+use crate::text::script::is_lao;
 
-fn renderings() -> Vec<Rendering> {
-    vec![
-        Rendering {
-            ascent: 1.2,
-            descent: 1.1,
-            horizontal_stretch: 1.0,
-        },
-        Rendering {
-            ascent: 1.3,
-            descent: 0.9,
-            horizontal_stretch: 1.15,
-        },
-    ]
-}
-/// A line whose ends differ by more strip pixels than this is cut out again.
-const MAX_SKEW_OFFSET: f32 = 2.0;
-/// An unread segment counts as text if it has this many glyphs and this detection score.
-const MIN_UNREADABLE_GLYPH_COUNT: usize = 4;
-const MIN_UNREADABLE_DETECTION_SCORE: f32 = 0.85;
+/// The most accurate first. A photo with much Lao gets only the first ones.
+const RENDERINGS: [Rendering; 3] = [
+    Rendering {
+        body_margin: 1.1,
+        ink_margin: 0.3,
+        width_correction: 0.5,
+    },
+    Rendering {
+        body_margin: 0.0,
+        ink_margin: 0.3,
+        width_correction: 0.0,
+    },
+    Rendering {
+        body_margin: 0.0,
+        ink_margin: 0.7,
+        width_correction: 1.0,
+    },
+];
+const THAI_RENDERING: Rendering = Rendering {
+    body_margin: 0.0,
+    ink_margin: 0.3,
+    width_correction: 0.0,
+};
+/// The strip columns that Tesseract may read in one pass, over all renderings.
+const RENDERING_BUDGET: f32 = 9000.0;
+/// An unread segment with fewer strokes is taken for an icon or dirt.
+const MIN_UNREADABLE_STROKE_COUNT: usize = 4;
+/// In body heights.
+const MIN_LAO_WIDTH: f32 = 0.5;
+const MIN_THAI_WIDTH: f32 = 3.0;
 
 pub struct LineReading {
-    /// Its text is empty if the detection was not text.
+    /// Its text is empty if the box was not text.
     pub line: TextBlock,
     /// The score of the segments, weighted by their widths, from 0 to 1.
     pub score: f32,
+    /// See `LineImage::measure_clarity`.
+    pub clarity: f32,
 }
 
 pub struct LineReader<'a> {
@@ -53,139 +66,193 @@ pub struct LineReader<'a> {
     pub language_model: &'a LaoLanguageModel,
 }
 
-struct SplitLine {
-    detection: Detection,
-    image: LineImage,
-    segments: Vec<Segment>,
+/// A segment with its best reading so far.
+struct SegmentReading<'a> {
+    line: &'a SplitLine,
+    segment: &'a Segment,
+    best: ScoredText,
 }
 
-type UncertainSegment<'a> = (&'a LineImage, &'a Segment);
+impl SegmentReading<'_> {
+    fn width(&self) -> f32 {
+        self.segment.columns().len() as f32
+    }
+
+    fn render(&self, rendering: Rendering) -> GrayImage {
+        self.line
+            .image
+            .render_columns(self.segment.columns(), rendering)
+    }
+
+    fn needs_tesseract(&self) -> bool {
+        !self.segment.is_certain() && self.width() >= MIN_LAO_WIDTH * self.line.image.body_height()
+    }
+
+    fn is_certain_lao(&self) -> bool {
+        self.best.is_certain() && self.best.text.contains(is_lao)
+    }
+
+    fn has_number_in_lao(&self) -> bool {
+        self.best.is_text()
+            && self.best.text.contains(is_lao)
+            && !find_numbers(&self.best.text).is_empty()
+    }
+
+    fn may_be_thai(&self) -> bool {
+        !self.segment.is_certain()
+            && !self.best.is_certain()
+            && self.width() >= MIN_THAI_WIDTH * self.line.image.body_height()
+    }
+
+    fn looks_like_text(&self) -> bool {
+        self.line.image.count_strokes(self.segment.columns()) >= MIN_UNREADABLE_STROKE_COUNT
+    }
+}
 
 impl LineReader<'_> {
-    /// Reads each detection in the direction of its box.
-    pub fn read_lines(&self, detections: &[Detection]) -> Result<Vec<LineReading>> {
-        let lines: Vec<_> =
-            map_in_parallel(detections, |detection| self.split_detection(detection))
-                .into_iter()
-                .try_collect()?;
-        let uncertain = lines
-            .iter()
-            .flat_map(|line| line.segments.iter().map(|segment| (&line.image, segment)))
-            .filter(|(_, segment)| !segment.is_certain)
-            .collect_vec();
-        let lao_readings = self.read_lao(&uncertain)?;
-        let thai_readings = self.read_thai(&uncertain, &lao_readings)?;
-        let mut choices = izip!(&uncertain, &lao_readings, &thai_readings)
-            .map(|((_, segment), lao, thai)| choose_reading(segment, lao, thai));
-        let mut read_segment = |segment: &Segment| {
-            if segment.is_certain {
-                Some(score_pp_ocr(segment))
-            } else {
-                choices.next().flatten()
-            }
-        };
+    /// Reads each box in its own direction.
+    pub fn read_lines(&self, boxes: &[TextBox]) -> Result<Vec<LineReading>> {
+        let results = map_in_parallel(boxes, |&text_box| {
+            SplitLine::new(self.image, text_box, self.recognizer)
+        });
+        let lines: Vec<_> = results.into_iter().try_collect()?;
+        let mut readings = lines.iter().map(list_segment_readings).collect_vec();
+        self.read_as_lao(select_segments(
+            &mut readings,
+            SegmentReading::needs_tesseract,
+        ))?;
+        self.read_with_pp_ocr(select_segments(&mut readings, |reading| {
+            reading.line.is_presumed_lao && !reading.best.is_certain()
+        }))?;
+        self.check_numbers(select_segments(
+            &mut readings,
+            SegmentReading::has_number_in_lao,
+        ))?;
+        let without_lao = readings
+            .iter_mut()
+            .filter(|line| !line.iter().any(SegmentReading::is_certain_lao));
+        self.read_as_thai(select_segments(without_lao, SegmentReading::may_be_thai))?;
         Ok(lines
             .iter()
-            .map(|line| assemble_line(line, &mut read_segment))
+            .zip(readings)
+            .map(|(line, segments)| assemble_line(line, &segments))
             .collect())
     }
 
-    fn split_detection(&self, detection: &Detection) -> Result<SplitLine> {
-        let (text_box, strip, ink) = self.crop_level_strip(detection.text_box);
-        let mut symbols = self.recognizer.recognize_line(&remove_margins(&strip))?;
-        for symbol in &mut symbols {
-            symbol.x += HORIZONTAL_MARGIN;
-        }
-        let image = LineImage::new(ink);
-        Ok(SplitLine {
-            detection: Detection {
-                text_box,
-                ..*detection
-            },
-            segments: split_line(&image, &symbols),
-            image,
-        })
-    }
-
-    fn crop_level_strip(&self, mut text_box: TextBox) -> (TextBox, RgbImage, GrayImage) {
-        let mut strip = crop_strip(self.image, &text_box);
-        let mut ink = extract_ink(&strip);
-        let skew = estimate_skew(&ink);
-        text_box.angle += skew;
-        if skew.abs() * strip.width() as f32 > MAX_SKEW_OFFSET {
-            strip = crop_strip(self.image, &text_box);
-            ink = extract_ink(&strip);
-        }
-        (text_box, strip, ink)
-    }
-
-    fn read_lao(&self, segments: &[UncertainSegment]) -> Result<Vec<LaoReading>> {
-        let render = |(image, segment): &UncertainSegment| {
-            renderings()
-                .into_iter()
-                .map(|rendering| image.render_columns(&segment.columns(), rendering))
+    fn read_as_lao(&self, segments: Vec<&mut SegmentReading>) -> Result<()> {
+        let total_width: f32 = segments.iter().map(|segment| segment.width()).sum();
+        let rendering_count =
+            ((RENDERING_BUDGET / total_width) as usize).clamp(1, RENDERINGS.len());
+        let images = map_in_parallel(&segments, |segment| {
+            RENDERINGS[..rendering_count]
+                .iter()
+                .map(|&rendering| segment.render(rendering))
                 .collect_vec()
-        };
-        let images = map_in_parallel(segments, render).concat();
-        let readings = self.tesseract.recognize_lines(LAO_MODEL_FILE, &images)?;
-        let groups = readings.chunks(renderings().len()).collect_vec();
-        Ok(map_in_parallel(&groups, |group| {
-            correct_readings(group, self.language_model)
-        }))
-    }
-
-    /// Returns no symbols for the segments that are clearly not Thai.
-    fn read_thai(
-        &self,
-        segments: &[UncertainSegment],
-        lao_readings: &[LaoReading],
-    ) -> Result<Vec<Vec<Symbol>>> {
-        let indices = izip!(segments, lao_readings)
-            .positions(|((_, segment), lao)| may_be_thai(segment, lao))
-            .collect_vec();
-        let render = |&index: &usize| {
-            let (image, segment) = segments[index];
-            image.render_columns(&segment.columns(), renderings()[0])
-        };
+        });
         let readings = self
             .tesseract
-            .recognize_lines(THAI_MODEL_FILE, &map_in_parallel(&indices, render))?;
-        let mut output = vec![Vec::new(); segments.len()];
-        for (index, reading) in indices.into_iter().zip(readings) {
-            output[index] = reading;
+            .recognize_lines(LAO_MODEL_FILE, &images.concat())?;
+        let texts = map_in_parallel(&readings.chunks(rendering_count).collect_vec(), |group| {
+            ScoredText::from_lao(correct_readings(group, self.language_model))
+        });
+        offer_texts(segments, texts);
+        Ok(())
+    }
+
+    fn read_with_pp_ocr(&self, segments: Vec<&mut SegmentReading>) -> Result<()> {
+        let results = map_in_parallel(&segments, |SegmentReading { line, segment, .. }| {
+            read_alone(&line.image, segment, self.recognizer)
+                .map(|word| ScoredText::from_pp_ocr(&word))
+        });
+        offer_texts(segments, results.into_iter().try_collect()?);
+        Ok(())
+    }
+
+    fn check_numbers(&self, segments: Vec<&mut SegmentReading>) -> Result<()> {
+        let results = map_in_parallel(
+            &segments,
+            |SegmentReading {
+                 line,
+                 segment,
+                 best,
+             }| {
+                let mut numbers = Vec::new();
+                for word in split_words(&segment.glyphs, line.image.body_height(), &segment.symbols)
+                {
+                    numbers.extend(find_confident_numbers(
+                        &read_alone(&line.image, &word, self.recognizer)?.symbols,
+                    ));
+                }
+                anyhow::Ok(replace_numbers(&best.text, &numbers))
+            },
+        );
+        for (segment, text) in segments.into_iter().zip(results) {
+            segment.best.text = text?;
         }
-        Ok(output)
+        Ok(())
+    }
+
+    fn read_as_thai(&self, segments: Vec<&mut SegmentReading>) -> Result<()> {
+        let images = map_in_parallel(&segments, |segment| segment.render(THAI_RENDERING));
+        let readings = self.tesseract.recognize_lines(THAI_MODEL_FILE, &images)?;
+        offer_texts(
+            segments,
+            readings
+                .iter()
+                .map(|symbols| ScoredText::from_thai(symbols))
+                .collect(),
+        );
+        Ok(())
     }
 }
 
-fn assemble_line(
-    line: &SplitLine,
-    mut read_segment: impl FnMut(&Segment) -> Option<ScoredText>,
-) -> LineReading {
-    let is_clear = line.detection.score >= MIN_UNREADABLE_DETECTION_SCORE;
-    let total_width: usize = line
-        .segments
-        .iter()
-        .map(|segment| segment.columns().len())
-        .sum();
+fn list_segment_readings(line: &SplitLine) -> Vec<SegmentReading<'_>> {
+    let create_reading = |segment| SegmentReading {
+        line,
+        segment,
+        best: ScoredText::from_pp_ocr(segment),
+    };
+    line.segments.iter().map(create_reading).collect()
+}
+
+fn select_segments<'a, 'line>(
+    lines: impl IntoIterator<Item = &'a mut Vec<SegmentReading<'line>>>,
+    predicate: impl Fn(&SegmentReading<'line>) -> bool,
+) -> Vec<&'a mut SegmentReading<'line>> {
+    lines
+        .into_iter()
+        .flatten()
+        .filter(|segment| predicate(segment))
+        .collect()
+}
+
+fn offer_texts(segments: Vec<&mut SegmentReading>, texts: Vec<ScoredText>) {
+    for (segment, text) in segments.into_iter().zip(texts) {
+        segment.best.replace_if_better(text);
+    }
+}
+
+fn assemble_line(line: &SplitLine, segments: &[SegmentReading]) -> LineReading {
+    let total_width: f32 = segments.iter().map(SegmentReading::width).sum();
     let mut text = String::new();
     let mut score = 0.0;
-    for segment in &line.segments {
-        if segment.follows_space {
+    for reading in segments {
+        if reading.segment.follows_space {
             text.push(' ');
         }
-        if let Some(reading) = read_segment(segment) {
-            text.push_str(&reading.text);
-            score += reading.score * segment.columns().len() as f32 / total_width as f32;
-        } else if is_clear && segment.glyph_count() >= MIN_UNREADABLE_GLYPH_COUNT {
+        if reading.best.is_text() {
+            text.push_str(&reading.best.text);
+            score += reading.best.score * reading.width() / total_width;
+        } else if reading.looks_like_text() {
             text.push(UNREADABLE_MARK);
         }
     }
     LineReading {
         line: TextBlock {
-            text_box: line.detection.text_box,
+            text_box: line.image.text_box,
             text: clean_text(&text),
         },
         score,
+        clarity: line.clarity,
     }
 }

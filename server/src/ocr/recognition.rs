@@ -1,13 +1,15 @@
 //! Reads Chinese, English and digits with PP-OCR's recogniser.
 
+use std::ops::Range;
 use std::path::Path;
 
 use anyhow::{Context, Result, ensure};
-use image::RgbImage;
+use image::{RgbImage, imageops};
 use itertools::Itertools;
 use rten_tensor::prelude::*;
 
 use super::model::{ImageModel, Normalization};
+use super::rectification::{HORIZONTAL_MARGIN, LINE_HEIGHT, LINE_ROWS, resize_image};
 use super::symbol::Symbol;
 
 pub const MODEL_FILE: &str = "ch_PP-OCRv4_rec_infer.onnx";
@@ -37,8 +39,33 @@ impl Recognizer {
         })
     }
 
-    /// `image` is one level line of height `LINE_HEIGHT`.
-    pub fn recognize_line(&self, image: &RgbImage) -> Result<Vec<Symbol>> {
+    /// Reads the part of the text box that is within `columns`. Positions are those of `strip`.
+    ///
+    /// The image is widened by the factor `stretch` first.
+    pub fn recognize_columns(
+        &self,
+        strip: &RgbImage,
+        columns: Range<u32>,
+        stretch: f32,
+    ) -> Result<Vec<Symbol>> {
+        let left = columns.start.max(HORIZONTAL_MARGIN);
+        let width = columns
+            .end
+            .min(strip.width() - HORIZONTAL_MARGIN)
+            .saturating_sub(left);
+        if (width as usize) < 2 * PIXELS_PER_TIME_STEP {
+            return Ok(Vec::new());
+        }
+        let line = imageops::crop_imm(strip, left, LINE_ROWS.start, width, LINE_HEIGHT).to_image();
+        let input = resize_image(line, (width as f32 * stretch) as u32, LINE_HEIGHT).into_rgb8();
+        let mut symbols = self.recognize_line(&input)?;
+        for symbol in &mut symbols {
+            symbol.x = left + (symbol.x as f32 / stretch) as u32;
+        }
+        Ok(symbols)
+    }
+
+    fn recognize_line(&self, image: &RgbImage) -> Result<Vec<Symbol>> {
         let probabilities = self.model.run::<3>(image)?;
         let class_count = probabilities.size(2);
         ensure!(

@@ -1,28 +1,23 @@
 //! Cuts a text box out of the photo as a level strip of fixed height.
 
+use std::ops::Range;
+
 use image::imageops::FilterType;
-use image::{DynamicImage, GrayImage, RgbImage};
-use imageproc::geometric_transformations::{Border, Interpolation, warp_into_with};
-use itertools::Itertools;
+use image::{DynamicImage, RgbImage};
 
 use super::geometry::{TextBox, Vec2, rotate_vector};
-use super::ink::INK_THRESHOLD;
-use super::statistics::find_best;
 
 /// The height of a text box in its strip, and the input height of both recognisers.
 pub const LINE_HEIGHT: u32 = 48;
 /// The detector's boxes cut off stacked Lao marks, so a strip includes their surroundings.
-pub const VERTICAL_MARGIN: u32 = 20;
+const VERTICAL_MARGIN: u32 = 30;
 pub const HORIZONTAL_MARGIN: u32 = 12;
 pub const STRIP_HEIGHT: u32 = LINE_HEIGHT + 2 * VERTICAL_MARGIN;
+pub const LINE_ROWS: Range<u32> = VERTICAL_MARGIN..VERTICAL_MARGIN + LINE_HEIGHT;
 const MAX_LINE_WIDTH: u32 = 80 * LINE_HEIGHT;
 
-const SKEW_STEP_COUNT: i32 = 14;
-const MAX_SKEW: f32 = 0.2;
-/// The largest vertical offset between the two ends of a line, in strip pixels.
-const MAX_SKEW_OFFSET: f32 = 24.0;
-
-pub fn crop_strip(image: &RgbImage, text_box: &TextBox) -> RgbImage {
+/// `slant` is the shear to remove: the leftward shift of a stroke for each pixel downwards.
+pub fn crop_strip(image: &RgbImage, text_box: &TextBox, slant: f32) -> RgbImage {
     let line_width = ((text_box.aspect_ratio() * LINE_HEIGHT as f32) as u32)
         .clamp(LINE_HEIGHT / 3, MAX_LINE_WIDTH);
     let strip_width = line_width + 2 * HORIZONTAL_MARGIN;
@@ -33,23 +28,10 @@ pub fn crop_strip(image: &RgbImage, text_box: &TextBox) -> RgbImage {
     };
     // Large text is sampled at twice the size and then averaged, to avoid aliasing.
     if region.height > 1.5 * STRIP_HEIGHT as f32 {
-        let oversampled = sample_region(image, &region, 2 * strip_width, 2 * STRIP_HEIGHT);
+        let oversampled = sample_region(image, &region, slant, 2 * strip_width, 2 * STRIP_HEIGHT);
         return resize_image(oversampled, strip_width, STRIP_HEIGHT).into_rgb8();
     }
-    sample_region(image, &region, strip_width, STRIP_HEIGHT)
-}
-
-/// Returns the part of `strip` that the text box covers.
-pub fn remove_margins(strip: &RgbImage) -> RgbImage {
-    let width = strip.width() - 2 * HORIZONTAL_MARGIN;
-    image::imageops::crop_imm(
-        strip,
-        HORIZONTAL_MARGIN,
-        VERTICAL_MARGIN,
-        width,
-        LINE_HEIGHT,
-    )
-    .to_image()
+    sample_region(image, &region, slant, strip_width, STRIP_HEIGHT)
 }
 
 pub fn resize_image(image: impl Into<DynamicImage>, width: u32, height: u32) -> DynamicImage {
@@ -58,66 +40,63 @@ pub fn resize_image(image: impl Into<DynamicImage>, width: u32, height: u32) -> 
         .resize_exact(width, height, FilterType::Triangle)
 }
 
-/// Returns the angle, in radians, along which the rows of `ink` have the sharpest edges.
-pub fn estimate_skew(ink: &GrayImage) -> f32 {
-    let center_x = ink.width() as f32 / 2.0;
-    let pixels = ink
-        .enumerate_pixels()
-        .filter(|(_, _, pixel)| pixel[0] >= INK_THRESHOLD / 2);
-    let samples = pixels
-        .map(|(x, y, pixel)| (x as f32 - center_x, y as f32, f32::from(pixel[0])))
-        .collect_vec();
-    let measure_sharpness = |slope: &f32| {
-        let mut profile = vec![0.0; ink.height() as usize + 2 * MAX_SKEW_OFFSET as usize];
-        for &(x, y, weight) in &samples {
-            let row = y - x * slope + MAX_SKEW_OFFSET;
-            let index = row as usize;
-            let fraction = row - index as f32;
-            profile[index] += weight * (1.0 - fraction);
-            profile[index + 1] += weight * fraction;
-        }
-        profile
-            .windows(4)
-            .map(|rows| (rows[3] - rows[0]).powi(2))
-            .sum()
-    };
-    let step = (MAX_SKEW_OFFSET / ink.width() as f32).min(MAX_SKEW) / SKEW_STEP_COUNT as f32;
-    let indices = (-SKEW_STEP_COUNT..=SKEW_STEP_COUNT).sorted_by_key(|index| index.abs());
-    find_best(indices.map(|index| index as f32 * step), measure_sharpness).map_or(0.0, f32::atan)
-}
-
-fn sample_region(image: &RgbImage, region: &TextBox, width: u32, height: u32) -> RgbImage {
+fn sample_region(
+    image: &RgbImage,
+    region: &TextBox,
+    slant: f32,
+    width: u32,
+    height: u32,
+) -> RgbImage {
     let step_x = rotate_vector(
         Vec2::from_xy(region.width / width as f32, 0.0),
         region.angle,
     );
     let step_y = rotate_vector(
-        Vec2::from_xy(0.0, region.height / height as f32),
+        Vec2::from_xy(-slant, 1.0) * (region.height / height as f32),
         region.angle,
     );
-    let origin = region.corners()[0];
-    let map_to_source = |x, y| {
-        (
-            origin.x + step_x.x * x + step_y.x * y,
-            origin.y + step_x.y * x + step_y.y * y,
-        )
+    let origin = region.center - step_x * (width as f32 / 2.0) - step_y * (height as f32 / 2.0);
+    let mut values = Vec::with_capacity(3 * (width * height) as usize);
+    for y in 0..height {
+        let mut point = origin + step_y * y as f32;
+        for _ in 0..width {
+            values.extend_from_slice(&interpolate_pixel(image, point.x, point.y));
+            point.x += step_x.x;
+            point.y += step_x.y;
+        }
+    }
+    RgbImage::from_vec(width, height, values).expect("there is a value for each channel")
+}
+
+/// Bilinear, in 256ths, with the edge pixels repeated. imageproc's warp takes several times as long.
+fn interpolate_pixel(image: &RgbImage, x: f32, y: f32) -> [u8; 3] {
+    let find_neighbors = |position: f32, size: u32| {
+        let last = size as usize - 1;
+        let fixed = ((position * 256.0) as usize).min(last * 256);
+        (fixed / 256, last.min(fixed / 256 + 1), fixed % 256)
     };
-    let mut output = RgbImage::new(width, height);
-    warp_into_with(
-        image,
-        map_to_source,
-        Interpolation::Bilinear,
-        Border::Replicate,
-        &mut output,
-    );
-    output
+    let (left, right, weight_x) = find_neighbors(x, image.width());
+    let (top, bottom, weight_y) = find_neighbors(y, image.height());
+    let (values, row_length) = (image.as_raw().as_slice(), 3 * image.width() as usize);
+    let blend_columns = |offset: usize| {
+        usize::from(values[offset + 3 * left]) * (256 - weight_x)
+            + usize::from(values[offset + 3 * right]) * weight_x
+    };
+    let blend = |channel: usize| {
+        let [upper, lower] = [
+            blend_columns(top * row_length + channel),
+            blend_columns(bottom * row_length + channel),
+        ];
+        ((upper * (256 - weight_y) + lower * weight_y) >> 16) as u8
+    };
+    [blend(0), blend(1), blend(2)]
 }
 
 #[cfg(test)]
 mod tests {
     use std::f32::consts::PI;
 
-    use image::{Luma, Rgb};
+    use image::Rgb;
 
     use super::*;
     use crate::ocr::geometry::create_level_box;
@@ -127,27 +106,27 @@ mod tests {
         let strip = crop_strip(
             &RgbImage::new(500, 200),
             &create_level_box(0.0, 0.0, 400.0, 100.0),
+            0.0,
         );
-        assert_eq!(remove_margins(&strip).dimensions(), (192, 48));
+        assert_eq!(
+            strip.dimensions(),
+            (4 * LINE_HEIGHT + 2 * HORIZONTAL_MARGIN, STRIP_HEIGHT)
+        );
+    }
+
+    #[test]
+    fn interpolates_inside_the_image_and_repeats_its_edge() {
+        let image = RgbImage::from_fn(2, 1, |x, _| Rgb([100 * x as u8; 3]));
+        assert_eq!(
+            [-9.0, 0.25, 9.0].map(|x| interpolate_pixel(&image, x, 5.0)[0]),
+            [0, 25, 100]
+        );
     }
 
     #[test]
     fn turns_an_upside_down_box_upright() {
         let image = RgbImage::from_fn(200, 100, |x, _| Rgb([if x < 100 { 0 } else { 200 }; 3]));
         let text_box = create_level_box(50.0, 30.0, 100.0, 40.0).orient_towards(PI);
-        assert!(crop_strip(&image, &text_box)[(0, 0)][0] > 190);
-    }
-
-    #[test]
-    fn measures_the_slope_of_a_line() {
-        let ink = GrayImage::from_fn(200, STRIP_HEIGHT, |x, y| {
-            Luma([u8::from((30..50).contains(&y.wrapping_sub(x / 20))) * 255])
-        });
-        assert!((estimate_skew(&ink) - 0.05).abs() < 0.01);
-    }
-
-    #[test]
-    fn finds_no_skew_without_ink() {
-        assert_eq!(estimate_skew(&GrayImage::new(200, STRIP_HEIGHT)), 0.0);
+        assert!(crop_strip(&image, &text_box, 0.0)[(0, 0)][0] > 190);
     }
 }

@@ -24,6 +24,17 @@ pub fn calculate_median(values: impl IntoIterator<Item = f32>) -> f32 {
     calculate_quantile(values, 0.5)
 }
 
+/// Returns Pearson's coefficient, or 0 when either variable is constant.
+pub fn calculate_correlation(pairs: &[(f32, f32)]) -> f32 {
+    let mean_x = calculate_mean(pairs.iter().map(|pair| pair.0));
+    let mean_y = calculate_mean(pairs.iter().map(|pair| pair.1));
+    let average = |term: fn(f32, f32) -> f32| {
+        calculate_mean(pairs.iter().map(|(x, y)| term(x - mean_x, y - mean_y)))
+    };
+    let deviation_product = (average(|x, _| x * x) * average(|_, y| y * y)).sqrt();
+    average(|x, y| x * y) / deviation_product.max(f32::EPSILON)
+}
+
 /// Returns the first of the items with the highest score.
 pub fn find_best<T>(
     items: impl IntoIterator<Item = T>,
@@ -47,6 +58,11 @@ mod tests {
     #[test]
     fn median_ignores_an_outlier() {
         assert_eq!(calculate_median([900.0, 1.0, 2.0]), 2.0);
+    }
+
+    #[test]
+    fn correlates_a_decreasing_line_perfectly() {
+        assert_eq!(calculate_correlation(&[(0.0, 9.0), (2.0, 5.0)]), -1.0);
     }
 
     #[test]

@@ -5,7 +5,7 @@ use serde::Serialize;
 use utoipa::ToSchema;
 
 use super::UNREADABLE_MARK;
-use super::layout::is_price;
+use super::layout::split_price;
 use super::script_runs::{Script, ScriptRun, split_script_runs};
 use crate::language::{Direction, Language};
 use crate::translation::{Translation, Translator};
@@ -37,7 +37,7 @@ pub fn translate_block(
     reader_language: Language,
 ) -> BlockTranslation {
     let runs = split_script_runs(text);
-    let (source_language, target_language) = choose_languages(text, &runs, reader_language);
+    let (source_language, target_language) = choose_languages(text, reader_language);
     let mut block = BlockTranslation {
         source_language,
         target_language,
@@ -69,13 +69,12 @@ pub fn translate_block(
     block
 }
 
-fn choose_languages(
-    text: &str,
-    runs: &[ScriptRun],
-    reader_language: Language,
-) -> (SourceLanguage, Language) {
+fn choose_languages(text: &str, reader_language: Language) -> (SourceLanguage, Language) {
+    // The currency of a price says nothing about the language of its dish.
+    let (dish, price) = split_price(text);
+    let runs = split_script_runs(if dish.is_empty() { price } else { dish });
     let has_script = |script| runs.iter().any(|run| run.script == script);
-    let is_unreadable = text.contains(UNREADABLE_MARK) && (runs.is_empty() || is_price(text));
+    let is_unreadable = runs.is_empty() && text.contains(UNREADABLE_MARK);
     let is_only_thai = has_script(Script::Thai) && !has_script(Script::Latin);
     match (
         has_script(Script::Lao),
@@ -115,4 +114,74 @@ fn join_without_repeats(parts: Vec<String>) -> String {
         }
     };
     parts.into_iter().coalesce(drop_repeat).join(" ")
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+    use crate::translation::test_support::get_translator;
+
+    fn translate(text: &str, reader_language: Language) -> (SourceLanguage, String) {
+        let block = translate_block(get_translator(), text, reader_language);
+        (block.source_language, block.target_text)
+    }
+
+    #[test]
+    fn translates_lao_into_chinese_for_any_reader() {
+        assert_eq!(
+            translate("ກາເຟ", Language::Lo),
+            (SourceLanguage::Lo, "咖啡".into())
+        );
+    }
+
+    #[test]
+    fn translates_chinese_into_lao_for_any_reader() {
+        assert_eq!(
+            translate("咖啡", Language::Zh),
+            (SourceLanguage::Zh, "ກາເຟ".into())
+        );
+    }
+
+    #[test]
+    fn translates_english_into_the_reader_language() {
+        assert_eq!(
+            translate("Coffee", Language::Zh),
+            (SourceLanguage::En, "咖啡".into())
+        );
+        assert_eq!(
+            translate("Coffee", Language::Lo),
+            (SourceLanguage::En, "ກາເຟ".into())
+        );
+    }
+
+    #[test]
+    fn names_the_item_of_a_trilingual_line_once() {
+        assert_eq!(
+            translate("ກາເຟ 咖啡 Coffee", Language::Lo),
+            (SourceLanguage::Zh, "ກາເຟ".into())
+        );
+    }
+
+    #[test]
+    fn keeps_a_number_as_it_is() {
+        assert_eq!(translate("020 5555 1234", Language::Zh).1, "020 5555 1234");
+    }
+
+    #[test]
+    fn labels_other_languages_and_unreadable_dishes_as_unsupported() {
+        for text in ["ยินดีต้อนรับ", "ข้าวผัด 25.000 ກີບ", "Ausgang", "…", "… 25.000 ກີບ"]
+        {
+            assert_eq!(
+                translate(text, Language::Zh),
+                (SourceLanguage::Unsupported, String::new()),
+                "{text}"
+            );
+        }
+    }
+
+    #[test]
+    fn reports_unknown_words() {
+        let block = translate_block(get_translator(), "Zorblat coffee", Language::Zh);
+        assert_eq!(block.unknown_words, ["Zorblat"]);
+    }
 }

@@ -14,6 +14,7 @@ mod health;
 mod invalid_requests;
 mod lifecycle;
 mod memory_limit;
+mod photo;
 mod recordings;
 mod support;
 mod teacher_videos;

@@ -13,12 +13,26 @@ use crate::text::script::{is_lao, is_lao_tone_mark};
 const BEAM_WIDTH: usize = 10;
 /// Hypotheses that cost this much more than the best one are dropped.
 const MAX_COST_DIFFERENCE: f32 = 9.0;
-const LANGUAGE_MODEL_WEIGHT: f32 = 0.7;
+const LANGUAGE_MODEL_WEIGHT: f32 = 0.75;
 /// The language model's cost for a typical character. Subtracting it removes the bias to delete.
-const TYPICAL_CHARACTER_COST: f32 = 1.5;
+const TYPICAL_CHARACTER_COST: f32 = 2.2;
 /// The marks that Tesseract overlooks, and the cost of restoring one.
-const LOST_MARKS: [&str; 11] = ["່", "້", "ັ", "ິ", "ີ", "ື", "ົ", "ໍ", "ຸ", "ູ", "ຼ"];
-const LOST_MARK_COST: f32 = 4.5;
+const LOST_MARKS: [(&str, f32); 12] = [
+    ("່", 3.0),
+    ("້", 3.0),
+    ("ໍ", 4.0),
+    ("້ໍ", 4.5),
+    ("ຸ", 4.5),
+    ("ູ", 4.0),
+    ("ັ", 5.5),
+    ("ິ", 5.5),
+    ("ີ", 5.5),
+    ("ື", 5.5),
+    ("ົ", 5.5),
+    ("ຼ", 5.5),
+];
+/// Tesseract reads frames and dirt as these, which Lao text hardly uses.
+const NOISE_CHARACTERS: [char; 10] = ['|', '#', ';', '[', ']', '<', '>', '"', '“', '”'];
 
 #[derive(Debug)]
 pub struct LaoReading {
@@ -113,7 +127,7 @@ fn advance_beam(
         },
     ));
     let with_lost_mark = itertools::iproduct!(extended.iter().take(BEAM_WIDTH / 2), LOST_MARKS)
-        .map(|(hypothesis, mark)| hypothesis.extend(mark, LOST_MARK_COST, model));
+        .map(|(hypothesis, (mark, cost))| hypothesis.extend(mark, cost, model));
     let marked = prune_beam(with_lost_mark.chain(extended.iter().cloned()));
     let ended = marked.iter().map(|hypothesis| hypothesis.end_word(model));
     prune_beam(ended.chain(marked.iter().cloned()))
@@ -136,6 +150,7 @@ fn normalize_symbols(symbols: &[Symbol]) -> Vec<Symbol> {
     let mut output: Vec<Symbol> = Vec::new();
     for &symbol in symbols {
         match (output.as_mut_slice(), symbol.character) {
+            (_, character) if NOISE_CHARACTERS.contains(&character) => continue,
             ([.., last], 'ເ') if last.character == 'ເ' => {
                 last.character = 'ແ';
                 continue;

@@ -10,6 +10,9 @@ use crate::text::script::is_lao;
 
 /// Long enough to span two syllables.
 const CONTEXT_LENGTH: u32 = 6;
+const ALPHABET_SIZE: f32 = 60.0;
+/// Above 1, because photos hold many names and other words that the lexicon lacks.
+const SMOOTHING_WEIGHT: f32 = 2.0;
 /// Stands for the end of a word, and for any character that is not Lao.
 pub const WORD_BOUNDARY: char = ' ';
 
@@ -89,7 +92,6 @@ impl LaoLanguageModel {
 
     /// Returns the negative natural logarithm of the probability of `character` after `context`.
     pub fn calculate_cost(&self, context: Context, character: char) -> f32 {
-        const ALPHABET_SIZE: f32 = 60.0;
         if context == Context::WORD_START && !is_lao(character) {
             return 0.0;
         }
@@ -103,7 +105,7 @@ impl LaoLanguageModel {
                 .get(&suffix.append(character))
                 .copied()
                 .unwrap_or(0);
-            let unseen_weight = successors.distinct as f32 * 2.0;
+            let unseen_weight = successors.distinct as f32 * SMOOTHING_WEIGHT;
             probability = (count as f32 + unseen_weight * probability)
                 / (successors.total as f32 + unseen_weight);
         }

@@ -9,15 +9,15 @@ mod rows;
 #[cfg(test)]
 mod tests;
 
-use std::f32::consts::{FRAC_1_SQRT_2, FRAC_PI_2};
+use std::f32::consts::FRAC_PI_2;
 
 use super::TextBlock;
 use super::orientation::Page;
 use frame::PageFrame;
-pub use price::is_price;
+pub use price::split_price;
 
 pub fn arrange_blocks(page: Page) -> Vec<TextBlock> {
-    let is_horizontal = |line: &TextBlock| (line.text_box.angle - page.angle).cos() > FRAC_1_SQRT_2;
+    let is_horizontal = |line: &TextBlock| line.text_box.is_aligned_with(page.angle);
     let (horizontal, vertical): (Vec<_>, Vec<_>) = page.lines.into_iter().partition(is_horizontal);
     let sum_widths =
         |lines: &[TextBlock]| lines.iter().map(|line| line.text_box.width).sum::<f32>();

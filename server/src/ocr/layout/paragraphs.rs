@@ -5,6 +5,7 @@ use super::region::{Region, measure_overlap};
 use crate::ocr::cleanup::is_chinese_character;
 use crate::ocr::geometry::find_extent;
 use crate::ocr::script_runs::find_main_script;
+use crate::ocr::statistics::calculate_median;
 use crate::text::script::is_lao;
 
 // Distances are in line heights.
@@ -14,7 +15,7 @@ const ALIGNMENT_TOLERANCE: f32 = 1.0;
 /// How far before the right margin a wrapped line can end, because the next word did not fit.
 const MAX_WORD_WIDTH: f32 = 4.0;
 const MAX_WORD_SHARE: f32 = 0.15;
-const MIN_COLUMN_WIDTH: f32 = 7.0;
+const MIN_COLUMN_WIDTH: f32 = 9.0;
 /// A narrower column is running text only if most of its lines reach the margin.
 const WIDE_COLUMN_WIDTH: f32 = 18.0;
 const MAX_HEIGHT_RATIO: f32 = 1.5;
@@ -59,8 +60,7 @@ fn is_next_line(above: &Region, below: &Region) -> bool {
 fn join_wrapped_lines(stack: &[Region]) -> Vec<Region> {
     let column = find_extent(stack.iter().flat_map(|line| [line.x.start, line.x.end]));
     let width = column.end - column.start;
-    let line_height =
-        crate::ocr::statistics::calculate_median(stack.iter().map(|line| line.line_height));
+    let line_height = calculate_median(stack.iter().map(|line| line.line_height));
     let tolerance = (MAX_WORD_WIDTH * line_height).min(MAX_WORD_SHARE * width);
     let is_full = |line: &Region| {
         column.end - line.x.end <= tolerance

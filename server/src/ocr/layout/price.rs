@@ -1,45 +1,13 @@
 //! Recognises the prices of a menu.
 
+use crate::text::script::is_lao;
+
 /// Currencies, and the portions that a price is quoted for.
-const PRICE_WORDS: [&str; 34] = [
-    "ກີບ",
-    "ພັນກີບ",
-    "ພັນ",
-    "ບາດ",
-    "ຢວນ",
-    "ໂດລາ",
-    "ຈານ",
-    "ຖ້ວຍ",
-    "ຈອກ",
-    "ແກ້ວ",
-    "ກິໂລ",
-    "元",
-    "元起",
-    "块",
-    "圆",
-    "万",
-    "基普",
-    "万基普",
-    "老币",
-    "份",
-    "斤",
-    "位",
-    "碗",
-    "杯",
-    "k",
-    "kip",
-    "lak",
-    "baht",
-    "thb",
-    "usd",
-    "rmb",
-    "cny",
-    "yuan",
-    "kg",
-];
+const PRICE_WORDS: &str = "ກີບ ພັນກີບ ພັນ ບາດ ຢວນ ໂດລາ ຈານ ຖ້ວຍ ຈອກ ແກ້ວ ກິໂລ \
+    元 元起 块 圆 万 基普 万基普 老币 份 斤 位 碗 杯 k kip lak baht thb usd rmb cny yuan kg";
 /// More digits make a telephone number.
 const MAX_DIGIT_COUNT: usize = 8;
-/// A word this short beside an amount in thousands is a currency, even if it was misread.
+/// A word this short after an amount in thousands is a currency, even if it was misread.
 const MAX_CURRENCY_LENGTH: usize = 3;
 
 /// Whether `text` holds only amounts, currencies and portions.
@@ -48,12 +16,16 @@ pub fn is_price(text: &str) -> bool {
         .split_once('/')
         .map_or(text, |(amount, _portion)| amount)
         .to_lowercase();
-    let is_price_word = |word: &str| {
-        PRICE_WORDS.contains(&word)
-            || amount.contains("000") && word.chars().count() <= MAX_CURRENCY_LENGTH
+    let follows_thousands = |word: &str| {
+        amount
+            .split_once("000")
+            .is_some_and(|(_, rest)| rest.contains(word))
     };
-    let is_separator =
-        |character: char| !character.is_alphabetic() && !crate::text::script::is_lao(character);
+    let is_price_word = |word: &str| {
+        PRICE_WORDS.split(' ').any(|known| known == word)
+            || follows_thousands(word) && word.chars().count() <= MAX_CURRENCY_LENGTH
+    };
+    let is_separator = |character: char| !character.is_alphabetic() && !is_lao(character);
     let first_number = amount
         .split(' ')
         .find(|word| word.contains(char::is_numeric));
@@ -64,11 +36,20 @@ pub fn is_price(text: &str) -> bool {
             .all(is_price_word)
 }
 
+/// Returns the text before a final price, and that price, which is empty if there is none.
+pub fn split_price(text: &str) -> (&str, &str) {
+    let mut offsets = text
+        .match_indices(|character| matches!(character, '1'..='9'))
+        .map(|(offset, _)| offset);
+    text.split_at(
+        offsets
+            .find(|&offset| is_price(&text[offset..]))
+            .unwrap_or(text.len()),
+    )
+}
+
 pub fn ends_with_price(text: &str) -> bool {
-    let number_starts = text.match_indices(|character| matches!(character, '1'..='9'));
-    number_starts
-        .into_iter()
-        .any(|(offset, _)| is_price(&text[offset..]))
+    !split_price(text).1.is_empty()
 }
 
 fn is_amount(word: &str) -> bool {
@@ -102,7 +83,7 @@ mod tests {
 
     #[test]
     fn rejects_other_text_with_digits() {
-        for text in ["ກີບ", "3.", "020 5555 1234", "7up", "20 ນາທີ", "ເຝີງົວ 25,000"]
+        for text in ["ກີບ", "3.", "020 5555 1234", "7up", "20 ນາທີ", "ເຝີ 25,000"]
         {
             assert!(!is_price(text), "{text}");
         }
@@ -110,7 +91,7 @@ mod tests {
 
     #[test]
     fn finds_a_price_after_a_dish() {
-        assert!(ends_with_price("烤鸡38元"));
+        assert_eq!(split_price("2号烤鸡38元"), ("2号烤鸡", "38元"));
         assert!(!ends_with_price("3号出口"));
     }
 }

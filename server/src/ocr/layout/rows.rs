@@ -2,7 +2,7 @@
 
 use super::price::{ends_with_price, is_price};
 use super::region::{Region, measure_overlap};
-use crate::ocr::statistics::{calculate_median, find_best};
+use crate::ocr::statistics::find_best;
 use crate::text::script::is_han;
 
 // Distances are in line heights.
@@ -28,7 +28,6 @@ pub fn join_rows(lines: Vec<Region>) -> Vec<Region> {
             None => unpaired.push(price),
         }
     }
-    let _ = calculate_median([]);
     rows.extend(unpaired);
     rows
 }
