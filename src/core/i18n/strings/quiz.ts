@@ -56,6 +56,11 @@ export const quiz = {
     en: 'Explore freely: turning a new card is never a mistake.',
     lo: 'ປີ້ນບັດໃໝ່ໄດ້ເລີຍ ບໍ່ນັບວ່າຜິດ',
   },
+  mismatched: {
+    zh: '刚才配错的词：',
+    en: 'Mismatched along the way:',
+    lo: 'ຄຳທີ່ຈັບຄູ່ຜິດ:',
+  },
   missingLetters: {
     zh: '少了：{{letters}}',
     en: 'Missing: {{letters}}',

@@ -51,7 +51,7 @@ export function BoardCardView({
           {isIllustrationName(word.illustration) && (
             <Illustration name={word.illustration} size={38} />
           )}
-          <CardLabel size={16} columnGap={columnGap}>
+          <CardLabel size={word.illustration ? 16 : 20} columnGap={columnGap}>
             {meaning}
           </CardLabel>
         </>

@@ -85,7 +85,7 @@ export function FeedbackPanel({
           )}
         </View>
         {explanation ? (
-          <Text isBold color={tone.content}>
+          <Text size={isSingleColumn ? 15 : 18} isBold color={tone.content}>
             {explanation}
           </Text>
         ) : null}

@@ -11,26 +11,29 @@ import {DISABLED_OPACITY, radius, useIsSingleColumn} from '@ui/theme';
 
 import {formatLetter} from '../logic/spelling';
 
-const USED_COLORS: SurfaceColors = {
-  face: 'surfaceMuted',
-  shadow: 'surfaceMuted',
+export type TileStatus = 'unused' | 'used' | 'missing';
+
+const TILE_COLORS: Record<TileStatus, SurfaceColors> = {
+  unused: CARD_COLORS,
+  used: {face: 'surfaceMuted', shadow: 'surfaceMuted'},
+  missing: {face: 'accentSoft', shadow: 'accentShadow', border: 'accentShadow'},
 };
 
 interface LetterTileProps {
   letter: string;
-  /** Pressing a used tile takes its letter out of the answer. */
-  isUsed: boolean;
+  status: TileStatus;
   isDisabled: boolean;
   onPress: () => void;
 }
 
 export function LetterTile({
   letter,
-  isUsed,
+  status,
   isDisabled,
   onPress,
 }: LetterTileProps): ReactElement {
   const isSingleColumn = useIsSingleColumn();
+  const isUsed = status === 'used';
   return (
     <RaisedPressable
       aria-selected={isUsed}
@@ -38,7 +41,7 @@ export function LetterTile({
       contentStyle={[styles.face, isSingleColumn && styles.narrowFace]}
       disabled={isDisabled}
       onPress={onPress}
-      surfaceColors={isUsed ? USED_COLORS : CARD_COLORS}
+      surfaceColors={TILE_COLORS[status]}
       testID="letter-tile"
     >
       <Text

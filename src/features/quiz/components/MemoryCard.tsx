@@ -83,7 +83,7 @@ export function MemoryCard({
 }
 
 const styles = StyleSheet.create({
-  cell: {flexBasis: '40%', flexGrow: 1},
+  cell: {flexBasis: '40%', flexGrow: 1, minHeight: 116},
   fill: {flexGrow: 1},
   inert: {pointerEvents: 'none'},
 });

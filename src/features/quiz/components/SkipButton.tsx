@@ -11,7 +11,11 @@ interface SkipButtonProps {
 
 export function SkipButton({label, onPress}: SkipButtonProps): ReactElement {
   return (
-    <FlatPressable onPress={onPress} style={styles.button}>
+    <FlatPressable
+      accessibilityLabel={label}
+      onPress={onPress}
+      style={styles.button}
+    >
       <Text isBold color="textMuted" align="center">
         {label}
       </Text>

@@ -1,4 +1,5 @@
 import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 
 import {type Board, type BoardCard, gradeBoard, type Outcome} from './question';
 import type {QuizWord} from './quizWord';
@@ -13,6 +14,7 @@ export function useBoard<State extends Board>(
   words: QuizWord[],
   onAnswer: (outcome: Outcome) => void,
 ): [State, (nextBoard: State, movedCard: BoardCard) => void] {
+  const {t} = useTranslation();
   const {playText} = useQuizAudio();
   const [board, setBoard] = useState(initialBoard);
 
@@ -31,7 +33,11 @@ export function useBoard<State extends Board>(
     const {matchedWordIds, mistakenWordIds} = nextBoard;
     setBoard(nextBoard);
     if (matchedWordIds.length === words.length) {
-      onAnswer(gradeBoard(words, mistakenWordIds));
+      const outcome = gradeBoard(words, mistakenWordIds);
+      onAnswer({
+        ...outcome,
+        explanation: outcome.isCorrect ? undefined : t('quiz.mismatched'),
+      });
     } else if (side === 'lao' || matchedWordIds.includes(word.id)) {
       playText(word);
     }

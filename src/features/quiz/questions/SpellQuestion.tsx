@@ -6,7 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button, Card, Text} from '@ui/components';
 import {spacing} from '@ui/theme';
 
-import {LetterTile} from '../components/LetterTile';
+import {LetterTile, type TileStatus} from '../components/LetterTile';
 import {PromptRow} from '../components/PromptRow';
 import {SpellingField} from '../components/SpellingField';
 import {StepLayout} from '../components/StepLayout';
@@ -46,11 +46,20 @@ export function SpellQuestion({
   const [isHintVisible, setIsHintVisible] = useState(false);
   const [hasUsedHint, setHasUsedHint] = useState(false);
   const spelling = usedIndexes.map(index => tiles[index]).join('');
+  const check = checkSpelling(word.lao, spelling);
   // A known word may be looked at once, and any other word as often as needed.
   const canShowHint =
     !isHintVisible && !(hasUsedHint && word.familiarity === 'known');
   useAutoplay(word);
 
+  const getTileStatus = (letter: string, index: number): TileStatus => {
+    if (usedIndexes.includes(index)) {
+      return 'used';
+    }
+    return outcome && check.missingLetters.includes(letter)
+      ? 'missing'
+      : 'unused';
+  };
   const toggleTile = (index: number): void => {
     setIsHintVisible(false);
     setUsedIndexes(indexes =>
@@ -64,7 +73,6 @@ export function SpellQuestion({
     setHasUsedHint(true);
   };
   const submitSpelling = (): void => {
-    const check = checkSpelling(word.lao, spelling);
     onAnswer({
       ...gradeWord(word, check.isCorrect),
       explanation: check.isCorrect ? undefined : explainMistake(t, check),
@@ -104,7 +112,7 @@ export function SpellQuestion({
           <LetterTile
             key={index}
             letter={letter}
-            isUsed={usedIndexes.includes(index)}
+            status={getTileStatus(letter, index)}
             isDisabled={Boolean(outcome)}
             onPress={() => toggleTile(index)}
           />
