@@ -6,6 +6,8 @@ use std::path::PathBuf;
 use clap::Args;
 
 use crate::audio::DEFAULT_GCIN_VOICE_DIRECTORY;
+use crate::language::Language;
+use crate::speech::{DEFAULT_PHONE_MODEL_DIRECTORY, DictationServer};
 
 // The default directories are relative to `server/` as the working directory.
 #[derive(Clone, Args)]
@@ -49,4 +51,25 @@ pub struct Config {
     /// Speech embedding models
     #[arg(long, env, global = true, default_value = "models/speech")]
     pub speech_model_directory: PathBuf,
+
+    /// The US English acoustic model of PocketSphinx
+    #[arg(long, env, global = true, default_value = DEFAULT_PHONE_MODEL_DIRECTORY)]
+    pub phone_model_directory: PathBuf,
+
+    /// A sherpa-onnx server for free Chinese speech, such as ws://127.0.0.1:6006
+    #[arg(long, env, global = true)]
+    pub dictation_url_zh: Option<DictationServer>,
+
+    /// A sherpa-onnx server for free Lao speech
+    #[arg(long, env, global = true)]
+    pub dictation_url_lo: Option<DictationServer>,
+}
+
+impl Config {
+    pub fn get_dictation_server(&self, language: Language) -> Option<&DictationServer> {
+        match language {
+            Language::Zh => self.dictation_url_zh.as_ref(),
+            Language::Lo => self.dictation_url_lo.as_ref(),
+        }
+    }
 }

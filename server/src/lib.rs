@@ -23,6 +23,7 @@ pub mod server;
 pub mod snapshot;
 pub mod speech;
 pub mod state;
+pub mod statistics;
 #[cfg(test)]
 mod test_support;
 pub mod text;

@@ -15,6 +15,7 @@ use crate::courses::builder::run_course_builder;
 use crate::courses::cleanup::start_cleanup_schedule;
 use crate::routes;
 use crate::snapshot::poll_content;
+use crate::speech::run_template_builder;
 use crate::state::AppState;
 
 /// How long open requests, such as a package download, may delay the shutdown.
@@ -71,6 +72,7 @@ fn spawn_background_tasks(state: &AppState) -> JoinSet<()> {
         state.content_channel.clone(),
     ));
     tasks.spawn(run_course_builder(state.clone()));
+    tasks.spawn(run_template_builder(state.clone()));
     tasks
 }
 

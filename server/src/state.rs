@@ -14,6 +14,7 @@ use crate::engine_health::EngineHealth;
 use crate::job_queue::JobQueue;
 use crate::ocr::OcrService;
 use crate::snapshot::ContentSnapshot;
+use crate::speech::SpeechService;
 
 #[derive(Clone)]
 pub struct AppState {
@@ -29,6 +30,7 @@ pub struct AppState {
     pub audio_queue: JobQueue,
     pub synthesizer: Synthesizer,
     pub recordings: RecordingStore,
+    pub speech: SpeechService,
 }
 
 impl AppState {
@@ -43,6 +45,7 @@ impl AppState {
             audio_queue: JobQueue::default(),
             synthesizer: Synthesizer::new(&config.gcin_voice_directory),
             recordings: RecordingStore::new(&config.media_directory),
+            speech: SpeechService::new(&config),
             config: Arc::new(config),
             pool,
         })

@@ -6,6 +6,7 @@ mod photo;
 #[path = "../../tests/api/support/plain_tesseract.rs"]
 mod plain_tesseract;
 mod pronunciation;
+mod speech;
 mod translation;
 
 use std::path::PathBuf;
@@ -34,6 +35,7 @@ enum Subject {
     Photo,
     Pronunciation,
     Translation,
+    Speech,
 }
 
 #[tokio::main]
@@ -54,6 +56,7 @@ async fn main() -> Result<()> {
             Subject::Photo => photo::run_evaluation(&dataset, &config).await?,
             Subject::Pronunciation => pronunciation::run_evaluation(&dataset)?,
             Subject::Translation => translation::evaluate_translation(&dataset, &config)?,
+            Subject::Speech => speech::evaluate_speech(&dataset, &config).await?,
         }
     }
     Ok(())

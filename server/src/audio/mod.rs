@@ -22,6 +22,7 @@ pub use resampling::resample;
 pub use synthesizer::Synthesizer;
 pub use utterance::Utterance;
 pub use voice::{SpeechRate, Voice, VoiceSettings};
+pub use waveform::{measure_rms, trim_silence};
 
 /// The sample rate of synthesised speech and of every encoded clip, in hertz.
 pub const SAMPLE_RATE: u32 = 22_050;

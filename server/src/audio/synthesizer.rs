@@ -35,6 +35,10 @@ impl Synthesizer {
         }
     }
 
+    pub fn without_gcin_voice() -> Self {
+        Self::new(Path::new(""))
+    }
+
     /// Identifies the voices, for the keys of caches that hold synthesised speech.
     pub fn get_fingerprint(&self) -> String {
         let chinese_source = if self.gcin_directory.is_dir() {

@@ -78,6 +78,17 @@ impl Utterance {
     pub fn is_empty(&self) -> bool {
         self.segments.is_empty()
     }
+
+    /// A pause counts as one syllable, and a Latin word as one for every two letters.
+    pub fn count_syllables(&self) -> usize {
+        let counts = self.segments.iter().map(|segment| match segment {
+            Segment::Lao(syllables) => syllables.len(),
+            Segment::Mandarin(syllables) => syllables.len(),
+            Segment::LatinWord(word) => word.len().div_ceil(2),
+            Segment::Pause(_) => 1,
+        });
+        counts.sum()
+    }
 }
 
 impl Segment {

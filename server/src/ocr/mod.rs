@@ -25,11 +25,11 @@ mod segment;
 mod service;
 mod skew;
 mod splitting;
-mod statistics;
 mod symbol;
 mod tesseract;
 mod translation;
 
+use crate::statistics;
 pub use decode::{DecodeError, validate_photo};
 pub use engine::OcrEngine;
 pub use geometry::TextBox;

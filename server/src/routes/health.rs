@@ -56,7 +56,7 @@ impl Engines {
 
             photo: state.ocr.health.clone(),
 
-            speech: EngineHealth::from_missing(find_missing_programs(&["ffmpeg"])),
+            speech: state.speech.get_health(),
 
             lessons: state.lesson_health.borrow().clone(),
         }
@@ -108,7 +108,10 @@ async fn get_health(State(state): State<AppState>) -> (StatusCode, Json<HealthRe
         status,
         database,
         engines,
-        dictation_languages: Vec::new(),
+        dictation_languages: [Language::Zh, Language::Lo]
+            .into_iter()
+            .filter(|&language| state.config.get_dictation_server(language).is_some())
+            .collect(),
     };
     (status_code, Json(response))
 }

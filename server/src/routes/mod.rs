@@ -7,7 +7,7 @@ pub mod health;
 mod media;
 mod middleware;
 mod photo;
-pub mod speech;
+mod speech;
 mod translate;
 
 use axum::Router;

@@ -1,7 +1,10 @@
 //! The result of recognising a clip.
 
+use itertools::Itertools;
 use serde::Serialize;
 use utoipa::ToSchema;
+
+const MAX_ALTERNATIVE_COUNT: usize = 3;
 
 #[derive(Debug, Clone, PartialEq, Eq, Serialize, ToSchema)]
 #[schema(as = SpeechResponse)]
@@ -22,4 +25,37 @@ pub enum RecognitionStatus {
     Recognized,
     Uncertain,
     NoSpeech,
+}
+
+impl Recognition {
+    pub const NO_SPEECH: Self = Self {
+        text: String::new(),
+        status: RecognitionStatus::NoSpeech,
+        alternatives: Vec::new(),
+    };
+
+    pub fn from_text(text: String) -> Self {
+        Self {
+            text,
+            status: RecognitionStatus::Recognized,
+            alternatives: Vec::new(),
+        }
+    }
+
+    /// Keeps the first three distinct alternatives.
+    pub fn from_alternatives(alternatives: impl IntoIterator<Item = String>) -> Self {
+        Self {
+            text: String::new(),
+            status: RecognitionStatus::Uncertain,
+            alternatives: alternatives
+                .into_iter()
+                .unique()
+                .take(MAX_ALTERNATIVE_COUNT)
+                .collect(),
+        }
+    }
+
+    pub fn is_recognized(&self) -> bool {
+        self.status == RecognitionStatus::Recognized
+    }
 }

@@ -4,6 +4,7 @@ mod database;
 pub mod database_proxy;
 pub mod media;
 pub mod server_process;
+pub mod speech;
 
 use std::time::{Duration, Instant};
 

@@ -1,0 +1,206 @@
+//! Decides whether the best match is safe to translate without asking the speaker.
+//!
+//! The constants were set on the development split of the evaluation recordings.
+
+use itertools::Itertools;
+
+use super::contrast::{
+    differ_only_by_negation_or_number, list_negation_variants, list_number_variants,
+};
+use super::{Match, Ranking};
+use crate::language::Language;
+use crate::speech::Recognition;
+use crate::statistics::calculate_mean;
+
+/// No correct match was further away than this.
+pub const MAX_DISTANCE: f32 = 0.76;
+
+const RIVAL_COUNT: usize = 10;
+/// Two long sentences can be far ahead of the list and still differ by one tone.
+const MIN_MARGIN: f32 = 0.02;
+/// Also stands for each rival that a short list lacks.
+const MAX_MARGIN: f32 = 0.3;
+/// About one syllable.
+const DEFICIT_WINDOW_FRAMES: usize = 22;
+
+// A logistic regression of whether the best match is correct.
+const INTERCEPT: f32 = -1.6;
+const NEAREST_MARGIN_WEIGHT: f32 = 16.0;
+const MEAN_MARGIN_WEIGHT: f32 = 14.5;
+const DEFICIT_WEIGHT: f32 = -7.5;
+const LOG_SYLLABLE_COUNT_WEIGHT: f32 = 1.6;
+
+const LAO_CONFIDENCE_THRESHOLD: f32 = 0.45;
+/// Mandarin has more words that sound almost the same.
+const CHINESE_CONFIDENCE_THRESHOLD: f32 = 1.65;
+const MIN_ALTERNATIVE_CONFIDENCE: f32 = -4.5;
+/// The thresholds hold for a list of this length. A shorter one has more distant rivals.
+const CALIBRATED_CANDIDATE_COUNT: f32 = 3000.0;
+const SHORT_LIST_WEIGHT: f32 = 0.45;
+
+/// The margin required over a listed text that differs by a negation or a number.
+const MIN_CONTRAST_MARGIN: f32 = 0.08;
+// How much better, in nats, the phones of a variant may fit. An added syllable also absorbs a
+// breath or a gap, so it gains a little even when it was not spoken.
+const MAX_NEGATION_VARIANT_GAIN: f32 = 55.0;
+const MAX_NUMBER_VARIANT_GAIN: f32 = 10.0;
+
+struct Evidence {
+    /// How much further away each of the nearest other meanings is, in ascending order.
+    margins: [f32; RIVAL_COUNT],
+    /// The mean deficit over the syllable that fits worst. It is high when one word differs.
+    worst_deficit: f32,
+    syllable_count: usize,
+}
+
+pub fn decide_recognition(ranking: &Ranking) -> Recognition {
+    let meanings = ranking
+        .matches
+        .iter()
+        .unique_by(|found| &found.entry.meaning)
+        .collect_vec();
+    let Some((best, rivals)) = meanings.split_first() else {
+        return Recognition::from_alternatives([]);
+    };
+    let evidence = Evidence::collect(ranking, best, rivals);
+    if best.distance > MAX_DISTANCE || evidence.calculate_log_odds() < MIN_ALTERNATIVE_CONFIDENCE {
+        return Recognition::from_alternatives([]);
+    }
+    let threshold = calculate_threshold(best.entry.language, ranking.candidate_count);
+    if evidence.is_conclusive(threshold)
+        && !has_close_contrast(best, rivals)
+        && !has_better_variant(ranking, best)
+    {
+        return Recognition::from_text(best.entry.text.clone());
+    }
+    Recognition::from_alternatives(meanings.iter().map(|found| found.entry.text.clone()))
+}
+
+impl Evidence {
+    fn collect(ranking: &Ranking, best: &Match, rivals: &[&Match]) -> Self {
+        let measure_margin = |rival: &&Match| (rival.distance - best.distance).min(MAX_MARGIN);
+        Self {
+            margins: std::array::from_fn(|rank| {
+                rivals.get(rank).map_or(MAX_MARGIN, measure_margin)
+            }),
+            worst_deficit: find_worst_deficit(&ranking.list_frame_deficits(best)),
+            syllable_count: best.entry.utterance.count_syllables(),
+        }
+    }
+
+    fn is_conclusive(&self, threshold: f32) -> bool {
+        self.margins[0] >= MIN_MARGIN && self.calculate_log_odds() > threshold
+    }
+
+    fn calculate_log_odds(&self) -> f32 {
+        INTERCEPT
+            + NEAREST_MARGIN_WEIGHT * self.margins[0]
+            + MEAN_MARGIN_WEIGHT * calculate_mean(self.margins)
+            + DEFICIT_WEIGHT * self.worst_deficit
+            + LOG_SYLLABLE_COUNT_WEIGHT * (self.syllable_count as f32).ln()
+    }
+}
+
+fn find_worst_deficit(deficits: &[f32]) -> f32 {
+    let windows = deficits.windows(DEFICIT_WINDOW_FRAMES.min(deficits.len()));
+    windows
+        .map(|window| calculate_mean(window.iter().copied()))
+        .fold(0.0, f32::max)
+}
+
+fn calculate_threshold(language: Language, candidate_count: usize) -> f32 {
+    let threshold = match language {
+        Language::Zh => CHINESE_CONFIDENCE_THRESHOLD,
+        Language::Lo => LAO_CONFIDENCE_THRESHOLD,
+    };
+    threshold
+        + SHORT_LIST_WEIGHT
+            * (CALIBRATED_CANDIDATE_COUNT / candidate_count as f32)
+                .ln()
+                .max(0.0)
+}
+
+fn has_close_contrast(best: &Match, rivals: &[&Match]) -> bool {
+    rivals
+        .iter()
+        .take_while(|rival| rival.distance - best.distance < MIN_CONTRAST_MARGIN)
+        .any(|rival| {
+            differ_only_by_negation_or_number(
+                best.entry.language,
+                &best.entry.words,
+                &rival.entry.words,
+            )
+        })
+}
+
+/// Catches a negation or a number that the list lacks. Only the phone scorer can test such a text.
+fn has_better_variant(ranking: &Ranking, best: &Match) -> bool {
+    let (language, words) = (best.entry.language, &best.entry.words);
+    let frame_count = best.alignment.frame_costs.len() as f32;
+    let exceeds_gain = |variants: Vec<Vec<String>>, max_gain: f32| {
+        let mut alignments = variants
+            .iter()
+            .filter_map(|words| ranking.phone_scorer.align_words(words));
+        alignments.any(|variant| {
+            (best.alignment.calculate_cost() - variant.calculate_cost()) * frame_count > max_gain
+        })
+    };
+    exceeds_gain(
+        list_negation_variants(language, words),
+        MAX_NEGATION_VARIANT_GAIN,
+    ) || exceeds_gain(
+        list_number_variants(language, words),
+        MAX_NUMBER_VARIANT_GAIN,
+    )
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    const CLEAR_PHRASE: Evidence = Evidence {
+        margins: [0.08; RIVAL_COUNT],
+        worst_deficit: 0.2,
+        syllable_count: 4,
+    };
+
+    fn is_confident(evidence: &Evidence) -> bool {
+        evidence.is_conclusive(LAO_CONFIDENCE_THRESHOLD)
+    }
+
+    #[test]
+    fn a_phrase_well_ahead_of_its_rivals_is_confident() {
+        assert!(is_confident(&CLEAR_PHRASE));
+    }
+
+    #[test]
+    fn a_tie_far_ahead_of_the_other_rivals_is_not_confident() {
+        let mut margins = [MAX_MARGIN; RIVAL_COUNT];
+        margins[0] = 0.01;
+
+        assert!(!is_confident(&Evidence {
+            margins,
+            ..CLEAR_PHRASE
+        }));
+    }
+
+    #[test]
+    fn a_phrase_with_one_mismatched_syllable_is_not_confident() {
+        assert!(!is_confident(&Evidence {
+            worst_deficit: 0.6,
+            ..CLEAR_PHRASE
+        }));
+    }
+
+    #[test]
+    fn a_long_phrase_does_not_dilute_its_worst_syllable() {
+        let deficits = [[0.0; 200].as_slice(), &[0.5; DEFICIT_WINDOW_FRAMES]].concat();
+
+        assert_eq!(find_worst_deficit(&deficits), 0.5);
+    }
+
+    #[test]
+    fn a_partial_list_needs_more_confidence() {
+        assert!(calculate_threshold(Language::Lo, 500) > calculate_threshold(Language::Lo, 4000));
+    }
+}

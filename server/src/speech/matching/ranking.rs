@@ -1,0 +1,187 @@
+//! Ranks candidates by their distance from a stretch of speech.
+
+use std::sync::Arc;
+
+use anyhow::Result;
+use itertools::Itertools;
+use ndarray::{Array2, s};
+
+use super::dtw::Warping;
+use crate::language::Language;
+use crate::speech::VocabularyEntry;
+use crate::speech::phones::{PhoneAlignment, PhoneModel, PhoneScorer};
+use crate::speech::templates::{Candidate, EMBEDDING_STRIDE, Embedder, Template, extract_features};
+use crate::statistics::{calculate_mean, find_best};
+
+/// The first pass, over the whole list, compares every second frame.
+const COARSE_FRAME_STEP: usize = 2;
+const SHORTLIST_LENGTH: usize = 64;
+/// A template is compared only if its length is within these multiples of the query's.
+const MIN_LENGTH_RATIO: f32 = 0.33;
+const MAX_LENGTH_RATIO: f32 = 1.9;
+/// Vocal tracts from a tall man's to a small woman's.
+const WARP_FACTORS: [f32; 3] = [0.96, 1.06, 1.16];
+/// The warp factor is chosen on this many of the best candidates.
+const WARP_TRIAL_COUNT: usize = 5;
+/// Template distance for each nat of phone cost.
+const PHONE_COST_WEIGHT: f32 = 0.04;
+
+/// A stretch of speech, analysed for both scorers.
+pub struct Query<'a> {
+    features: Array2<f32>,
+    phone_scorers: [PhoneScorer<'a>; WARP_FACTORS.len()],
+}
+
+pub struct Ranking<'a> {
+    /// Best first.
+    pub matches: Vec<Match<'a>>,
+    /// The length of the list that `matches` were selected from.
+    pub(super) candidate_count: usize,
+    features: &'a Array2<f32>,
+    pub(super) phone_scorer: &'a PhoneScorer<'a>,
+}
+
+pub struct Match<'a> {
+    pub entry: &'a VocabularyEntry,
+    /// Both scorers combined.
+    pub distance: f32,
+    /// The distance at each 10 ms of the speech.
+    frame_distances: Vec<f32>,
+    pub(super) alignment: PhoneAlignment,
+}
+
+impl<'a> Query<'a> {
+    pub fn new(embedder: &Embedder, phone_model: &'a PhoneModel, samples: &[f32]) -> Result<Self> {
+        Ok(Self {
+            features: extract_features(embedder, samples, 1.0)?,
+            phone_scorers: WARP_FACTORS
+                .map(|factor| PhoneScorer::new(phone_model, samples, factor)),
+        })
+    }
+
+    pub fn rank_candidates(
+        &'a self,
+        language: Language,
+        candidates: &'a [Arc<Candidate>],
+    ) -> Ranking<'a> {
+        let candidates = candidates
+            .iter()
+            .map(Arc::as_ref)
+            .filter(|candidate| candidate.entry.language == language)
+            .collect_vec();
+        let shortlist = self.select_shortlist(&candidates);
+        let mut ranking = Ranking {
+            matches: Vec::new(),
+            candidate_count: candidates.len(),
+            features: &self.features,
+            phone_scorer: self.select_phone_scorer(&shortlist),
+        };
+        ranking.matches = shortlist
+            .into_iter()
+            .filter_map(|candidate| ranking.score_candidate(candidate))
+            .sorted_by(|a, b| a.distance.total_cmp(&b.distance))
+            .collect();
+        ranking
+    }
+
+    fn select_shortlist(&self, candidates: &[&'a Candidate]) -> Vec<&'a Candidate> {
+        let coarse_features = self.features.slice(s![..;COARSE_FRAME_STEP, ..]).to_owned();
+        let measure_distance = |template: &Template| {
+            Warping::new(&template.to_features(COARSE_FRAME_STEP), &coarse_features)
+                .calculate_distance()
+        };
+        let has_similar_length = |template: &Template| {
+            (MIN_LENGTH_RATIO..MAX_LENGTH_RATIO)
+                .contains(&(template.frames.len() as f32 / self.features.nrows() as f32))
+        };
+        candidates
+            .iter()
+            .filter(|candidate| candidate.templates.iter().any(has_similar_length))
+            .map(|candidate| {
+                let distances = candidate
+                    .templates
+                    .iter()
+                    .map(measure_distance)
+                    .collect_vec();
+                (combine_voices(&distances), *candidate)
+            })
+            .sorted_by(|a, b| a.0.total_cmp(&b.0))
+            .take(SHORTLIST_LENGTH)
+            .map(|(_, candidate)| candidate)
+            .collect()
+    }
+
+    fn select_phone_scorer(&self, shortlist: &[&Candidate]) -> &PhoneScorer<'a> {
+        let measure_fit = |scorer: &&PhoneScorer| {
+            let trials = shortlist.iter().take(WARP_TRIAL_COUNT);
+            let alignments =
+                trials.filter_map(|candidate| scorer.align_words(&candidate.entry.words));
+            -calculate_mean(alignments.map(|alignment| alignment.calculate_cost()))
+        };
+        find_best(&self.phone_scorers, measure_fit).expect("WARP_FACTORS is not empty")
+    }
+}
+
+impl<'a> Ranking<'a> {
+    /// Returns `None` when the speech is too short to be `candidate`.
+    pub(super) fn score_candidate(&self, candidate: &'a Candidate) -> Option<Match<'a>> {
+        let alignment = self.phone_scorer.align_words(&candidate.entry.words)?;
+        let warpings = candidate
+            .templates
+            .iter()
+            .map(|template| Warping::new(&template.to_features(1), self.features))
+            .collect_vec();
+        let distances = warpings
+            .iter()
+            .map(Warping::calculate_distance)
+            .collect_vec();
+        Some(Match {
+            entry: &candidate.entry,
+            distance: combine_voices(&distances) + PHONE_COST_WEIGHT * alignment.calculate_cost(),
+            frame_distances: combine_frame_distances(&warpings, &alignment),
+            alignment,
+        })
+    }
+
+    /// Returns, for each 10 ms, how much worse `subject` fits than the match that fits best there.
+    pub(super) fn list_frame_deficits(&self, subject: &Match) -> Vec<f32> {
+        let measure_deficit = |(frame, distance): (usize, &f32)| {
+            self.matches
+                .iter()
+                .map(|other| distance - other.frame_distances[frame])
+                .fold(0.0, f32::max)
+        };
+        subject
+            .frame_distances
+            .iter()
+            .enumerate()
+            .map(measure_deficit)
+            .collect()
+    }
+}
+
+fn combine_frame_distances(warpings: &[Warping], alignment: &PhoneAlignment) -> Vec<f32> {
+    let distances_by_voice = warpings
+        .iter()
+        .map(Warping::list_query_distances)
+        .collect_vec();
+    let combine = |(frame, phone_cost): (usize, &f32)| {
+        let nearest_index = (frame + EMBEDDING_STRIDE / 2) / EMBEDDING_STRIDE;
+        let distances = distances_by_voice
+            .iter()
+            .map(|distances| distances[nearest_index.min(distances.len() - 1)]);
+        calculate_mean(distances) + PHONE_COST_WEIGHT * phone_cost
+    };
+    alignment
+        .frame_costs
+        .iter()
+        .enumerate()
+        .map(combine)
+        .collect()
+}
+
+/// The voice nearest to the speaker counts most, and the others average out its quirks.
+fn combine_voices(distances: &[f32]) -> f32 {
+    let minimum = distances.iter().copied().fold(f32::INFINITY, f32::min);
+    minimum.midpoint(calculate_mean(distances.iter().copied()))
+}

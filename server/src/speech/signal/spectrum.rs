@@ -1,0 +1,65 @@
+//! The short-time Fourier transform.
+
+use std::f32::consts::TAU;
+
+use ndarray::Array2;
+use realfft::RealFftPlanner;
+
+use super::HOP_LENGTH;
+
+pub fn create_hann_window(length: usize) -> Vec<f32> {
+    create_cosine_window(length, 0.5)
+}
+
+pub fn create_hamming_window(length: usize) -> Vec<f32> {
+    create_cosine_window(length, 0.54)
+}
+
+/// Returns one row of `fft_length / 2 + 1` bins for each frame. Frame `i` is centred on sample
+/// `i * HOP_LENGTH`.
+pub fn compute_power_spectrogram(
+    samples: &[f32],
+    window: &[f32],
+    fft_length: usize,
+) -> Array2<f32> {
+    let padding = vec![0.0; window.len() / 2];
+    let padded = [&padding, samples, &padding].concat();
+    let fft = RealFftPlanner::new().plan_fft_forward(fft_length);
+    let mut spectrum = fft.make_output_vec();
+    let mut powers = Vec::new();
+    for frame in padded.windows(window.len()).step_by(HOP_LENGTH) {
+        let mut input: Vec<f32> = frame
+            .iter()
+            .zip(window)
+            .map(|(sample, weight)| sample * weight)
+            .collect();
+        input.resize(fft_length, 0.0);
+        fft.process(&mut input, &mut spectrum)
+            .expect("the buffers have the planned lengths");
+        powers.extend(spectrum.iter().map(|bin| bin.norm_sqr()));
+    }
+    Array2::from_shape_vec((powers.len() / spectrum.len(), spectrum.len()), powers)
+        .expect("every frame has the same number of bins")
+}
+
+fn create_cosine_window(length: usize, mean: f32) -> Vec<f32> {
+    let angles = (0..length).map(|index| TAU * index as f32 / (length - 1) as f32);
+    angles
+        .map(|angle| mean - (1.0 - mean) * angle.cos())
+        .collect()
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+    use crate::speech::signal::test_signals::create_vowel;
+    use crate::statistics::find_best;
+
+    #[test]
+    fn the_strongest_bin_is_at_the_fundamental() {
+        let spectrogram =
+            compute_power_spectrogram(&create_vowel(0.1, 500.0), &create_hann_window(512), 512);
+
+        assert_eq!(find_best(0..257, |&bin| spectrogram[[5, bin]]), Some(16));
+    }
+}
