@@ -27,6 +27,7 @@ import {getDirectionFrom} from '@core/text';
 import {BlockBadge} from './BlockBadge';
 
 const BADGE_DIAMETER = 26;
+const MAX_BOLD_LENGTH = 60;
 
 /** Translate takes only Chinese and Lao, so a block in another language opens with its translation. */
 function selectEditableText({
@@ -46,7 +47,10 @@ function BlockTexts({block}: {block: TextBlock}): ReactElement {
   return (
     <View style={useStyles().texts}>
       {targetText ? (
-        <Text variant="subheading" testID="block-target">
+        <Text
+          variant={targetText.length > MAX_BOLD_LENGTH ? 'body' : 'subheading'}
+          testID="block-target"
+        >
           {targetText}
         </Text>
       ) : (
