@@ -25,6 +25,7 @@ const NARROW_STRETCH: f32 = 0.7;
 const RUNNING_TEXT_WIDTH: u32 = 16 * LINE_HEIGHT;
 const MIN_SAMPLE_CONFIDENCE: f32 = 0.85;
 const MIN_SAMPLE_LETTER_COUNT: usize = 3;
+const MIN_SAMPLE_HAN_COUNT: usize = 2;
 
 pub struct SplitLine {
     /// See `LineImage::measure_clarity`.
@@ -108,5 +109,10 @@ fn is_sample_readable(image: &LineImage, start: u32, recognizer: &Recognizer) ->
         .get(1..symbols.len().saturating_sub(1))
         .unwrap_or_default();
     let has_letters = count_symbols(&symbols, char::is_alphabetic) >= MIN_SAMPLE_LETTER_COUNT;
-    Ok(has_letters && calculate_confidence(inner) >= MIN_SAMPLE_CONFIDENCE)
+    let han_count = symbols
+        .iter()
+        .filter(|symbol| is_han(symbol.character) && symbol.probability >= MIN_SAMPLE_CONFIDENCE)
+        .count();
+    Ok(han_count >= MIN_SAMPLE_HAN_COUNT
+        || has_letters && calculate_confidence(inner) >= MIN_SAMPLE_CONFIDENCE)
 }

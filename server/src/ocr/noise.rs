@@ -14,6 +14,8 @@ const HEIGHT_WITH_MARKS: f32 = 1.6;
 
 /// Print has at least this clarity. Foliage, windows and railings seldom do.
 const CLEAR_LINE_CLARITY: f32 = 0.93;
+/// Blurred Han characters come down to this.
+const PLAUSIBLE_CLARITY: f32 = 0.85;
 /// In pixels. Smaller print is not a clear line.
 const MIN_UNREADABLE_HEIGHT: f32 = 16.0;
 const MIN_UNREADABLE_ASPECT_RATIO: f32 = 1.2;
@@ -42,67 +44,71 @@ pub fn remove_noise(mut readings: Vec<LineReading>) -> Vec<TextBlock> {
     if !readings.iter().any(is_convincing) {
         return Vec::new();
     }
+    let readable = readings.iter().filter(|reading| is_readable(reading));
+    let occupied = readable
+        .map(|reading| include_marks(reading.line.text_box))
+        .collect_vec();
+    let is_row_of_marks = |line: &TextBlock| {
+        occupied
+            .iter()
+            .any(|area| area.contains(line.text_box.center))
+    };
+    readings.retain(|reading| is_readable(reading) || !is_row_of_marks(&reading.line));
     readings.into_iter().map(|reading| reading.line).collect()
 }
 
 fn is_fragment_of(fragment: &TextBox, line: &TextBox) -> bool {
     let line_height = line.height.min(line.width);
-    let mut surroundings = *line;
-    if line.width > line.height {
-        surroundings.height *= HEIGHT_WITH_MARKS;
-    } else {
-        surroundings.width *= HEIGHT_WITH_MARKS;
-    }
     fragment.height.min(fragment.width) < MAX_FRAGMENT_HEIGHT * line_height
         && fragment.height.max(fragment.width) < line_height
-        && surroundings.contains(fragment.center)
+        && include_marks(*line).contains(fragment.center)
 }
 
-fn is_plausible(
-    LineReading {
-        line,
-        score,
-        clarity,
-    }: &LineReading,
-) -> bool {
-    let is_clear = *clarity >= CLEAR_LINE_CLARITY;
-    match get_min_score(&line.text, &PLAUSIBLE_SCORES) {
-        Some(min_score) => *score >= min_score && (is_clear || *score >= MIN_UNCLEAR_LINE_SCORE),
-        None => {
-            is_clear
-                && line.text.contains(UNREADABLE_MARK)
-                && line.text_box.height >= MIN_UNREADABLE_HEIGHT
-                && line.text_box.aspect_ratio() >= MIN_UNREADABLE_ASPECT_RATIO
-        }
+fn include_marks(mut line: TextBox) -> TextBox {
+    if line.width > line.height {
+        line.height *= HEIGHT_WITH_MARKS;
+    } else {
+        line.width *= HEIGHT_WITH_MARKS;
     }
+    line
 }
 
-fn is_convincing(
-    LineReading {
-        line,
-        score,
-        clarity,
-    }: &LineReading,
-) -> bool {
-    match get_min_score(&line.text, &CONVINCING_SCORES) {
-        Some(min_score) => *score >= min_score,
-        None => {
-            *clarity >= CONVINCING_CLARITY
-                && line.text_box.aspect_ratio() >= CONVINCING_ASPECT_RATIO
-        }
+fn is_plausible(reading: &LineReading) -> bool {
+    let TextBlock { text, text_box } = &reading.line;
+    if is_readable(reading) {
+        return has_sufficient_score(reading, &PLAUSIBLE_SCORES, PLAUSIBLE_CLARITY);
     }
+    text.contains(UNREADABLE_MARK)
+        && reading.clarity >= CLEAR_LINE_CLARITY
+        && text_box.height >= MIN_UNREADABLE_HEIGHT
+        && text_box.aspect_ratio() >= MIN_UNREADABLE_ASPECT_RATIO
 }
 
-/// Looks up the number of distinct letters and digits, from 1. A Han character counts twice.
-fn get_min_score(text: &str, scores: &[f32]) -> Option<f32> {
-    let characters = text
+fn is_convincing(reading: &LineReading) -> bool {
+    if is_readable(reading) {
+        return has_sufficient_score(reading, &CONVINCING_SCORES, CLEAR_LINE_CLARITY);
+    }
+    reading.clarity >= CONVINCING_CLARITY
+        && reading.line.text_box.aspect_ratio() >= CONVINCING_ASPECT_RATIO
+}
+
+fn is_readable(reading: &LineReading) -> bool {
+    !reading.line.get_readable_text().is_empty()
+}
+
+/// `min_scores` is for 1, 2, ... distinct letters and digits. A Han character counts twice.
+fn has_sufficient_score(reading: &LineReading, min_scores: &[f32], min_clarity: f32) -> bool {
+    let characters = reading
+        .line
+        .text
         .chars()
         .filter(|character| character.is_alphanumeric())
         .unique();
-    let count = characters
+    let count: usize = characters
         .map(|character| 1 + usize::from(is_han(character)))
         .sum();
-    scores.iter().copied().take(count).next_back()
+    reading.score >= min_scores[count.min(min_scores.len()) - 1]
+        && (reading.clarity >= min_clarity || reading.score >= MIN_UNCLEAR_LINE_SCORE)
 }
 
 #[cfg(test)]

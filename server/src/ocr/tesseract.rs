@@ -20,7 +20,7 @@ use crate::process::run_process;
 pub const PROGRAM: &str = "tesseract";
 pub const LAO_MODEL_FILE: &str = "lao.traineddata";
 pub const THAI_MODEL_FILE: &str = "tha.traineddata";
-const TIMEOUT: Duration = Duration::from_secs(300);
+const TIMEOUT: Duration = Duration::from_secs(60);
 /// Reading this many pixel columns takes about as long as starting a process.
 const MIN_COLUMNS_PER_PROCESS: usize = 5000;
 const RAW_LINE_SEGMENTATION: &str = "13";
@@ -57,7 +57,7 @@ impl Tesseract {
             .div_ceil(MIN_COLUMNS_PER_PROCESS)
             .min(count_cores())
             .min(lines.len());
-        // Round-robin assignment balances the processes, since the lines are sorted by length.
+        // Round-robin assignment balances the processes, since the lines are sorted by size.
         let processes = (0..process_count).map(|index| {
             self.recognize_batch(
                 model_file,

@@ -89,7 +89,7 @@ pub fn list_candidates(votes: &Votes) -> Vec<Candidate> {
         }
     }
     candidates.sort_by(|a, b| b.probability.total_cmp(&a.probability));
-    // The lexicon says nothing about digits, so it neither removes nor introduces one.
+    // The lexicon says nothing about digits, so the readings alone decide on one.
     let is_digit = |candidate: &Candidate| candidate.text.starts_with(char::is_numeric);
     let digit_vote_count = votes
         .iter()

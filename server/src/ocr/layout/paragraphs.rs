@@ -1,12 +1,14 @@
 //! Joins the wrapped lines of a paragraph, and keeps the lines of a list or sign apart.
 
+use std::ops::Range;
+
 use super::price::ends_with_price;
 use super::region::{Region, measure_overlap};
 use crate::ocr::cleanup::is_chinese_character;
 use crate::ocr::geometry::find_extent;
 use crate::ocr::script_runs::find_main_script;
-use crate::ocr::statistics::calculate_median;
-use crate::text::script::is_lao;
+use crate::ocr::statistics::{calculate_mean, calculate_median};
+use crate::text::script::{is_han, is_lao};
 
 // Distances are in line heights.
 const MAX_LINE_GAP: f32 = 1.2;
@@ -14,10 +16,13 @@ const MAX_INDENT: f32 = 3.0;
 const ALIGNMENT_TOLERANCE: f32 = 1.0;
 /// How far before the right margin a wrapped line can end, because the next word did not fit.
 const MAX_WORD_WIDTH: f32 = 4.0;
-const MAX_WORD_SHARE: f32 = 0.15;
 const MIN_COLUMN_WIDTH: f32 = 9.0;
 /// A narrower column is running text only if most of its lines reach the margin.
 const WIDE_COLUMN_WIDTH: f32 = 18.0;
+
+const MIN_FULL_LINE_SHARE: f32 = 0.75;
+/// The most of a narrow column's width that a word can take.
+const MAX_WORD_SHARE: f32 = 0.15;
 const MAX_HEIGHT_RATIO: f32 = 1.5;
 const SENTENCE_ENDS: [char; 10] = ['.', '!', '?', ':', ';', '。', '！', '？', '：', '；'];
 
@@ -57,44 +62,71 @@ fn is_next_line(above: &Region, below: &Region) -> bool {
         && find_main_script(above.text()) == find_main_script(below.text())
 }
 
-fn join_wrapped_lines(stack: &[Region]) -> Vec<Region> {
-    let column = find_extent(stack.iter().flat_map(|line| [line.x.start, line.x.end]));
-    let width = column.end - column.start;
-    let line_height = calculate_median(stack.iter().map(|line| line.line_height));
-    let tolerance = (MAX_WORD_WIDTH * line_height).min(MAX_WORD_SHARE * width);
-    let is_full = |line: &Region| {
-        column.end - line.x.end <= tolerance
-            && line.x.start - column.start <= MAX_INDENT * line_height
-    };
+/// The margins of a stack of lines.
+struct Column {
+    x: Range<f32>,
+    line_height: f32,
+}
 
-    let full_count = stack[..stack.len() - 1]
-        .iter()
-        .filter(|line| is_full(line))
-        .count();
-    let is_mostly_full = full_count >= 2 && 4 * full_count >= 3 * (stack.len() - 1);
-    let is_menu = 2 * stack
+impl Column {
+    fn measure(stack: &[Region]) -> Self {
+        Self {
+            x: find_extent(stack.iter().flat_map(|line| [line.x.start, line.x.end])),
+            line_height: calculate_median(stack.iter().map(|line| line.line_height)),
+        }
+    }
+
+    fn width(&self) -> f32 {
+        self.x.end - self.x.start
+    }
+
+    fn is_filled_by(&self, line: &Region) -> bool {
+        let word_width = (MAX_WORD_WIDTH * self.line_height).min(MAX_WORD_SHARE * self.width());
+        self.x.end - line.x.end <= word_width
+            && line.x.start - self.x.start <= MAX_INDENT * self.line_height
+    }
+
+    fn holds_running_text(&self, stack: &[Region]) -> bool {
+        let wrapped_lines = &stack[..stack.len() - 1];
+        let full_share = calculate_mean(
+            wrapped_lines
+                .iter()
+                .map(|line| f32::from(self.is_filled_by(line))),
+        );
+        let is_mostly_full = wrapped_lines.len() >= 2 && full_share >= MIN_FULL_LINE_SHARE;
+        let min_width = if is_mostly_full {
+            MIN_COLUMN_WIDTH
+        } else {
+            WIDE_COLUMN_WIDTH
+        };
+        self.width() >= min_width * self.line_height
+    }
+}
+
+fn join_wrapped_lines(stack: &[Region]) -> Vec<Region> {
+    let price_count = stack
         .iter()
         .filter(|line| ends_with_price(line.text()))
-        .count()
-        >= stack.len();
-    let min_width = if is_mostly_full {
-        MIN_COLUMN_WIDTH
-    } else {
-        WIDE_COLUMN_WIDTH
-    };
-    let is_running_text = width >= min_width * line_height;
-
+        .count();
+    let is_menu = 2 * price_count >= stack.len();
+    if is_menu {
+        return stack.to_vec();
+    }
+    let column = Column::measure(stack);
+    let is_running_text = column.holds_running_text(stack);
     let is_wrapped = |above: &Region, below: &Region| {
-        !is_menu
-            && !starts_paragraph(above, below)
-            && (is_running_text && is_full(above) || continues_sentence(above.text(), below.text()))
+        let reaches_margin = is_running_text && column.is_filled_by(above);
+        !starts_paragraph(above, below)
+            && (reaches_margin || continues_sentence(above.text(), below.text()))
     };
     stack.chunk_by(is_wrapped).map(join_lines).collect()
 }
 
 fn starts_paragraph(above: &Region, below: &Region) -> bool {
-    let is_indented = below.x.start - above.x.start > ALIGNMENT_TOLERANCE * above.line_height
-        && below.x.end > above.x.end - ALIGNMENT_TOLERANCE * above.line_height
+    let tolerance = ALIGNMENT_TOLERANCE * above.line_height;
+    // A centred line is shorter at both ends, and the lines of a list item hang under its number.
+    let is_indented = below.x.start > above.x.start + tolerance
+        && below.x.end > above.x.end - tolerance
         && !starts_list_item(above.text());
     above.text().ends_with(SENTENCE_ENDS) || starts_list_item(below.text()) || is_indented
 }
@@ -108,7 +140,10 @@ fn starts_list_item(text: &str) -> bool {
 }
 
 fn continues_sentence(above: &str, below: &str) -> bool {
-    above.ends_with([',', '，', '、'])
+    // Widely spaced vertical Chinese is detected one character at a time.
+    let is_one_han = |text: &str| text.parse().is_ok_and(is_han);
+    is_one_han(above) && is_one_han(below)
+        || above.ends_with([',', '，', '、'])
         || below.starts_with(|character: char| character.is_ascii_lowercase())
 }
 

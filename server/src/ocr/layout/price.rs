@@ -56,9 +56,8 @@ fn is_amount(word: &str) -> bool {
     let digit_count = word.matches(char::is_numeric).count();
     let is_item_number = digit_count <= 2 && word.ends_with(['.', ')', '、']);
     let has_leading_zero = word.starts_with('0') && word[1..].starts_with(char::is_numeric);
-    digit_count <= MAX_DIGIT_COUNT + word.matches('-').count() * MAX_DIGIT_COUNT
-        && !is_item_number
-        && !has_leading_zero
+    let max_digit_count = MAX_DIGIT_COUNT * word.split('-').count();
+    digit_count <= max_digit_count && !is_item_number && !has_leading_zero
 }
 
 #[cfg(test)]

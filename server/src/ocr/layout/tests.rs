@@ -141,6 +141,14 @@ fn joins_spaced_han_characters() {
 }
 
 #[test]
+fn joins_vertically_spaced_han_characters() {
+    assert_eq!(
+        arrange_level_lines(&[("药", 0, 0, 40), ("店", 0, 80, 40)]),
+        ["药店"]
+    );
+}
+
+#[test]
 fn joins_wrapped_lines_up_to_a_short_one() {
     let lines = [
         ("因道路施", 0, 0, 900),
