@@ -8,7 +8,7 @@ use clap::{Parser, Subcommand};
 
 use crate::audio::recordings::RecordingCommand;
 use crate::config::Config;
-use crate::content::{Content, read_content};
+use crate::content::{Content, read_content, read_examples};
 use crate::courses::teacher_video::VideoImport;
 use crate::db::content::{ImportOutcome, replace_content};
 use crate::server::{Server, listen_for_shutdown_signal};
@@ -66,7 +66,11 @@ impl Cli {
 
 fn check_content(config: &Config) -> Result<()> {
     let content = read_content(&config.content_directory)?;
-    println!("Valid: {}", summarize_content(&content));
+    let example_count = read_examples(&config.content_directory)?.len();
+    println!(
+        "Valid: {}, {example_count} examples",
+        summarize_content(&content)
+    );
     Ok(())
 }
 
@@ -98,7 +102,11 @@ fn export_openapi(path: &Path) -> Result<()> {
 
 fn export_dictionary(config: &Config, path: &Path) -> Result<()> {
     let content = read_content(&config.content_directory)?;
-    write_export(path, &dictionary_export::export_dictionary(&content)?)
+    let examples = read_examples(&config.content_directory)?;
+    write_export(
+        path,
+        &dictionary_export::export_dictionary(&content, examples)?,
+    )
 }
 
 fn export_starter_unit(config: &Config, path: &Path) -> Result<()> {

@@ -14,6 +14,7 @@ use serde::Serialize;
 
 use crate::courses::manifest::CourseManifest;
 pub use model::*;
+pub use phrases::{EXAMPLE_TOPIC, read_examples};
 
 /// Everything that an import stores.
 #[derive(Debug, PartialEq, Serialize)]

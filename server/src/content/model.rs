@@ -145,10 +145,10 @@ pub struct Phrase {
 }
 
 impl Phrase {
-    pub fn new(topic: String, zh: Vec<String>, lao: Vec<String>, en: String) -> Self {
+    pub fn new(topic: &str, zh: Vec<String>, lao: Vec<String>, en: String) -> Self {
         Self {
             id: create_id('p', &[&zh[0], &lao[0]]),
-            topic,
+            topic: topic.to_owned(),
             zh,
             lao,
             en,

@@ -1,4 +1,4 @@
-//! Reads `phrases/TOPIC.tsv`.
+//! Reads `phrases/TOPIC.tsv` and `examples/*.tsv`.
 
 use std::path::Path;
 
@@ -32,6 +32,9 @@ const TOPICS: [&str; 15] = [
     "signs",
 ];
 
+/// The topic of a sentence outside the phrasebook.
+pub const EXAMPLE_TOPIC: &str = "examples";
+
 pub fn read_phrases(directory: &Path) -> Result<Vec<Phrase>> {
     let mut phrases = Vec::new();
     let mut keys = UniqueKeys::default();
@@ -47,6 +50,17 @@ pub fn read_phrases(directory: &Path) -> Result<Vec<Phrase>> {
         })?);
     }
     Ok(phrases)
+}
+
+/// Reads the sentences that only the app's dictionary uses. They are not imported.
+pub fn read_examples(content_directory: &Path) -> Result<Vec<Phrase>> {
+    let mut examples = Vec::new();
+    for path in list_files(&content_directory.join("examples"), "tsv")? {
+        examples.extend(read_table(&path, &COLUMNS, |row| {
+            parse_phrase(row, EXAMPLE_TOPIC)
+        })?);
+    }
+    Ok(examples)
 }
 
 fn parse_topic(path: &Path) -> Result<String> {
@@ -68,5 +82,5 @@ fn parse_phrase(row: &Row, topic: &str) -> Result<Phrase> {
     let zh = parse_wordings(row.get_required("zh")?)?;
     let lao = parse_wordings(&parse_lao_text(row.get_required("lao")?)?)?;
     let en = row.get_required("en")?.to_owned();
-    Ok(Phrase::new(topic.to_owned(), zh, lao, en))
+    Ok(Phrase::new(topic, zh, lao, en))
 }

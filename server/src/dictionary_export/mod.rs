@@ -11,7 +11,7 @@ use jieba_rs::Jieba;
 use serde::Serialize;
 
 use self::examples::ExampleIndex;
-use crate::content::{Classifier, Content, LanguageContent, LexiconEntry, Phrase};
+use crate::content::{Classifier, Content, EXAMPLE_TOPIC, LanguageContent, LexiconEntry, Phrase};
 use crate::courses::manifest::CourseManifest;
 use crate::courses::word::list_syllables;
 use crate::display_phrase::DisplayPhrase;
@@ -63,7 +63,7 @@ type TokenRecord = (String, String, Option<String>);
 struct PhraseRecord<'a> {
     #[serde(flatten)]
     phrase: DisplayPhrase,
-    /// `None` for a course sentence, which serves only as an example and is never matched.
+    /// `None` for a sentence that serves only as an example and is never matched.
     topic: Option<&'a str>,
     zh_keys: Vec<String>,
     lao_keys: Vec<String>,
@@ -74,14 +74,17 @@ struct PhraseRecord<'a> {
 }
 
 /// Returns JSON with one record per line, so that a content change gives a readable diff.
-pub fn export_dictionary(Content { language, courses }: &Content) -> serde_json::Result<String> {
+pub fn export_dictionary(
+    Content { language, courses }: &Content,
+    examples: Vec<Phrase>,
+) -> serde_json::Result<String> {
     let exporter = Exporter {
         content: language,
         translator: Translator::new(language),
     };
     let phrases = (0..language.phrases.len())
         .map(|index| exporter.create_phrase_record(index))
-        .chain(exporter.create_course_sentence_records(courses))
+        .chain(exporter.create_example_records(courses, examples))
         .collect_vec();
     Ok(format!(
         "{{\n\"simplifiedCharacters\":{},\n\"entries\":{},\n\"phrases\":{}\n}}",
@@ -122,24 +125,22 @@ impl<'a> Exporter<'a> {
         }
     }
 
-    fn create_course_sentence_records(&self, courses: &[CourseManifest]) -> Vec<PhraseRecord<'a>> {
+    fn create_example_records(
+        &self,
+        courses: &[CourseManifest],
+        examples: Vec<Phrase>,
+    ) -> Vec<PhraseRecord<'a>> {
         courses
             .iter()
             .flat_map(CourseManifest::list_sentences)
-            .filter(|sentence| {
+            .map(|line| Phrase::new(EXAMPLE_TOPIC, vec![line.zh], vec![line.lao], line.en))
+            .chain(examples)
+            .filter(|phrase| {
                 self.translator
-                    .find_phrase_index(Language::Lo, &sentence.lao)
+                    .find_phrase_index(Language::Lo, &phrase.lao[0])
                     .is_none()
             })
-            .unique_by(|sentence| create_match_key(&sentence.lao))
-            .map(|sentence| {
-                Phrase::new(
-                    String::new(),
-                    vec![sentence.zh],
-                    vec![sentence.lao],
-                    sentence.en,
-                )
-            })
+            .unique_by(|phrase| create_match_key(&phrase.lao[0]))
             .map(|phrase| PhraseRecord {
                 phrase: DisplayPhrase::new(&phrase, &self.translator),
                 topic: None,
@@ -181,7 +182,11 @@ impl<'a> Exporter<'a> {
         let example_index = ExampleIndex::new(sentences, &self.translator);
         let ranked_records = self.content.lexicon.iter().map(|entry| {
             let mut examples = example_index.find_examples(entry);
-            let use_count = examples.len();
+            // Examples are written for rare words, so only the phrasebook shows frequency.
+            let use_count = examples
+                .iter()
+                .filter(|&&index| phrases[index].topic.is_some())
+                .count();
             examples.truncate(MAX_EXAMPLE_COUNT);
             let record = self.create_entry_record(entry, examples);
             (estimate_frequency_band(&jieba, &record, use_count), record)

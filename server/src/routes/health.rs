@@ -53,11 +53,8 @@ impl Engines {
     fn from_state(state: &AppState) -> Self {
         Self {
             audio: EngineHealth::from_missing(find_missing_programs(&audio::REQUIRED_PROGRAMS)),
-
             photo: state.ocr.health.clone(),
-
             speech: state.speech.get_health(),
-
             lessons: state.lesson_health.borrow().clone(),
         }
     }

@@ -30,6 +30,11 @@ fn find_record<'a>(records: &'a Value, zh: &str) -> &'a Value {
         .unwrap()
 }
 
+fn find_first_example<'a>(dictionary: &'a Value, zh: &str) -> &'a Value {
+    let index = &find_record(&dictionary["entries"], zh)["examples"][0];
+    &dictionary["phrases"][index.as_u64().unwrap() as usize]
+}
+
 #[tokio::test]
 async fn the_committed_openapi_document_is_current() {
     let document = run_export(&TestApp::builder(), "export-openapi").await;
@@ -64,24 +69,31 @@ async fn the_dictionary_prefers_the_sense_that_translate_returns() {
 async fn a_dictionary_example_is_a_phrase_that_uses_the_word() {
     let dictionary = export_json(&TestApp::builder(), "export-dictionary").await;
 
-    let index = find_record(&dictionary["entries"], "芒果")["examples"][0]
-        .as_u64()
-        .unwrap();
+    let example = find_first_example(&dictionary, "芒果");
 
-    assert_eq!(dictionary["phrases"][index as usize]["zh"], "芒果多少钱？");
+    assert_eq!(example["zh"], "芒果多少钱？");
 }
 
 #[tokio::test]
 async fn a_course_sentence_is_an_example_outside_the_phrasebook() {
     let dictionary = export_json(&TestApp::builder().with_course(), "export-dictionary").await;
 
-    let index = find_record(&dictionary["entries"], "市场")["examples"][0]
-        .as_u64()
-        .unwrap();
+    let example = find_first_example(&dictionary, "市场");
 
-    let example = &dictionary["phrases"][index as usize];
     assert_eq!(example["zh"], "去市场。");
     assert_eq!(example["topic"], Value::Null);
+}
+
+#[tokio::test]
+async fn an_example_file_adds_sentences_that_are_never_matched() {
+    let examples = "zh\tlao\ten\n我买咖啡。\tຂ້ອຍຊື້ກາເຟ\tI buy coffee.\n";
+    let environment = TestApp::builder().with_content_file("examples/food.tsv", examples);
+
+    let dictionary = export_json(&environment, "export-dictionary").await;
+
+    let example = find_first_example(&dictionary, "咖啡");
+    assert_eq!(example["zh"], "我买咖啡。");
+    assert_eq!(example["zhKeys"], json!([]));
 }
 
 #[tokio::test]

@@ -1,12 +1,17 @@
 //! Oversized input against the real binary, with less memory than accepting the input would take.
 #![cfg(target_os = "linux")]
 
+use champa_server::language::Language;
+use reqwest::multipart::{Form, Part};
 use rustix::process::{Resource, Rlimit, prlimit};
 use tokio::io::{AsyncBufReadExt, AsyncWriteExt, BufReader};
 use tokio::net::TcpStream;
 
-use crate::support::TestApp;
+use crate::photo::create_jpeg_with_declared_size;
+use crate::speech::run_ffmpeg;
 use crate::support::server_process::ServerProcess;
+use crate::support::speech::create_speech_form;
+use crate::support::{TestApp, assert_error};
 
 const MEMORY_LIMIT_BYTES: u64 = 512 << 20;
 const CHUNK_BYTES: usize = 64 << 10;
@@ -76,4 +81,31 @@ async fn an_endless_chunked_body_is_refused() {
             "{path}"
         );
     }
+}
+
+#[tokio::test]
+async fn a_small_file_that_declares_a_huge_image_is_refused() {
+    let app = TestApp::start().await;
+    let server = start_limited_server(&app).await;
+    let image = Part::bytes(create_jpeg_with_declared_size(60_000));
+    let form = Form::new().part("image", image).text("direction", "zh-lo");
+
+    let response = server.post("/photo").multipart(form).send().await.unwrap();
+
+    assert_error(response, 422, "image_too_large").await;
+}
+
+#[tokio::test]
+async fn a_small_file_that_decodes_to_hours_of_audio_is_refused() {
+    let app = TestApp::start().await;
+    let server = start_limited_server(&app).await;
+    let source = ["-f", "lavfi", "-i", "anullsrc=sample_rate=100:cl=mono"];
+    let form = create_speech_form(
+        Language::Lo,
+        run_ffmpeg(&source, "-t 10000", "clip.wav").await,
+    );
+
+    let response = server.post("/speech").multipart(form).send().await.unwrap();
+
+    assert_error(response, 422, "audio_too_long").await;
 }

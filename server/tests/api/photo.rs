@@ -37,6 +37,17 @@ fn encode_image(image: &DynamicImage, format: ImageFormat) -> Vec<u8> {
     bytes.into_inner()
 }
 
+/// Returns a tiny file whose header declares a square of `side_pixels`.
+pub fn create_jpeg_with_declared_size(side_pixels: u16) -> Vec<u8> {
+    let mut jpeg = encode_image(&DynamicImage::new_luma8(8, 8), ImageFormat::Jpeg);
+    let frame_offset = jpeg
+        .windows(2)
+        .position(|marker| marker == [0xFF, 0xC0])
+        .unwrap();
+    jpeg[frame_offset + 5..][..4].copy_from_slice([side_pixels.to_be_bytes(); 2].as_flattened());
+    jpeg
+}
+
 async fn post_photo(app: &TestApp, image: Vec<u8>, direction: &'static str) -> Response {
     let form = Form::new()
         .part("image", Part::bytes(image))
@@ -184,12 +195,7 @@ async fn rejects_an_empty_truncated_or_non_image_upload() {
 
 #[tokio::test]
 async fn rejects_over_25_megapixels_from_the_header() {
-    let mut jpeg = encode_image(&DynamicImage::new_luma8(8, 8), ImageFormat::Jpeg);
-    let frame_offset = jpeg
-        .windows(2)
-        .position(|marker| marker == [0xFF, 0xC0])
-        .unwrap();
-    jpeg[frame_offset + 5..][..4].copy_from_slice([5001_u16.to_be_bytes(); 2].as_flattened());
+    let jpeg = create_jpeg_with_declared_size(5001);
 
     let response = post_photo(&TestApp::start().await, jpeg, "zh-lo").await;
 

@@ -18,7 +18,7 @@ const CHINESE_PHRASE: &str = "厕所在哪里？";
 const UNLISTED_SENTENCE: &str = "ມື້ອື່ນຂ້ອຍຢາກໄປໂຮງຮຽນ";
 
 /// `options` are separated by spaces, and the extension of `file_name` selects the container.
-async fn run_ffmpeg(input: &[&str], options: &str, file_name: &str) -> Vec<u8> {
+pub async fn run_ffmpeg(input: &[&str], options: &str, file_name: &str) -> Vec<u8> {
     let directory = TempDir::new().unwrap();
     let path = directory.path().join(file_name);
     let output = create_ffmpeg_command()
