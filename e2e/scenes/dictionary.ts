@@ -41,6 +41,14 @@ export const DICTIONARY_SCENES: Scene[] = [
   },
   {name: 'dictionary-entry', enterState: openMangoEntry},
   {
+    name: 'dictionary-entry-favourite',
+    async enterState(page, t) {
+      await openMangoEntry(page, t);
+      await pressButton(page, t('favourites.add'));
+      await page.getByText(t('practice.add')).scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'dictionary-topic',
     async enterState(page, t) {
       await openTab(page, t('common.tabDictionary'));

@@ -23,8 +23,8 @@ import {
   INITIAL_BOARD,
   type Question,
 } from '../logic/question';
-import {useLineDrag} from '../logic/useLineDrag';
 import {useBoard} from '../logic/useBoard';
+import {useLineDrag} from '../logic/useLineDrag';
 import type {QuestionProps} from './questionProps';
 
 const COLUMN_GAPS = {regular: 64, narrow: 32};

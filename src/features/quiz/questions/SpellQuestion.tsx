@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {Button, Card, Text} from '@ui/components';
-import {spacing} from '@ui/theme';
+import {spacing, useIsSingleColumn} from '@ui/theme';
 
 import {LetterTile, type TileStatus} from '../components/LetterTile';
 import {PromptRow} from '../components/PromptRow';
@@ -40,6 +40,7 @@ export function SpellQuestion({
   onAnswer,
 }: QuestionProps<'spell'>): ReactElement {
   const {t} = useTranslation();
+  const isSingleColumn = useIsSingleColumn();
   const {word, tiles} = question;
   const meaning = useMeaning(word);
   const [usedIndexes, setUsedIndexes] = useState<number[]>([]);
@@ -94,7 +95,10 @@ export function SpellQuestion({
     >
       <Card style={styles.prompt}>
         <PromptRow text={word} illustration={word.illustration}>
-          <Text variant="heading" testID="spell-prompt">
+          <Text
+            variant={isSingleColumn ? 'subheading' : 'heading'}
+            testID="spell-prompt"
+          >
             {isHintVisible ? word.lao : meaning}
           </Text>
           <Text color="primary" isPhonetic>
