@@ -148,7 +148,7 @@ export const quiz = {
     en: 'Tap the letters in order',
     lo: 'ແຕະຕົວອັກສອນຕາມລຳດັບ',
   },
-  stay: {zh: '继续答题', en: 'Keep playing', lo: 'ຫຼິ້นຕໍ່'},
+  stay: {zh: '继续答题', en: 'Keep playing', lo: 'ຫຼິ້ນຕໍ່'},
   time: {zh: '用时', en: 'Time', lo: 'ເວລາ'},
   traceAccepted: {
     zh: '相似度 {{percent}}%',
