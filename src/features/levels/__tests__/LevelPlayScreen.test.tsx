@@ -11,7 +11,8 @@ import type {QuestionType} from '@core/api';
 import {CANNED_MANIFEST} from '@dev/cannedCourse';
 import {changeAppState} from '@test/appState';
 import {createTestServices} from '@test/createTestServices';
-import {advanceTime, pressControl, renderApp} from '@test/renderApp';
+import {advanceTime} from '@test/renderApp';
+import {renderCourse} from '@test/renderCourse';
 
 const LEVEL_ID = CANNED_MANIFEST.levels[0].id;
 let services: ReturnType<typeof createTestServices>;
@@ -43,9 +44,7 @@ async function openLevel(type: QuestionType) {
     questionTypes: [type],
   }));
   services.api.manifests = [{...CANNED_MANIFEST, levels}];
-  await renderApp(services);
-  await pressControl('Learn', 'tab');
-  await pressElement(screen.getByTestId('course-travel'));
+  await renderCourse(services);
   await pressElement(screen.getByTestId(LEVEL_ID));
   await skipIntroductions();
 }
