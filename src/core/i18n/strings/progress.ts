@@ -55,9 +55,14 @@ export const progress = {
   },
   minutesPerDay: {zh: '每天学多久', en: 'Minutes a day', lo: 'ເວລາຮຽນຕໍ່ມື້'},
   month: {
-    zh: '{{year}}年{{month}}月',
-    en: '{{month}} / {{year}}',
-    lo: 'ເດືອນ {{month}} ປີ {{year}}',
+    zh: '{{year}}年{{month}}',
+    en: '{{month}} {{year}}',
+    lo: '{{month}} {{year}}',
+  },
+  monthNames: {
+    zh: '1月,2月,3月,4月,5月,6月,7月,8月,9月,10月,11月,12月',
+    en: 'January,February,March,April,May,June,July,August,September,October,November,December',
+    lo: 'ມັງກອນ,ກຸມພາ,ມີນາ,ເມສາ,ພຶດສະພາ,ມິຖຸນາ,ກໍລະກົດ,ສິງຫາ,ກັນຍາ,ຕຸລາ,ພະຈິກ,ທັນວາ',
   },
   nextMonth: {zh: '下个月', en: 'Next month', lo: 'ເດືອນໜ້າ'},
   noWeakWords: {
@@ -65,7 +70,6 @@ export const progress = {
     en: 'Words that you miss or mispronounce appear here.',
     lo: 'ຄຳທີ່ຕອບຜິດ ຫຼື ອອກສຽງບໍ່ຖືກຈະຢູ່ບ່ອນນີ້.',
   },
-  openSettings: {zh: '打开设置', en: 'Open Settings', lo: 'ເປີດການຕັ້ງຄ່າ'},
   practice: {zh: '练习', en: 'Practice', lo: 'ຝຶກ'},
   previousMonth: {zh: '上个月', en: 'Previous month', lo: 'ເດືອນກ່ອນ'},
   reminder: {zh: '学习提醒', en: 'Study reminder', lo: 'ເຕືອນໃຫ້ຮຽນ'},

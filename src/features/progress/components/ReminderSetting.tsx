@@ -1,7 +1,6 @@
 import moment from 'moment';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Linking} from 'react-native';
 
 import {ChoiceChips, Notice, Text, TitledCard} from '@ui/components';
 import {useServices} from '@core/services';
@@ -16,7 +15,7 @@ const NO_REMINDER = 'off';
 
 export function ReminderSetting(): ReactElement {
   const {t} = useTranslation();
-  const {push} = useServices();
+  const {permissions, push} = useServices();
   const {goal, changeGoal} = useGoal(state => state);
   const [isRefused, setIsRefused] = useState(false);
   const {reminderTime} = goal;
@@ -63,8 +62,8 @@ export function ReminderSetting(): ReactElement {
         <Notice
           message={t('progress.reminderRefused')}
           action={{
-            label: t('progress.openSettings'),
-            onPress: () => Linking.openSettings(),
+            label: t('permissions.openSettings'),
+            onPress: permissions.openSettings,
           }}
         />
       )}

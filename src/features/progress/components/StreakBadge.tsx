@@ -30,7 +30,7 @@ export function StreakBadge(): ReactElement {
       <View style={styles.badge}>
         <Illustration name="fire" size={20} />
         <Text variant="caption" size={15} isBold>
-          {isSingleColumn ? String(days) : label}
+          {isSingleColumn || days === 0 ? String(days) : label}
         </Text>
       </View>
     </FlatPressable>

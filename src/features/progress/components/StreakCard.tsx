@@ -4,7 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {HeroCard, Icon, Illustration, Text} from '@ui/components';
-import {BORDER_WIDTH, createStyleHook, radius, spacing} from '@ui/theme';
+import {
+  BORDER_WIDTH,
+  createStyleHook,
+  radius,
+  spacing,
+  useIsSingleColumn,
+} from '@ui/theme';
 
 import {isGoalMet, listDates} from '../logic/studyDays';
 import {useStudy} from '../logic/studyStore';
@@ -16,6 +22,7 @@ import {useGoalCaption} from './GoalRing';
 export function StreakCard(): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const isSingleColumn = useIsSingleColumn();
   const today = useToday();
   const days = useStreak().current;
   const caption = useGoalCaption();
@@ -27,7 +34,11 @@ export function StreakCard(): ReactElement {
       <View style={styles.summary}>
         <Illustration name="fire" size={44} />
         <View style={styles.texts}>
-          <Text variant="heading" size={24} color="onHero">
+          <Text
+            variant="heading"
+            size={isSingleColumn ? 18 : 24}
+            color="onHero"
+          >
             {days > 0
               ? t('progress.streak', {days})
               : t('progress.streakStart')}

@@ -52,6 +52,7 @@ export function StudyCalendar(): ReactElement {
   const formatWeekday = useWeekdayFormatter();
   const [monthOffset, setMonthOffset] = useState(0);
   const month = moment(today).startOf('month').add(monthOffset, 'months');
+  const monthName = t('progress.monthNames').split(',')[month.month()];
   const leadingDayCount = month.isoWeekday() - 1;
   const dates = listDates(
     month.clone().startOf('isoWeek'),
@@ -72,7 +73,7 @@ export function StudyCalendar(): ReactElement {
           align="center"
           style={styles.title}
         >
-          {t('progress.month', {year: month.year(), month: month.month() + 1})}
+          {t('progress.month', {year: month.year(), month: monthName})}
         </Text>
         <RoundButton
           icon="chevron-right"
