@@ -7,7 +7,11 @@ import {
   readRecords,
   test,
 } from './support/app';
-import {holdTalkButton, speakText} from './support/microphone';
+import {
+  holdTalkButton,
+  speakText,
+  waitUntilRecognized,
+} from './support/microphone';
 import {waitForEngine} from './support/server';
 
 async function openConversation(page: Page, query = '') {
@@ -51,8 +55,8 @@ for (const {speaker, listener, text, expectedTranslation} of [
   {
     speaker: 'zh',
     listener: 'lo',
-    text: '这个多少钱',
-    expectedTranslation: 'ເທົ່າໃດ',
+    text: '我听不懂',
+    expectedTranslation: 'ບໍ່ເຂົ້າໃຈ',
   },
   {
     speaker: 'lo',
@@ -64,7 +68,7 @@ for (const {speaker, listener, text, expectedTranslation} of [
   test(`${speaker} speech through the microphone shows both texts`, async ({
     page,
   }) => {
-    await waitForEngine(page, 'speech');
+    await waitUntilRecognized(page, speaker, text);
     const halves = await openConversation(page);
     await speakText(
       page,
