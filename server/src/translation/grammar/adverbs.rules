@@ -37,7 +37,9 @@ adv 地 => $1
 
 == lo-zh senses
 (continuation|ຖ້າ|ພໍ|ແລ້ວ|duration ANY*) ກໍ|ກໍ່|ກະ (!ຍັງ&!ໄດ້) => $1=就
+(START !ເຖິງ&!ເຖິງວ່າ&!ເຖິງຈະ&!neg* ACTION !neg*) ກໍ|ກໍ່|ກະ (!ຍັງ&!ໄດ້&!neg) => $1=就   # ຍ່າງສິບນາທີກໍຮອດ
 (wh) ກໍ|ກໍ່|ກະ => $1=都
+(ແມ່ນແຕ່|ບໍ່ວ່າ ANY*) ກໍ|ກໍ່|ກະ => $1=都
 ກັນ => $1=+symbol
 (ຊ່ວຍ|ຮັກ|ເຂົ້າໃຈ|ຊ່ວຍເຫຼືອ) ກັນ => $1=互相+adv+manner
 (v OBJECT*) ກ່ອນ (FINAL|conj|ໄດ້|ຈຶ່ງ) => $1=先+adv+manner                  # ຢຸດກ່ອນ
@@ -64,5 +66,5 @@ adv 地 => $1
 ACTION [ບໍ່?] ຍາກ|ງ່າຍ (FINAL) => $2 $3 $1+closed                          # ຕອບຍາກ
 ACTION ບໍ່ adj (FINAL) => $1 得+symbol $2 $3                              # ຂາຍບໍ່ດີ
 ACTION OBJECT* ເກັ່ງ => $3=很会+aux $1 $2                                 # ລອຍນ້ຳເກັ່ງ
-ACTION&!ເຮັດວຽກ adj&degree&!ດີ&!ຫຼາຍ|ໄວ|ຊ້າ (FINAL) => $1 得+symbol $2      # ມາໄວໆແດ່
+ACTION&!ເຮັດວຽກ&!ເບິ່ງຄື adj&degree&!ດີ&!ຫຼາຍ|ໄວ|ຊ້າ (FINAL) => $1 得+symbol $2      # ມາໄວໆແດ່
 ACTION OBJECT* ບໍ່|ບໍ່ຄ່ອຍ ເກັ່ງ => $2 $1 得 $3 $4=好

@@ -25,7 +25,7 @@ ACTION 好 (了) => $1                                      # 弄好了
 (没|还没|没有) ACTION 好 => @1 $2=ແລ້ວ
 LEXICAL_VERB&!mental&!speech 好 (!吗&!不) => $1 $2=ໃຫ້ດີ+closed+movable   # 戴好安全帽
 LEXICAL_VERB&!要&!去&!来&!在&!mental 上|掉 (!clf&!LOCATION&!vehicle&!来&!去) => $1  # 戴上口罩
-LEXICAL_VERB&!要&!去&!来&!mental 住|着 => @1 $2=ໄວ້
+LEXICAL_VERB&!要&!去&!来&!mental 住|着 => $1 $2=ໄວ້+adj+movable
 v 起来 (degree|adj|不|像) => @1 $2=ແລ້ວ
 v|adj 起来 => @1 $2=ຂຶ້ນ
 v&!是&!要&!mental 成 => @1 $2=ເປັນ
@@ -43,7 +43,7 @@ adj 得 很 => $3 $1                                                      # 热�
 (!v|要|mental) 给 HUMAN NOMINAL&!HUMAN|quantity (FINAL|conj|closed) => ເອົາ+v $3 $1=ໃຫ້+v $2  # 给我一杯水
 
 == zh-lo predicates
-v 好&movable OBJECT+ => $1 $3 $2+adj                                    # 扶好梯子
+v 好&movable|住&movable|着&movable OBJECT+ => $1 $3 $2+adj                                    # 扶好梯子
 v 完 OBJECT+ => $1 $3 $2=ແລ້ວ+closed                                     # 吃完饭
 body&n [PREVERB|degree*] 疼|痛|痒|麻 => $2 $3 $1                        # 肚子很疼
 v&!是&!要&!mental 给 HUMAN NOMINAL&!HUMAN|quantity => $1 $4 $2 $3
@@ -79,6 +79,7 @@ adj ຂຶ້ນ|ລົງ => 变 @1
 v ໄວ້ (prep|LOCATION) => $1 $2=在+v
 (v OBJECT+) ໄວ້ (prep|LOCATION) => $1=在+v
 (v OBJECT*) ໄວ້&!movable (!LOCATION&!NOUN) => $1=+symbol
+ແກ້|ຖອດ|ທຸບ|ຕັດ|ລຶບ|ມ້າງ|ເຊັດ|ຖອກ|ປົດ|ລ້າງ [OBJECT|clf*] ອອກ (FINAL|ກ່ອນ|ໃຫ້|conj) => $1 $3=掉+symbol $2   # ຖອດເສື້ອອອກ
 
 == lo-zh predicates
 [PREVERB*] ເຈັບ|ປວດ|ຄັນ body => $3 $1 $2+adj                              # ເຈັບຂາ

@@ -10,7 +10,7 @@
 还是 (ANY* 吧|好|比较) => $1=+adv
 (NOMINAL|start&!continuation) 还是 (neg|degree|PREDICATE ANY* end&!question) => $1=ຍັງ+adv  # 土还是湿的
 (先 ANY+) 再 => $1=ແລ້ວຈຶ່ງ+conj
-(continuation|了|完|AFTER) 再 (v !num&!一点&!一下) => $1=ແລ້ວຈຶ່ງ+conj     # 先断电，再修机器
+(continuation|了|完|好|AFTER) 再 (v !num&!一点&!一下) => $1=ແລ້ວຈຶ່ງ+conj     # 先断电，再修机器
 然后 再 => $1
 (先 ANY+) 后 (v) => $1=ແລ້ວຈຶ່ງ+conj                                       # 先付款后发货
 一&num (v ANY* 就) => $1=ພໍ+conj
@@ -42,9 +42,13 @@ NOUN 和|与|及|以及|或|或者|、|还是 NOUN (!PREVERB) => @1 $2 $3
 ແລ້ວ ຈຶ່ງ|ຄ່ອຍ|ຈັ່ງ => $2=再+conj
 (v&!ໝົດ OBJECT*) ແລ້ວ&part (v) => $1=后+conj
 (ກ່ອນ) ແລ້ວ (v) => $1=再+conj
+(ກ່ອນ) ຈຶ່ງ|ຄ່ອຍ => $1=再+conj
 ແຮງ|ຍິ່ງ [PREDICATE OBJECT*] ແຮງ|ຍິ່ງ (PREDICATE) => $1=越+adv $2 $3=越+adv  # ແຮງກິນແຮງແຊບ
 ເຊິ່ງ|ຊຶ່ງ => $1=,+conj
 (ຂອບໃຈ) ທີ່ (!PERSONAL) => $1=你+pron   # ຂອບໃຈທີ່ມາ
+ຄິດວ່າ|ນຶກວ່າ|ຫວັງວ່າ|ເຫັນວ່າ|ຄາດວ່າ|ໄດ້ຍິນວ່າ|ກ່າວວ່າ|ໝາຍຄວາມວ່າ|ເບິ່ງຄືວ່າ (!wh) => $1+conj   # A new clause starts after these.
+(adj|ຄາວຽກ|symptom) ຈົນ => $1=得+conj   # ເມື່ອຍຈົນຍ່າງບໍ່ໄດ້
+ແນະນຳ ໃຫ້ (HUMAN v) => $1=建议   # ແນະນຳໃຫ້ຂ້ອຍພັກ
 
 == lo-zh coordination
 NOMINAL ແລະ|ກັບ&conj|ຫຼື NOMINAL (!PREVERB&!v) => @1 $2 $3

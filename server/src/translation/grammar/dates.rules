@@ -81,7 +81,7 @@ clock ແລງ => $2=晚上 @1
 (!num) ເດືອນ num&!wh&!ໜຶ່ງ (!clf|ປີ) => $2 @1=月+time
 ປີ year => $2 @1=年+time
 LAO_PERIOD ໜ້າ|ຕໍ່ໄປ => $2=下+det+movable $1+time
-(!num) LAO_PERIOD ແລ້ວ|ກ່ອນ|ກາຍ|ຜ່ານມາ|ທີ່ຜ່ານມາ ນີ້? => $2=上+det+movable $1+time
+(!num&!ຫຼາຍ) LAO_PERIOD ແລ້ວ|ກ່ອນ|ກາຍ|ຜ່ານມາ|ທີ່ຜ່ານມາ ນີ້? => $2=上+det+movable $1+time
 det&movable ອາທິດ => $1 @2=周+time
 det&movable ເດືອນ => $1 个 @2=月+time
 det&movable time => $1 @2
@@ -95,6 +95,7 @@ time&!clock ໜ້າ => $2=下 @1
 ທຸກ|ທຸກໆ|ແຕ່ລະ ເດືອນ|ອາທິດ|time => $1=每个 @2+time
 ທຸກ|ທຸກໆ|ແຕ່ລະ ມື້|ວັນ|ປີ => $1=每 @2+time
 ປີ ທີ? num&!year&!ໜຶ່ງ&!wh (!clf) => $3 @1=年级+n
+ເວລາເປີດ - ປິດ => $1
 
 == lo-zh times
 clock -|~ clock => @1 $2 $3

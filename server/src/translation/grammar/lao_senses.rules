@@ -35,7 +35,7 @@ SUBJECT_START = start|conj|time|adv&sentence
 ລົມ (ກັບ|ນຳ|ກັນ|ເລື່ອງ) => $1=聊+v+speech
 
 # ເຂົ້າ is "rice" or "enter".
-ເຂົ້າ (LOCATION|ໄປ|ມາ|ໄດ້|ບໍ່ໄດ້) => $1=进+v+motion
+ເຂົ້າ (LOCATION|ປ່າ|body|ໄປ|ມາ|ໄດ້|ບໍ່ໄດ້) => $1=进+v+motion
 (start|HUMAN|motion) ເຂົ້າ (v&!ໝົດ&!neg|abstract|event|organization) => $1=进+v+motion
 (ກິນ|ແຕ່ງ|ຫຸງ|ຕື່ມ|ເອົາ|ຂໍ) ເຂົ້າ => $1=饭+n+food
 (ປູກ|ກ່ຽວ) ເຂົ້າ => $1=水稻+n+plant
@@ -71,6 +71,7 @@ SUBJECT_START = start|conj|time|adv&sentence
 # ຄັນ is a classifier, "if" or "itchy".
 (start|conj|time) ຄັນ (PERSONAL|PREVERB|v) => $1=如果+conj
 (start|HUMAN|ທີ່|PREVERB|body) ຄັນ (body|ໝົດໂຕ|FINAL|ຫຼາຍ|ບໍ່) => $1=痒+adj
+(vehicle) ຄັນ => $1=辆+clf
 
 # ຢູ່ is "at", "stay" or the continuous aspect.
 ຢູ່ => $1=在+v
@@ -95,6 +96,7 @@ SUBJECT_START = start|conj|time|adv&sentence
 ໃສ່ (clothing) => $1=穿
 ໃສ່ (ໝວກ|ໝວກກັນກະທົບ|ໝວກນິລະໄພ|ແວ່ນຕາ|ຖົງມື|ຜ້າປິດປາກ|ຜ້າອັດປາກ|ໜ້າກາກ|ແຫວນ|ໂມງ|ສາຍຄໍ) => $1=戴
 (clothing|ລອງ !NOUN*) ໃສ່ (!NOUN) => $1=穿
+(START food) ໃສ່ (food|animal END) => $1=配
 ຂີ່ => $1=坐+v
 ຂີ່ (ລົດຈັກ|ລົດຖີບ|animal) => $1=骑
 ຂຶ້ນ (vehicle|LOCATION|nature) => $1=上+v
@@ -112,8 +114,9 @@ SUBJECT_START = start|conj|time|adv&sentence
 ຂໍ (NOUN) => $1=要+v
 ຕ້ອງການ (v) => $1=想+aux
 
-# ຊື່ is "name" or "be called".
+# ຊື່ is "name", "be called" or "straight".
 (NOMINAL|ນີ້|start) ຊື່ (ວ່າ|ຫຍັງ|NOUN) => $1=叫+v
+(ໃຫ້|ບໍ່) ຊື່ (FINAL) => $1+adj
 
 # Other words that a neighbour decides
 (ອາກາດ !NOUN*) ເຢັນ => $1=凉快
@@ -161,6 +164,8 @@ SUBJECT_START = start|conj|time|adv&sentence
 ຄຳ (ວ່າ|ນີ້|ນັ້ນ|ໃດ) => $1=词+n
 (ສາຍຄໍ|ແຫວນ|ຕຸ້ມຫູ|ສາຍແຂນ|ຮ້ານ|ລາຄາ|ຊື້|ຂາຍ|ຂຸດ|ແຮ່) ຄຳ => $1=黄金
 ບ້ານ (unknown|name|ໃດ) => $1=村
+(num|ແຕ່ລະ|ທຸກ|ໝົດ|ທົ່ວ) ບ້ານ => $1=村
+ບ້ານ (ນີ້|ນັ້ນ|ໃກ້ຄຽງ) => $1=村
 (ໜັງ|ລະຄອນ|ນິທານ) ເລື່ອງ => $1+clf
 ເກັ່ງ (NOUN) => $1=擅长+v
 ຟ້າວ (v) => $1=赶快+adv
@@ -184,6 +189,19 @@ SUBJECT_START = start|conj|time|adv&sentence
 (start) ອຸ່ນ (NOUN|ໃຫ້) => $1=加热
 (ດີໃຈ|ຍິນດີ ANY*) ຮູ້ => $1=认识
 ຂໍໃຫ້ (!HUMAN) => $1=祝你
+(NOMINAL) ພັດ (PREDICATE|neg) => $1=却+adv
+(food ໃສ່|ກັບ?) ໝູ => $1=猪肉+food
+ຍື່ນ (!document) => $1=递
+ສະແດງ (document) => $1=出示
+(v) ໄປ (ຢ່າງ) => $1=+symbol
+(ຢ່າ ANY*) ເດັດຂາດ => $1=千万+adv+sentence+movable
+(NOMINAL&!LOCATION|det|clf) ຫ້າມ => $1=不能+aux
+(ດິນ|ທີ່ດິນ|ນາ) ຕອນນີ້ => $1=这块+det
+(ທ່ານ|ທ້າວ|ນາງ) ~name (!NOMINAL&!ວ່າ) => $1+name
+(start|ມີ|ແພ້) ຂົນ (animal) => $1+n
+(machine|ກະດິງ ANY*) ດັງ => $1=响+v
+ສະເພາະ (NOMINAL|time) => $1=仅限+v
+(start) ສ່ວນ (NOMINAL) => $1+conj
 ດີໃຈ|ຍິນດີ (ທີ່) => $1=很高兴+adj+merged
 ໄດ້ຮັບ (abstract|event|symptom) => $1=得到
 ໄດ້ຮັບ (ຜົນກະທົບ|ຄວາມເສຍຫາຍ|ບາດເຈັບ) => $1=受到
@@ -195,11 +213,13 @@ SUBJECT_START = start|conj|time|adv&sentence
 ຮັບ (money) => $1=收
 ວາງ (money) => $1=交
 ຈັກ (!~clf&!num&!n&!ໃຜ&!ໜ້ອຍ) => $1=机器+n
+ຈັກ (ໜ່ວຍ ນີ້|ນັ້ນ) => $1=机器+n
 (ລະຫັດ|ລະຫັດຜ່ານ|ມີ|ບໍ່ມີ|ໃຊ້|ສັນຍານ) ໄວໄຟ => $1=无线网
 (ລ້ຽງ|ຊີ້ນ|ຂົນ) ແກະ => $1+n
 (ເລກ|ເບີ) ສູນ => $1+num
-ຕັດ (!ຜົມ&!ຜ້າ&!ເລັບ&!ເຈ້ຍ) => $1=切
+ຕັດ (!ຜົມ&!ຜ້າ&!ເລັບ&!ເຈ້ຍ&!plant) => $1=切
 ຕັດ (money) => $1=扣
+ຕັດ (ນ້ຳ) => $1=停
 (ໄປ|ມາ|ສົ່ງ|ຂົນສົ່ງ|ເດີນທາງ) ທາງ (vehicle) => $1=坐+prep
 ເມືອ (LOCATION) => $1=回
 ໄປ (ທາງນີ້|ທາງນັ້ນ|ທາງໃດ|ທາງອື່ນ|ທາງຊ້າຍ|ທາງຂວາ) => $1=走

@@ -24,8 +24,13 @@ mod tests {
     }
 
     #[test]
+    fn translates_a_prohibition() {
+        assert_equivalent("别卖车", "ຢ່າຂາຍລົດ");
+    }
+
+    #[test]
     fn reads_buyao_before_a_verb_as_a_prohibition() {
-        assert_equivalent("不要卖车", "ຢ່າຂາຍລົດ");
+        assert_lao("不要卖车", "ຢ່າຂາຍລົດ");
     }
 
     #[test]

@@ -31,6 +31,9 @@ wh&!谁&NOMINAL 也|都 [neg PREVERB* v*] => $3 $1 ເລີຍ+part            
 (别|不要&adv TAIL+) 了 (end) => $1=ເດີ                                   # 别忘了
 [PREVERB&!ability+] 下雨 => ຝົນ $1 $2=ຕົກ                                 # 不会下雨
 
+== lo-zh senses
+(ກະລຸນາ) ຢ່າ => $1=不要
+
 == lo-zh words
 ບໍ່ ດົນປານໃດ => $1=没 $2
 ບໍ່ໄດ້ (v&!ແລ້ວ|prep|ຖືກ) => $1=没+adv
@@ -50,3 +53,6 @@ v [OBJECT*] ບໍ່ທັນ&closed => $3 $1 $2
 == lo-zh predicates
 [neg&!part PREVERB* v*] ຫຍັງ|ໃສ (FINAL&!ບໍ່&!question) => $2 都+adv $1     # ບໍ່ກິນຫຍັງ
 ບໍ່ມີ ໃຜ|ຜູ້ໃດ => $1 $2=人
+
+== lo-zh particles
+[ຢ່າ ANY*] ເດັດຂາດ&movable => $2 $1

@@ -68,6 +68,13 @@ NOUN 的 NOUN|time => @3 $2=ຂອງ $1
 (PERSONAL|kin) ຊື່ ວ່າ? [!wh&!name&!foreign&!part&!pron !part&!pron&!PREVERB?] (FINAL) => $1=叫+v $3+unknown  # ຂ້ອຍຊື່ແສງ
 
 == lo-zh nouns
+ນ້ຳ fruit ປັ່ນ => $2 @3=冰沙+n+drink   # ນ້ຳໝາກນັດປັ່ນ
+ນ້ຳ fruit => $2 @1=汁
+ນ້ຳ drink&n (END) => $2
+(START) ປະເພດ v|n (END) => $2 @1=类   # ປະເພດປີ້ງ
+(START) ຈານ|ຖ້ວຍ|ຈອກ|ຕຸກ|ແກ້ວ ໃຫຍ່|ນ້ອຍ (END|num|quantity) => $2 @1+clf   # ຈານນ້ອຍ
+n ພິເສດ => $2 @1
+(v|adj) ເລື່ອງ&n n => $2 的 @1   # ລົມເລື່ອງລາຄາ
 name - name => @1 $2 $3
 foreign|digits symbol|foreign|digits&num (foreign) => @1+foreign $2
 foreign foreign|digits&num => @1 $2

@@ -20,11 +20,11 @@ mod tests {
 
     #[test]
     fn moves_before_across_its_clause() {
-        assert_equivalent("吃饭之前必须洗手", "ກ່ອນກິນເຂົ້າຕ້ອງລ້າງມື");
+        assert_equivalent("吃饭之前要洗手", "ກ່ອນກິນເຂົ້າຕ້ອງລ້າງມື");
     }
 
     #[test]
     fn moves_when_across_its_clause() {
-        assert_equivalent("开车的时候不要喝酒", "ເວລາຂັບລົດຢ່າກິນເຫຼົ້າ");
+        assert_equivalent("开车的时候别喝酒", "ເວລາຂັບລົດຢ່າກິນເຫຼົ້າ");
     }
 }

@@ -9,6 +9,7 @@ EVENT = v&!是&!听说&!觉得&!希望&!以为|OBJECT|prep|了|adj|neg|closed
 (NOUN) 里|中|内|外|边|旁 => $1+loc                                      # 房间里
 (document|abstract|machine|event|organization|世界|市场|网|书) 上&loc => $1=ໃນ
 (abstract) 下&loc => $1=ພາຍໃຕ້
+(body|路|墙|门|衣服|街) 上&loc => $1=
 (NOMINAL 的?) 里面|里边 => $1=ໃນ
 (NOMINAL 的?) 上面|上边 => $1=ເທິງ                                       # 桌子上面
 (NOMINAL 的?) 下面|下边 => $1=ກ້ອງ
@@ -68,7 +69,7 @@ loc&!ຫຼັງ&!ຫຼັງຈາກ&!ກ່ອນ&!ເມື່ອ&!ຕອ�
 ຫຼັງ&loc LOCATION|vehicle|object => @2+located $1
 
 == lo-zh subordinates
-ເວລາ|ຕອນ|ເມື່ອ|ກ່ອນ|ຫຼັງຈາກ|ຫຼັງ|ພາຍຫຼັງ ທີ່? ຈະ|ຊິ? (v|PREVERB|NOMINAL) => $1+movable  # ກ່ອນໄດ້
+ເວລາ|ຕອນ|ເມື່ອ|ກ່ອນ|ຫຼັງຈາກ|ຫຼັງ|ພາຍຫຼັງ ທີ່? ຈະ|ຊິ? (v|PREVERB&!ຈຶ່ງ|NOMINAL) => $1+movable  # ກ່ອນໄດ້
 (v&!motion|det) ເວລາ&movable => $1+n+determined
 ເວລາ&movable&!determined|ຕອນ&movable|ເມື່ອ&movable => $1=的时候+loc
 ກ່ອນ&movable => $1=之前+loc

@@ -14,7 +14,7 @@ PREDICATE|prep 不|没 same [!呢&!啊*] => $1 $4 $2=ບໍ່+part             
 (START) 好|行 (吗) => $1=ໄດ້+closed                                      # 行吗
 (!degree&!不&!好&!num&!clf&!v|有|要|需要) 多 (adj&!多&!了) => $1=ປານໃດ+adv+degree+wh  # 多远
 有 多&wh => $2
-(HUMAN time?) 多&wh 大 => $2=ອາຍຸ+v $1=ຈັກປີ+quantity
+(HUMAN time?) 多&wh 大 (FINAL|年纪|年龄) => $2=ອາຍຸ+v $1=ຈັກປີ+quantity
 怎么 (PERSONAL? 不|没|没有|还|还没|这么|那么|又|才|会) => $1=ເປັນຫຍັງ+closed+movable
 为什么|为啥 => $1+movable
 (去|在|到|从|住) 哪 (!clf&!num&!NOUN) => $1=ໃສ+pron+place               # 在哪

@@ -26,7 +26,12 @@ pub fn is_spelling_variant(typed: &str, standard: &str) -> bool {
         .matches(is_lao_tone_mark)
         .eq(standard.matches(is_lao_tone_mark));
     let omits_tones = !typed.contains(is_lao_tone_mark) && letters == get_letters(standard);
-    has_same_tones || omits_tones || letters.chars().count() >= MINIMUM_LOOSE_MATCH_LENGTH
+    // People leave tone marks out, but rarely add one: ຂ້າໝູ (kill a pig) is not ຂາໝູ (pork leg).
+    let adds_tones =
+        typed.matches(is_lao_tone_mark).count() > standard.matches(is_lao_tone_mark).count();
+    has_same_tones
+        || omits_tones
+        || (!adds_tones && letters.chars().count() >= MINIMUM_LOOSE_MATCH_LENGTH)
 }
 
 /// Whether a cut at `offset` leaves every Lao vowel and mark with its consonant.

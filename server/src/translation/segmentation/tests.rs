@@ -40,6 +40,11 @@ fn never_corrects_a_word_to_a_number() {
 }
 
 #[test]
+fn rejects_an_added_tone_mark() {
+    assert_lemmas(Lo, "ຂ້າໝູ", &["ຂ້າ", "ໝູ"]);
+}
+
+#[test]
 fn accepts_ro_for_lo() {
     assert_lemmas(Lo, "ຣົດໄຟ", &["ລົດໄຟ"]);
 }

@@ -80,7 +80,6 @@ fn is_content_word(word: &Word) -> bool {
     let content_tags = TagSet::from(PartOfSpeech::Noun)
         | PartOfSpeech::Verb
         | PartOfSpeech::Adjective
-        | PartOfSpeech::Locative
         | Category::Unknown;
     word.tags().intersects(content_tags)
 }

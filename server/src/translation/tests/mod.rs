@@ -94,7 +94,7 @@ fn keeps_a_denied_allergy_negative() {
 
 #[test]
 fn keeps_a_prohibition_negative() {
-    assert_eq!(translate(LoZh, "ຢ່າກິນຢານີ້").target, "不要吃这个药");
+    assert_eq!(translate(LoZh, "ຢ່າກິນຢານີ້").target, "别吃这个药");
 }
 
 #[test]
