@@ -160,7 +160,7 @@ export const quiz = {
     en: '{{percent}}% match; {{minPercent}}% passes',
     lo: 'ຄືກັນ {{percent}}%, ຕ້ອງໄດ້ {{minPercent}}%',
   },
-  wrong: {zh: '还差一点', en: 'Not quite', lo: 'ຍັງບໍ່ຖືກ'},
+  wrong: {zh: '不太对', en: 'Not quite', lo: 'ຍັງບໍ່ຖືກ'},
   wrongOrder: {
     zh: '字母都对，顺序不对',
     en: 'Right letters, wrong order',
