@@ -46,7 +46,7 @@ pub struct Match<'a> {
     /// Both scorers combined.
     pub distance: f32,
     /// The distance at each 10 ms of the speech.
-    frame_distances: Vec<f32>,
+    pub(super) frame_distances: Vec<f32>,
     pub(super) alignment: PhoneAlignment,
 }
 

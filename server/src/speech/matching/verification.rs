@@ -6,13 +6,15 @@ use super::confidence::{MAX_DISTANCE, decide_recognition};
 use super::{Match, Ranking};
 use crate::speech::Recognition;
 use crate::speech::templates::Candidate;
-use crate::statistics::calculate_mean;
+use crate::statistics::{calculate_mean, calculate_quantile};
 
 /// The prior for the expected text, as a distance. Among thousands of candidates, some always fit
 /// a short word slightly better by chance.
 const EXPECTATION_BONUS: f32 = 0.09;
 /// A word with a higher mean deficit was omitted or replaced.
-const MAX_WORD_DEFICIT: f32 = 0.4;
+const MAX_WORD_DEFICIT: f32 = 0.42;
+/// The frames below this quantile of distance show how well the speaker can match.
+const REFERENCE_QUANTILE: f32 = 0.25;
 
 pub fn verify_expected_text(ranking: &Ranking, expected: &Candidate) -> Recognition {
     let list_distance = ranking
@@ -35,7 +37,7 @@ pub fn verify_expected_text(ranking: &Ranking, expected: &Candidate) -> Recognit
 
 /// Returns `None` when no word was heard.
 fn transcribe_heard_words(ranking: &Ranking, expected: &Match) -> Option<String> {
-    let deficits = ranking.list_frame_deficits(expected);
+    let deficits = measure_deficits(ranking, expected);
     let is_heard = |&word_index: &usize| {
         let frames = expected
             .alignment
@@ -53,4 +55,15 @@ fn transcribe_heard_words(ranking: &Ranking, expected: &Match) -> Option<String>
         return Some(expected.entry.text.clone());
     }
     (!heard_words.is_empty()).then(|| heard_words.join(" "))
+}
+
+/// A long sentence has few rivals of its length, so each frame is also compared with the rest of
+/// the sentence.
+fn measure_deficits(ranking: &Ranking, expected: &Match) -> Vec<f32> {
+    let distances = expected.frame_distances.iter().copied();
+    let reference = calculate_quantile(distances.clone(), REFERENCE_QUANTILE);
+    distances
+        .zip(ranking.list_frame_deficits(expected))
+        .map(|(distance, deficit)| deficit.max(distance - reference))
+        .collect()
 }

@@ -1,8 +1,9 @@
 //! Aligns texts to one stretch of speech.
 
+use std::borrow::Cow;
 use std::cell::OnceCell;
 
-use itertools::Itertools;
+use itertools::{Itertools, chain};
 use ndarray::Array1;
 
 use super::acoustic_model::{GaussianSelection, PhoneModel};
@@ -14,6 +15,8 @@ use crate::statistics::calculate_mean;
 const SILENCE_PHONE: &str = "SIL";
 /// The cepstrum depends on the microphone more than its derivatives do.
 const STREAM_WEIGHTS: [f32; STREAM_COUNT] = [0.6, 1.0, 1.0];
+/// In nats for each frame.
+const GAP_PENALTY: f32 = 1.0;
 
 pub struct PhoneScorer<'a> {
     model: &'a PhoneModel,
@@ -30,6 +33,21 @@ pub struct PhoneAlignment {
     pub frame_costs: Vec<f32>,
     /// The word at each frame; `None` in the surrounding silence.
     pub word_indices: Vec<Option<usize>>,
+}
+
+#[derive(Clone)]
+struct State<'a> {
+    costs: Cow<'a, [f32]>,
+    word_index: Option<usize>,
+}
+
+impl State<'_> {
+    /// Lets the last state of a word also cover a silence before the next word.
+    fn allow_gap(&mut self, silence: &State) {
+        for (cost, silence_cost) in self.costs.to_mut().iter_mut().zip(silence.costs.iter()) {
+            *cost = cost.min(silence_cost + GAP_PENALTY);
+        }
+    }
 }
 
 impl PhoneAlignment {
@@ -60,32 +78,47 @@ impl<'a> PhoneScorer<'a> {
 
     /// Returns `None` when `words` have no phones, or more than the speech has time for.
     pub fn align_words(&self, words: &[String]) -> Option<PhoneAlignment> {
-        let definition = &self.model.definition;
-        let phones = transcribe_words(words);
-        let silence_costs = self.calculate_silence_costs();
-        let mut states = vec![(silence_costs.as_slice(), None)];
-        let names = [SILENCE_PHONE]
-            .into_iter()
-            .chain(phones.iter().map(|phone| phone.name))
-            .chain([SILENCE_PHONE])
+        let states = self.list_states(words);
+        let costs = states
+            .iter()
+            .map(|state| state.costs.as_ref())
             .collect_vec();
-        for (phone, &context) in phones.iter().zip(names.array_windows()) {
-            let senones = definition.find_triphone(context, phone.position);
-            states.extend(
-                senones.map(|senone| (self.get_senone_costs(senone), Some(phone.word_index))),
-            );
-        }
-        states.push(states[0]);
-
-        let (costs, state_words): (Vec<_>, Vec<_>) = states.into_iter().unzip();
         let path = align_states(&costs)?.into_iter().enumerate();
         let (frame_costs, word_indices) = path
-            .map(|(frame, state)| (costs[state][frame], state_words[state]))
+            .map(|(frame, index)| (costs[index][frame], states[index].word_index))
             .unzip();
         Some(PhoneAlignment {
             frame_costs,
             word_indices,
         })
+    }
+
+    fn list_states(&self, words: &[String]) -> Vec<State<'_>> {
+        let phones = transcribe_words(words);
+        let names = chain!(
+            [SILENCE_PHONE],
+            phones.iter().map(|phone| phone.name),
+            [SILENCE_PHONE]
+        )
+        .collect_vec();
+        let mut states = Vec::new();
+        for (phone, &context) in phones.iter().zip(names.array_windows()) {
+            let senones = self.model.definition.find_triphone(context, phone.position);
+            states.extend(senones.map(|senone| State {
+                costs: self.get_senone_costs(senone).into(),
+                word_index: Some(phone.word_index),
+            }));
+        }
+        let silence = State {
+            costs: self.calculate_silence_costs().into(),
+            word_index: None,
+        };
+        for index in 1..states.len() {
+            if states[index - 1].word_index != states[index].word_index {
+                states[index - 1].allow_gap(&silence);
+            }
+        }
+        chain!([silence.clone()], states, [silence]).collect()
     }
 
     fn calculate_silence_costs(&self) -> Vec<f32> {
