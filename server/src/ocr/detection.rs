@@ -5,7 +5,8 @@ use std::path::Path;
 
 use anyhow::Result;
 use image::{RgbImage, imageops};
-use rten_imageproc::{Point, Polygon, RetrievalMode, find_contours, min_area_rect};
+use itertools::Itertools;
+use rten_imageproc::{Point, RetrievalMode, find_contours, min_area_rect};
 use rten_tensor::NdTensorView;
 use rten_tensor::prelude::*;
 
@@ -105,8 +106,7 @@ fn calculate_input_scale(image: &RgbImage, pixel_count: f32) -> f32 {
 fn extract_boxes(probabilities: NdTensorView<f32, 2>) -> Vec<TextBox> {
     let mask = probabilities.map(|&probability| probability > TEXT_PIXEL_PROBABILITY);
     let is_text = |contour: &&[Point]| {
-        let pixels = Polygon::new(*contour).fill_iter();
-        calculate_mean(pixels.map(|pixel| probabilities[pixel.coord()])) >= MIN_MEAN_PROBABILITY
+        calculate_mean_probability(contour, probabilities) >= MIN_MEAN_PROBABILITY
     };
     let contours = find_contours(mask.view(), RetrievalMode::External);
     contours
@@ -114,6 +114,20 @@ fn extract_boxes(probabilities: NdTensorView<f32, 2>) -> Vec<TextBox> {
         .filter(is_text)
         .filter_map(expand_kernel)
         .collect()
+}
+
+/// Fills each row between its outermost contour points.
+///
+/// `Polygon::fill_iter` is not used because it does not terminate on a contour of zero width.
+fn calculate_mean_probability(contour: &[Point], probabilities: NdTensorView<f32, 2>) -> f32 {
+    let points = contour
+        .iter()
+        .map(|point| (point.y as usize, point.x as usize));
+    let rows = points.into_grouping_map().minmax();
+    calculate_mean(rows.into_iter().flat_map(|(y, columns)| {
+        let (left, right) = columns.into_option().expect("each row has a point");
+        (left..=right).map(move |x| probabilities[[y, x]])
+    }))
 }
 
 fn expand_kernel(contour: &[Point]) -> Option<TextBox> {
@@ -170,6 +184,13 @@ mod tests {
     #[test]
     fn ignores_a_region_too_thin_for_text() {
         assert!(detect_kernel(1, 0.9).is_empty());
+    }
+
+    #[test]
+    fn ignores_a_region_that_is_one_pixel_wide() {
+        let mut probabilities = NdTensor::zeros([64, 64]);
+        probabilities.slice_mut((20..30, 20..21)).fill(0.9);
+        assert!(extract_boxes(probabilities.view()).is_empty());
     }
 
     #[test]

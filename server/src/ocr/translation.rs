@@ -6,7 +6,7 @@ use utoipa::ToSchema;
 
 use super::UNREADABLE_MARK;
 use super::layout::split_price;
-use super::script_runs::{Script, ScriptRun, split_script_runs};
+use super::script_runs::{Script, ScriptRun, find_main_script, split_script_runs};
 use crate::language::{Direction, Language};
 use crate::translation::{Translation, Translator};
 
@@ -36,7 +36,7 @@ pub fn translate_block(
     text: &str,
     reader_language: Language,
 ) -> BlockTranslation {
-    let runs = split_script_runs(text);
+    let runs = split_translation_units(text);
     let (source_language, target_language) = choose_languages(text, reader_language);
     let mut block = BlockTranslation {
         source_language,
@@ -67,6 +67,21 @@ pub fn translate_block(
         block.source_language = SourceLanguage::Unsupported;
     }
     block
+}
+
+/// A price that stands apart from its dish is translated apart, so that a space separates them.
+fn split_translation_units(text: &str) -> Vec<ScriptRun> {
+    let (dish, price) = split_price(text);
+    let mut runs = split_script_runs(dish);
+    let dish_script = runs.last().map(|run| run.script);
+    let Some(script) = dish_script.filter(|_| dish.ends_with(' ')) else {
+        return split_script_runs(text);
+    };
+    runs.push(ScriptRun {
+        script: find_main_script(price).unwrap_or(script),
+        text: price.to_owned(),
+    });
+    runs
 }
 
 fn choose_languages(text: &str, reader_language: Language) -> (SourceLanguage, Language) {
@@ -160,6 +175,15 @@ mod tests {
             translate("ກາເຟ 咖啡 Coffee", Language::Lo),
             (SourceLanguage::Zh, "ກາເຟ".into())
         );
+    }
+
+    #[test]
+    fn keeps_a_space_between_a_dish_and_its_price() {
+        assert_eq!(
+            translate("ກາເຟ 15.000 ກີບ", Language::Zh).1,
+            "咖啡 15,000基普"
+        );
+        assert_eq!(translate("ກາເຟ 15.000", Language::Zh).1, "咖啡 15,000");
     }
 
     #[test]

@@ -82,8 +82,7 @@ async fn translates_each_dish_of_a_lao_menu_with_its_price() {
 
     assert_eq!(get_fields(&blocks, "index"), [0, 1, 2, 3, 4, 5]);
     assert_eq!(get_fields(&blocks, "sourceText"), MENU_TEXTS);
-    let target_text = blocks[2]["targetText"].as_str().unwrap();
-    assert_eq!(target_text.replace([' ', ','], ""), "烤鸡60000基普");
+    assert_eq!(blocks[2]["targetText"], "烤鸡 60,000基普");
 }
 
 #[tokio::test]
