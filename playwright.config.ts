@@ -37,6 +37,8 @@ export default defineConfig({
     {name: 'screenshots', testMatch: 'screenshots.spec.ts'},
   ],
   forbidOnly: Boolean(process.env.CI),
+  globalSetup: './e2e/support/waitForServer.ts',
+  retries: process.env.CI ? 2 : 0,
   reporter: 'list',
   webServer: process.env.E2E_SERVER_ADDRESS ? [preview] : [server, preview],
   use: {

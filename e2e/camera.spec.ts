@@ -10,14 +10,12 @@ import {
   test,
 } from './support/app';
 import {pickPhoto, reuseMenuResponse} from './support/camera';
-import {waitForEngine} from './support/server';
 
 const MENU_LINE_COUNT = 5;
 
 async function openCamera(page: Page, query = '') {
   await page.context().grantPermissions(['camera']);
   await openApp(page, {query});
-  await waitForEngine(page, 'photo');
   await pressButton(page, 'Camera');
 }
 

@@ -7,12 +7,7 @@ import {
   readRecords,
   test,
 } from './support/app';
-import {
-  holdTalkButton,
-  speakText,
-  waitUntilRecognized,
-} from './support/microphone';
-import {waitForEngine} from './support/server';
+import {holdTalkButton, speakText} from './support/microphone';
 
 async function openConversation(page: Page, query = '') {
   await page.context().grantPermissions(['microphone']);
@@ -68,7 +63,6 @@ for (const {speaker, listener, text, expectedTranslation} of [
   test(`${speaker} speech through the microphone shows both texts`, async ({
     page,
   }) => {
-    await waitUntilRecognized(page, speaker, text);
     const halves = await openConversation(page);
     await speakText(
       page,
@@ -85,7 +79,6 @@ for (const {speaker, listener, text, expectedTranslation} of [
 }
 
 test('silence is not translated', async ({page}) => {
-  await waitForEngine(page, 'speech');
   const {zh} = await openConversation(page);
   await holdTalkButton(page, zh.getByTestId('talk-button'));
   await expect(zh.getByRole('timer')).not.toHaveText('0:00');

@@ -8,12 +8,11 @@ import {
   readRecords,
   test,
 } from './support/app';
-import {downloadCourse, openCourse, waitForCourse} from './support/courses';
+import {downloadCourse, openCourse} from './support/courses';
 
 const {t} = createI18n('en');
 
 async function openTravel(page: Page) {
-  await waitForCourse(page, 'travel');
   await openApp(page);
   await openCourse(page, t, 'travel');
 }

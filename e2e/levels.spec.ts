@@ -9,13 +9,8 @@ import {
   readRecords,
   test,
 } from './support/app';
-import {downloadCourse, openCourse, waitForCourse} from './support/courses';
-import {
-  openLevel,
-  openPractice,
-  overrideQuestionType,
-  waitForQuizEngines,
-} from './support/levels';
+import {downloadCourse, openCourse} from './support/courses';
+import {openLevel, openPractice, overrideQuestionType} from './support/levels';
 
 const {t} = createI18n('en');
 const COURSE_IDS = [
@@ -29,7 +24,6 @@ const REVIEW_LEVEL_INDEX = 3;
 const TWO_STARS = t('courses.stars', {earned: 2, total: 3});
 
 async function startLevel(page: Page, courseId = 'travel', levelIndex = 0) {
-  await waitForQuizEngines(page);
   await openApp(page);
   await openCourse(page, t, courseId);
   return openLevel(page, t, courseId, levelIndex);
@@ -38,7 +32,6 @@ async function startLevel(page: Page, courseId = 'travel', levelIndex = 0) {
 test('acceptance check 7: a level of a downloaded course plays offline with audio', async ({
   page,
 }) => {
-  await waitForCourse(page, 'travel');
   await openApp(page);
   await openCourse(page, t, 'travel');
   await downloadCourse(page, t);
@@ -151,7 +144,6 @@ test('practice asks 15 questions on a fresh install without a connection', async
 test('practice starts with a favourited dictionary word that was added to it', async ({
   page,
 }) => {
-  await waitForQuizEngines(page);
   await openApp(page);
   await openTab(page, 'Dictionary');
   await page.getByLabel(t('dictionary.searchLabel')).fill('大象');

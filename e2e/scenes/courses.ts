@@ -6,7 +6,6 @@ import {
   downloadCourse,
   openCourse,
   overrideCatalogue,
-  waitForCourse,
 } from '../support/courses';
 import type {Scene} from '../support/scene';
 
@@ -50,7 +49,6 @@ function openLearnUntil(textKey: string) {
 const openCatalogue = openLearnUntil('courses.category_travel');
 
 async function openTravel(page: Page, t: TFunction) {
-  await waitForCourse(page, 'travel');
   await openCourse(page, t, 'travel');
 }
 
@@ -122,7 +120,6 @@ export const COURSE_SCENES: Scene[] = [
     name: 'course-continue',
     records: RECORDS,
     async enterState(page, t) {
-      await waitForCourse(page, 'travel');
       await openCatalogue(page, t);
       await pressButton(page, t('courses.continue'));
       await page.getByTestId('travel-market-level-3').scrollIntoViewIfNeeded();

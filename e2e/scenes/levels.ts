@@ -3,12 +3,7 @@ import type {TFunction} from 'i18next';
 
 import type {QuestionType} from '../../src/core/api';
 import {openCourse} from '../support/courses';
-import {
-  openLevel,
-  openPractice,
-  overrideQuestionType,
-  waitForQuizEngines,
-} from '../support/levels';
+import {openLevel, openPractice, overrideQuestionType} from '../support/levels';
 import {holdTalkButton} from '../support/microphone';
 import type {QuizPage} from '../support/QuizPage';
 import type {Scene} from '../support/scene';
@@ -33,7 +28,6 @@ function createLevelScene(
     name: `level-${name.toLowerCase()}`,
     records: {hasSeenLaoVoiceNotice: true},
     async enterState(page, t) {
-      await waitForQuizEngines(page);
       await overrideQuestionType(page, courseId, type);
       await openCourse(page, t, courseId);
       await playLevel(await openLevel(page, t, courseId), page, t);

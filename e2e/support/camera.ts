@@ -2,7 +2,6 @@ import {createReadStream} from 'node:fs';
 import {expect, type FileChooser, type Page} from '@playwright/test';
 
 import {pressButton} from './app';
-import {waitForEngine} from './server';
 
 const MENU_PATH = 'e2e/fixtures/menu.jpg';
 
@@ -11,7 +10,6 @@ let menuResponseBody: string | undefined;
 /** Answers every photo with the server's result for the menu, which is computed once per worker. */
 export async function reuseMenuResponse(page: Page) {
   if (!menuResponseBody) {
-    await waitForEngine(page, 'photo');
     const response = await page.request.post('/api/photo', {
       multipart: {image: createReadStream(MENU_PATH), direction: 'zh-lo'},
       timeout: 0,

@@ -2,15 +2,8 @@ import type {Page} from '@playwright/test';
 import type {TFunction} from 'i18next';
 
 import {openTab, pressButton} from './app';
-import {waitForServer} from './server';
 
 const DOWNLOAD_TIMEOUT_MS = 90_000;
-
-export async function waitForCourse(page: Page, courseId: string) {
-  await waitForServer(page, '/courses', ({courses}) =>
-    courses.some(({id, status}) => id === courseId && status === 'ready'),
-  );
-}
 
 export async function openCourse(page: Page, t: TFunction, courseId: string) {
   await openTab(page, t('common.tabLearn'));

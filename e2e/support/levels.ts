@@ -5,18 +5,12 @@ import type {CourseManifest, QuestionType} from '../../src/core/api';
 import starterUnit from '../../src/features/courses/generated/starterUnit.json';
 import {openTab} from './app';
 import {QuizPage} from './QuizPage';
-import {waitForEngine} from './server';
 
 async function fetchManifest(
   page: Page,
   courseId: string,
 ): Promise<CourseManifest> {
   return (await page.request.get(`/api/courses/${courseId}`)).json();
-}
-
-export async function waitForQuizEngines(page: Page) {
-  await waitForEngine(page, 'audio');
-  await waitForEngine(page, 'speech');
 }
 
 /** Makes every level of a course ask only questions of `type`. */
