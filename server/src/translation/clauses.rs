@@ -3,8 +3,8 @@
 use super::segmentation::{Word, WordKind};
 use super::tags::TagSet;
 use crate::content::PartOfSpeech::{
-    Adjective, Adverb, Auxiliary, Conjunction, Interjection, Numeral, Particle, Preposition,
-    Pronoun, Verb,
+    Adjective, Adverb, Auxiliary, Classifier, Conjunction, Interjection, Numeral, Particle,
+    Preposition, Pronoun, Verb,
 };
 
 /// Bounds the work of one rule on text without punctuation, so time stays linear in its length.
@@ -92,8 +92,13 @@ fn follows_interjection(left: &[Word], right: &[Word]) -> bool {
 fn is_clause_space(left: &[Word], right: &[Word]) -> bool {
     let (last, first) = (&left[left.len() - 1], &right[0]);
     let is_before_subject = first.tags().intersects(Pronoun);
+    // A writer who puts no space before a number does not put one before its unit either.
+    let ends_with_amount = last.tags().intersects(Numeral)
+        && !last.follows_space
+        && !last.text.is_ascii()
+        && !first.tags().intersects(Classifier);
     first.follows_space
-        && is_plain_word(last)
+        && (is_plain_word(last) || ends_with_amount)
         && is_plain_word(first)
         && !expects_continuation(last)
         && !SPACED_CONJUNCTIONS.contains(&first.lemma())
@@ -121,7 +126,8 @@ fn expects_continuation(word: &Word) -> bool {
 }
 
 fn has_predicate(words: &[Word]) -> bool {
-    let predicate_tags = TagSet::from(Verb) | Adjective | Auxiliary | Preposition | Particle;
+    let predicate_tags =
+        TagSet::from(Verb) | Adjective | Auxiliary | Preposition | Particle | Numeral;
     words
         .iter()
         .any(|word| word.tags().intersects(predicate_tags))
@@ -144,6 +150,11 @@ mod tests {
     #[test]
     fn splits_at_a_space_between_two_statements() {
         assert_eq!(split_lao("ຝົນຕົກແຮງ ຂ້ອຍບໍ່ໄປ"), ["ຝົນຕົກແຮງ", "ຂ້ອຍບໍ່ໄປ"]);
+    }
+
+    #[test]
+    fn splits_between_two_prices() {
+        assert_eq!(split_lao("ຫ້ອງແອສອງແສນ ຫ້ອງພັດລົມແສນຫ້າ").len(), 2);
     }
 
     #[test]

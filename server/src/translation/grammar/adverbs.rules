@@ -12,10 +12,13 @@
 (!num&!det) 只 (PREDICATE|prep|要) => $1+adv
 一直 (走|往|向|开) => $1=ຊື່+adv+manner
 这么|那么 (v&!mental|想|认为) => $1=ແບບນີ້+adv+movable
+另外|另 (v&!有&!是) => $1=ຕ່າງຫາກ+adv+manner   # 另外算
+手工 (做|制作|织|编|缝) => $1=ດ້ວຍມື+adv+manner   # 手工做的
 
 == zh-lo words
 这样|那样|这么&movable|那么&movable v => @2 $1                          # 这样做
 再 过 (num) => $1+closed
+(PERSONAL|PREVERB) 一 个 人 (ACTION) => @3=ຄົນດຽວ+adv+manner   # 别一个人搬
 
 == zh-lo adjectives
 adj 地 (v|prep) => $2=ຢ່າງ @1+adv+manner                                 # 认真地做
@@ -61,10 +64,12 @@ adv 地 => $1
 (!num) ຢ່າງ adj => @2+adv+manner $1=地
 (!ພຽງ&!ພຽງແຕ່) [v&!ມີແຕ່ OBJECT|clf|time+] ເທົ່ານັ້ນ => $2=只+adv $1           # ໃຊ້ພາຍນອກເທົ່ານັ້ນ
 (ພຽງ|ພຽງແຕ່|ແຕ່|ມີແຕ່ ANY*) ເທົ່ານັ້ນ => $1=
+(time) ຈຶ່ງ|ຄ່ອຍ [v OBJECT*] ໃໝ່ => $1=再+closed $2   # ມື້ອື່ນຈຶ່ງມາໃໝ່
+(START) v|adj ແບບນີ້|ແນວນີ້ (v|neg|aux) => $2 @1+conj   # ຝົນຕົກແບບນີ້ໄປບໍ່ໄດ້
 
 == lo-zh predicates
 ACTION [ບໍ່?] ຍາກ|ງ່າຍ (FINAL) => $2 $3 $1+closed                          # ຕອບຍາກ
 ACTION ບໍ່ adj (FINAL) => $1 得+symbol $2 $3                              # ຂາຍບໍ່ດີ
 ACTION OBJECT* ເກັ່ງ => $3=很会+aux $1 $2                                 # ລອຍນ້ຳເກັ່ງ
-ACTION&!ເຮັດວຽກ&!ເບິ່ງຄື adj&degree&!ດີ&!ຫຼາຍ|ໄວ|ຊ້າ (FINAL) => $1 得+symbol $2      # ມາໄວໆແດ່
+ACTION&!ເຮັດວຽກ&!ເບິ່ງຄື&!ເອົາ adj&degree&!ດີ&!ຫຼາຍ|ໄວ|ຊ້າ (FINAL) => $1 得+symbol $2      # ມາໄວໆແດ່
 ACTION OBJECT* ບໍ່|ບໍ່ຄ່ອຍ ເກັ່ງ => $2 $1 得 $3 $4=好

@@ -44,6 +44,6 @@ perfective (PERSONAL PREVERB|v) => $1 ແລ້ວ
 (PAST !neg&!aux&!mental*) v&!mental&!motion&!speech&!ແມ່ນ&!ເປັນ&!ມີ&!neg (determined|quantity) => $1 了  # ມື້ວານນີ້ຊື້ປຶ້ມສອງຫົວ
 
 == lo-zh particles
-(!neg) ເສຍ|ເພ|ຕາຍ|ແຕກ|ຫັກ|ໝົດ&v|ລືມ|ມາຊ້າ (END) => $1 了                    # ລົດຂ້ອຍເພ
+(!neg) CHANGE_OF_STATE|ໝົດ&v|ລືມ|ມາຊ້າ (END) => $1 了                    # ລົດຂ້ອຍເພ
 ກຳລັງ|ພວມ (ຢູ່&pp) => $1=正
-(!neg) ລືມ (v) => $1 了
+(!neg) ລືມ (v&!ໄວ້&!ຢູ່) => $1 了

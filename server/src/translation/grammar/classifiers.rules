@@ -24,7 +24,7 @@ PERSONAL 个 (NOUN) => $1
 (我们|你们|他们|咱们) num 个 (!NOUN) => $1 @2=ຄົນ+closed
 (closed&movable) 是|要? 多少 钱 => $2+quantity                          # 一公斤多少钱
 多少 钱 ONE 个? clf|人 => $5+closed $3=ລະ+closed $1+quantity            # 多少钱一个
-(!v) 是|要|卖? 多少 钱 => $3=ລາຄາ @2+quantity                           # 多少钱
+(!v|买) 是|要|卖? 多少 钱 => $3=ລາຄາ @2+quantity                           # 多少钱
 第 ONE 次 => @3+n $2=ທຳອິດ
 第 num clf NOUN => @4+determined $3~4 $1 $2                             # 第三辆车
 第 num clf|NOUN => @3+n $1 $2

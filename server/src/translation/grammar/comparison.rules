@@ -25,8 +25,9 @@ mental [TAIL+] ຫຼາຍ ກວ່າ [TAIL+] => $4=比起+closed $5 ,+conj $
 (ມີ|ເອົາ|ຢາກໄດ້|ຂໍ) ອັນ|ໂຕ? adj ກວ່າ ນີ້ => $3=更 @2+n 的
 adj ກວ່າ ນີ້ => $2=再 @1 一点
 adj ກວ່າ NOMINAL|time|quantity ຫຼາຍ => $2=比+closed $3 $1+closed $4=多了+part
-adj ກວ່າ ຢູ່? NOMINAL|time|quantity => $2=比+closed $4 $1+closed           # ແພງກວ່າອັນນັ້ນ
+adj ກວ່າ ຢູ່? NOMINAL|time|quantity&!currency => $2=比+closed $4 $1+closed           # ແພງກວ່າອັນນັ້ນ
 ດີ ກວ່າ => $2=比较 @1
+adj ກວ່າ (num|currency) => $1   # ແພງກວ່າສິບພັນ
 adj ກວ່າ => $2=更 @1
 adj ຄື|ເທົ່າ|ເທົ່າກັບ|ສ່ຳ ກັບ? NOMINAL => $2=跟+closed $4 一样 $1+closed
 [ບໍ່?] ຄື|ຄືກັນ ກັບ|ຢູ່ NOMINAL => $3=跟+closed $4 $1 $2=一样+closed

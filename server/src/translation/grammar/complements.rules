@@ -38,6 +38,9 @@ v OBJECT same 得 => $1 $2 $4
 (adj) 得&part (!多&!很) => $1=ຈົນ+v
 adj 得 很 => $3 $1                                                      # 热得很
 请 [num -|到? num? 个? duration] 的? 假 => $1=ຂໍລາພັກ+v $2                # 请两天假
+(neg|禁止|严禁|能) 站|坐 人 => $1   # 不要站人
+(告诉|说|叫|通知|问 HUMAN?) 一 声 => $2=ແດ່+part   # 告诉我一声
+卸 下来|下 => $1
 
 == zh-lo prepositions
 (!v|要|mental) 给 HUMAN NOMINAL&!HUMAN|quantity (FINAL|conj|closed) => ເອົາ+v $3 $1=ໃຫ້+v $2  # 给我一杯水
@@ -55,8 +58,12 @@ v&!是&!要&!mental 给 HUMAN NOMINAL&!HUMAN|quantity => $1 $4 $2 $3
 提前 DURATION => @1 $2
 告诉 HUMAN n&!HUMAN (FINAL) => $1 $3 ໃຫ້+v $2
 这里|这儿 [PREVERB|degree*] 疼|痛|痒 => $2 $3 $1                        # 这里疼
+打不开 NOUN => $1=ເປີດ $2 ບໍ່ໄດ້   # 打不开门
 
 == lo-zh words
+ACTION ແລ້ວ ໝົດ (ແລ້ວ) => $3=都+adv $1 $2=完+v   # ເຮັດແລ້ວໝົດແລ້ວ
+ຂາດ ໄປ => $1
+(HUMAN) ຕົກ ຈາກ? place|object|vehicle|plant|tool (FINAL|body) => 从 $3 上 $1=摔下来+v   # ລາວຕົກຂັ້ນໄດ
 ຊອກ|ຫາ|ຊອກຫາ [OBJECT*] ບໍ່ ເຫັນ|ພົບ|ພໍ້ => $1=找 $3=不+v $4=到+v $2
 ຊອກ|ຫາ|ຊອກຫາ [OBJECT*] ເຫັນ|ພົບ|ພໍ້ => $1=找 $3=到+v $2
 ຟັງ|ອ່ານ [OBJECT*] ບໍ່ ອອກ|ເຂົ້າໃຈ => $1 $3=不+v $4=懂+v $2

@@ -9,6 +9,7 @@
 (start) [ANY+] 的话&part => $2=ຖ້າ+conj $1                               # 下雨的话
 还是 (ANY* 吧|好|比较) => $1=+adv
 (NOMINAL|start&!continuation) 还是 (neg|degree|PREDICATE ANY* end&!question) => $1=ຍັງ+adv  # 土还是湿的
+(v OBJECT*) 还是 (neg|degree ANY* end&!question) => $1=ກໍຍັງ+conj   # 吃了药还是不好
 (先 ANY+) 再 => $1=ແລ້ວຈຶ່ງ+conj
 (continuation|了|完|好|AFTER) 再 (v !num&!一点&!一下) => $1=ແລ້ວຈຶ່ງ+conj     # 先断电，再修机器
 然后 再 => $1

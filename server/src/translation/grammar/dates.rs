@@ -6,7 +6,7 @@ pub(super) const RULES: RuleFile = include_rules!("dates.rules");
 
 #[cfg(test)]
 mod tests {
-    use crate::translation::test_support::{assert_equivalent, assert_lao};
+    use crate::translation::test_support::{assert_chinese, assert_equivalent, assert_lao};
 
     #[test]
     fn reverses_a_date() {
@@ -31,5 +31,15 @@ mod tests {
     #[test]
     fn tells_a_duration_from_a_month() {
         assert_equivalent("3个月", "3 ເດືອນ");
+    }
+
+    #[test]
+    fn tells_a_size_from_a_date() {
+        assert_lao("他要大一号的", "ລາວເອົາອັນໃຫຍ່ກວ່າໜຶ່ງເບີ");
+    }
+
+    #[test]
+    fn converts_a_lao_evening_hour() {
+        assert_chinese("ສາມທຸ່ມ", "晚上九点");
     }
 }

@@ -27,6 +27,7 @@ clock num (!clf) => @1 $2                                               # 六点
 这个|这|本 WEEKDAY => @2 $1=ນີ້
 星期|周|礼拜 几 => @1=ວັນ+time $2=ຫຍັງ
 几 月 几 号|日 => @4=ວັນທີ+time $3=ເທົ່າໃດ $2 $1=ໃດ
+大|小 num 号|码 => @1 ກວ່າ $2 $3=ເບີ   # 大一号 is a size, not a date.
 num 月|月份 num 号|日 => @4=ວັນທີ+time $3 $2=ເດືອນ $1                      # 5月3日
 几 月|月份 => @2=ເດືອນ+time $1=ໃດ
 num 月|月份 => @2=ເດືອນ+time $1
@@ -62,6 +63,12 @@ clock|time&wh (PREVERB|ADJUNCT* v&!是|ability|方便|有空) => $1+pp       # �
 (NOMINAL&!HUMAN|是) time&merged&!wh (PREVERB|ADJUNCT* v&!是) => $1+pp
 
 == lo-zh words
+# ທຸ່ມ counts the hours after six in the evening.
+ONE ທຸ່ມ => $1=晚上七 @2=点+time+clock
+ສອງ|2 ທຸ່ມ => $1=晚上八 @2=点+time+clock
+ສາມ|3 ທຸ່ມ => $1=晚上九 @2=点+time+clock
+ສີ່|4 ທຸ່ມ => $1=晚上十 @2=点+time+clock
+ຫ້າ|5 ທຸ່ມ => $1=晚上十一 @2=点+time+clock
 ເດືອນ MONTH => $2
 (3|4|5|ສາມ|ສີ່|ຫ້າ ໂມງ ເຄິ່ງ?) ແລງ => $1+movable
 num ໂມງ => $1 @2=点+time+clock                                          # ຈັກໂມງ

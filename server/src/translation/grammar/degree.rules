@@ -7,6 +7,7 @@ A_LITTLE = 一点|一点儿|点|点儿|一些|些
 好 (adj&!好&!多) => $1=ແທ້+adv+degree                                    # 好热
 特别|真的|十分|相当 (adj|mental) => $1+adv
 (!degree&!不&!num&!clf) 多 (v&!了&!~n) => $1=ຫຼາຍໆ+adv+manner            # 多喝水
+多&adv (v num|点|点儿|一点|一些|些) => $1=ຕື່ມ   # 多住一晚
 (!degree&!不) 少&adj (v) => $1=ໜ້ອຍໆ+adv+manner
 少&adv (发|给|找|算|付) => $1=ຂາດ
 很 少 (v|prep) => $2=ບໍ່ຄ່ອຍ+adv+neg   # 很少喝酒
@@ -28,6 +29,7 @@ DEGREE&!A_LITTLE adj => @2 $1                                           # 很好
 adj A_LITTLE => @1 $2=ໜ້ອຍໜຶ່ງ                                             # 便宜一点
 不 够 adj => @3 $1 $2
 够 adj => @2 $1
+quantity&unit&!岁 深|长|宽|高|厚|重 (FINAL|的) => @2+adj $1   # 一米深
 
 == zh-lo predicates
 很 会 [v OBJECT*] => $3 $2=ເກັ່ງ+adj                                      # 很会游泳
@@ -61,6 +63,7 @@ adj ໜ້ອຍໜຶ່ງ => $2=有点 @1+degree
 adj ຫຼາຍ ແທ້|ແທ້ໆ|ອີ່ຫຼີ => $3=真的 $2 @1+degree                               # ງາມຫຼາຍແທ້ໆ
 adj&!degree ທີ່ສຸດ|ກວ່າໝູ່ => $2 @1
 adj&!degree DEGREE => $2 @1+degree                                      # ແພງຫຼາຍ
+(v) ເລິກ|ຍາວ|ກວ້າງ|ສູງ|ໜາ quantity&unit => $2 @1   # ຂຸດເລິກໜຶ່ງແມັດ
 
 == lo-zh predicates
 adj&!degree ໜ້ອຍໜຶ່ງ => $2=有点 @1

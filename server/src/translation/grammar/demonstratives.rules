@@ -8,6 +8,7 @@ DEMONSTRATIVE 一 (clf) => $1
 下 一 clf NOUN => @4+determined $3~4 $1=ຕໍ່ໄປ
 下 一 clf|NOUN => @3+n $1=ຕໍ່ໄປ                                           # 下一位
 另|另外 一 clf NOUN => @4+determined $1=ອີກ $3~4 $2
+你们|我们|你|我 这里|这儿 (!疼&!痛&!痒) => $2   # 你们这里
 
 == zh-lo quantities
 这个|那个|哪个 (adj|degree* 的? NOUN) => $1+det                         # 这个药

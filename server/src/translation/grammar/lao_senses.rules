@@ -46,7 +46,7 @@ SUBJECT_START = start|conj|time|adv&sentence
 (SUBJECT_START|PREVERB|PERSONAL|ເດີນທາງ|ບິນ|ສົ່ງ) ກັບ (LOCATION) => $1=回+v+motion
 (!num) ກັບ (FINAL|time|adv|ກ່ອນ|ໄດ້|ຈັກ|ມື້|ວັນທີ|adj) => $1=回去+v+motion
 (SUBJECT_START NOMINAL|det|clf+) ກັບ&prep (NOMINAL) => $1=和+conj
-(GOODS|body|animal|symptom num? clf?) ກັບ&prep (GOODS|body|animal) => $1=和+conj
+(NOUN&!HUMAN|symptom num? clf?) ກັບ&prep (NOUN&!HUMAN&!organization) => $1=和+conj
 (num) ກັບ (NOMINAL) => $1=和+conj
 (time) ກັບ (time) => $1=和+conj
 ນຳ (!NOMINAL) => $1=也+adv+manner
@@ -108,6 +108,8 @@ SUBJECT_START = start|conj|time|adv&sentence
 ເສຍ (ຄ່າປັບໃໝ|ຄ່າປັບໄໝ|ພາສີ|ຄ່າທຳນຽມ) => $1=交+v
 ປ່ຽນ (GOODS|ຫ້ອງ) => $1=换
 ສັ່ງ (EDIBLE|ອາຫານ|ຫຍັງ) => $1=点
+ສັ່ງ (material|tool|machine|ສິນຄ້າ|ເຄື່ອງ) => $1=订
+(material|tool|machine|ສິນຄ້າ|ເຄື່ອງ ANY*) ສັ່ງ => $1=订
 ອອກ (document) => $1=开
 (vehicle !v*) ອອກ (!NOUN) => $1=出发
 (ເງິນເດືອນ ANY*) ອອກ => $1=发
@@ -159,6 +161,7 @@ SUBJECT_START = start|conj|time|adv&sentence
 (ເບິ່ງ) ດຸ => $1=+part
 ແກ້ (clothing) => $1=脱
 (clothing ANY*) ຂາດ => $1=破
+ຂາດ (ໄປ? num) => $1=少了
 (ບ່ອນ|ຫ້ອງ|ໄຟ) ແຈ້ງ => $1=亮
 (ສາຍຄໍ|ແຫວນ|ຕຸ້ມຫູ|ກ້ອງແຂນ|ສາຍແຂນ|ຫຼຽນ|ເຄື່ອງ) ເງິນ => $1=银
 ຄຳ (ວ່າ|ນີ້|ນັ້ນ|ໃດ) => $1=词+n
@@ -189,6 +192,7 @@ SUBJECT_START = start|conj|time|adv&sentence
 (start) ອຸ່ນ (NOUN|ໃຫ້) => $1=加热
 (ດີໃຈ|ຍິນດີ ANY*) ຮູ້ => $1=认识
 ຂໍໃຫ້ (!HUMAN) => $1=祝你
+ຜ່ານ (place|town) => $1=经过
 (NOMINAL) ພັດ (PREDICATE|neg) => $1=却+adv
 (food ໃສ່|ກັບ?) ໝູ => $1=猪肉+food
 ຍື່ນ (!document) => $1=递

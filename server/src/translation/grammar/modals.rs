@@ -19,6 +19,11 @@ mod tests {
     }
 
     #[test]
+    fn keeps_cannot_inside_a_reported_clause() {
+        assert_equivalent("我觉得他不能卖车", "ຂ້ອຍຄິດວ່າລາວຂາຍລົດບໍ່ໄດ້");
+    }
+
+    #[test]
     fn reads_hui_before_a_skill_as_ability() {
         assert_equivalent("他会游泳", "ລາວລອຍນ້ຳເປັນ");
     }

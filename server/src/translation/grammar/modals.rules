@@ -38,6 +38,7 @@ FUTURE = 明天|后天|明年|明晚|明早|改天|将来|下次|待会儿|一�
 ໄດ້ (v|ຖືກ) => $1=+adv
 (!v&!OBJECT|PERSONAL) ໄດ້ (NOUN|num) => $1=得到+v
 (v OBJECT*) ໄດ້ (num|ດົນ|ດົນປານໃດ) => $1=+symbol
+(ຢູ່ OBJECT+) ໄດ້ (num? duration|ດົນ|ດົນປານໃດ) => $1=+symbol   # ຢູ່ລາວໄດ້ສອງປີ
 (v OBJECT*) ໄດ້ (adj) => $1=得+closed+movable
 (v OBJECT* ບໍ່|ບໍ່ຄ່ອຍ?) ເປັນ (FINAL|ບໍ່|ໜ້ອຍໜຶ່ງ|conj) => $1=会+aux+ability
 ຊິ|ຈະ => $1=会+aux
@@ -62,3 +63,6 @@ v OBJECT* closed&movable&ໄດ້ => $2 $1 $3
 ບໍ່ໄດ້&!ability (!v&!ADJUNCT&!closed) => $1=不能+aux+ability               # ບໍ່ໄດ້ແລ້ວ
 [ADJUNCT|ເອົາ|ໃຫ້|v|adj TAIL|ແດ່|ເອົາ|ໃຫ້*] [ບໍ່|ບໍ່ຄ່ອຍ? ability&aux] => $2 $1   # ໄປບໍ່ໄດ້
 (!v) ບໍ່ໄດ້&ability (FINAL) => $1=不行                                     # ບໍ່ໄດ້ດອກ
+
+== lo-zh particles
+ຊິ|ຈະ (ability) => $1=

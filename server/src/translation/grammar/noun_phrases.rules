@@ -46,6 +46,7 @@ pron&!place 的 NOUN => @3 $2=ຂອງ $1                                     #
 # A verb and its object before 的 are a relative clause when they cannot be the main predicate.
 [去|到|开往|飞往|往|回 LOCATION] 的 vehicle|document|路|航班 => @3 $1   # 去万象的车
 那个 (PREVERB|prep|NOMINAL* LEXICAL_VERB OBJECT? 的 NOUN) => $1=ນັ້ນ
+quantity&!MEASURE [PREVERB* LEXICAL_VERB OBJECT?] 的 NOUN => @4+determined $3=ທີ່ $2 $1~4   # 一个会说中文的医生
 det|quantity&!duration&!currency|这个|那个 [PREVERB* prep? NOMINAL? LEXICAL_VERB OBJECT?] 的 NOUN => @4+determined $3=ທີ່ $2 $1
 (start|conj) [PREVERB* prep? LOCATION? v&!是 了|过? NOUN|quantity] 的 NOUN (adv|time* PREDICATE|prep) => @3 $2=ທີ່ $1
 (有|没有|是|找|要|需要|买|喜欢) [PREVERB* v&!是&!mental NOUN] 的 HUMAN|地方|medicine|店|房间 => @3 $2=ທີ່ $1
@@ -57,6 +58,9 @@ located|loc|pron&place|楼 的 NOUN => @3 $1
 time|quantity 的 NOUN => @3 $1
 NOUN 的 NOUN|time => @3 $2=ຂອງ $1
 [HUMAN time? PREVERB|DEGREE* v+] 的 (是|adv|adj) => @2=ສິ່ງທີ່+n $1         # 你说的是
+quantity&!MEASURE [不? adj|colour] 的 => @3=ອັນ+n+determined $2 $1   # 一个甜的
+(START) 新 来 的 => @3=ຜູ້+n+person $2 $1
+那个 [adj|colour] 的 => @3=ອັນ+n+determined $2 $1=ນັ້ນ   # 那个最大的
 (v&!是|start) [不? adj|colour] 的 => @2=ອັນ+n $1                         # 要大的
 (v|start|比|和) HUMAN|name 的 => @2=ຂອງ+n $1                            # 是我的
 
@@ -99,7 +103,7 @@ n NOUN&!ລາຄາ&!ອາຍຸ&!ຄົນ => $2 @1
 # An adjective after a noun is its predicate, unless the noun is an object or another predicate follows.
 (v&!mental&!speech&!ເຮັດໃຫ້|prep|loc|ມັກ|ຕ້ອງການ|ແຕ່&adv) n adj&!degree&!wh&!merged&!ເກັ່ງ&!ໄວ&!ຊ້າ&!ດົນ&!ຫຼາຍ&!ແຮງ (!ກວ່າ) => $1 $2+movable
 (v&!mental&!speech&!ເຮັດໃຫ້|prep) n adj&merged&!degree&!wh (!ກວ່າ) => $1 $2+movable
-n adj&!degree&!wh (!conj&!part* v|adj|prep) => $1 $2+movable
+n adj&!degree&!wh&!CHANGE_OF_STATE (!conj&!part* v|adj|prep) => $1 $2+movable
 n adj&!degree&!wh (det|clf|quantity|ຂອງ) => $1 $2+movable
 n ໃຫຍ່&movable&!merged|ນ້ອຍ&movable&!merged|ໃໝ່&movable&!merged|ເກົ່າ&movable&!merged|ດີ&movable&!merged|ຮ້ອນ&movable|ເຢັນ&movable|colour&movable|ຍິງ|ຊາຍ => $2 @1
 n adj&movable (!ກວ່າ) => $2 的 @1

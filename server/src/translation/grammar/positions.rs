@@ -6,7 +6,7 @@ pub(super) const RULES: RuleFile = include_rules!("positions.rules");
 
 #[cfg(test)]
 mod tests {
-    use crate::translation::test_support::assert_equivalent;
+    use crate::translation::test_support::{assert_equivalent, assert_lao};
 
     #[test]
     fn moves_a_position_word_across_its_noun() {
@@ -26,5 +26,10 @@ mod tests {
     #[test]
     fn moves_when_across_its_clause() {
         assert_equivalent("开车的时候别喝酒", "ເວລາຂັບລົດຢ່າກິນເຫຼົ້າ");
+    }
+
+    #[test]
+    fn keeps_before_and_after_with_their_meal() {
+        assert_lao("这个药饭前吃还是饭后吃", "ຢານີ້ກິນກ່ອນອາຫານ ຫຼື ກິນຫຼັງອາຫານ");
     }
 }

@@ -17,7 +17,11 @@ EVENT = v&!是&!听说&!觉得&!希望&!以为|OBJECT|prep|了|adj|neg|closed
 (NOMINAL 的?) 后面|后边 => $1=ຫຼັງ                                        # 学校后面
 (NOMINAL 的?) 外面|外边 => $1=ນອກ                                       # 医院外面
 (!NOUN&!的) 附近 => $1=ແຖວນີ້
-饭|餐 (BEFORE|AFTER) => $1=ອາຫານ+event                                  # 饭后
+(在|到|从 det|clf* NOUN&!HUMAN) 上 (了|来|去) => $1=ເທິງ+loc   # 落在车上了
+
+== zh-lo words
+饭|餐 BEFORE => $2=ກ່ອນ @1=ອາຫານ+time+clock   # 饭前
+饭|餐 AFTER => $2=ຫຼັງ @1=ອາຫານ+time+clock
 
 == zh-lo times
 这|这里|这儿 附近 => $2
@@ -40,13 +44,15 @@ NOUN 的? loc&!的时候&!时&!之前&!之后&!以前&!以后&!前&!后&!左&!�
 (start|conj|time|aux|请) 在? [v EVENT*] BEFORE => @3=ກ່ອນ+closed $2
 (start|conj|time|aux|请) 在? [v EVENT*] AFTER => @3=ຫຼັງຈາກ+closed $2     # 退后
 (NOMINAL) 在? [v EVENT*] BEFORE (ANY* v) => @3=ກ່ອນ+pp $2
-(NOMINAL) 在? [v EVENT*] AFTER (ANY* v) => @3=ຫຼັງຈາກ+pp $2
+(!被 NOMINAL) 在? [v EVENT*] AFTER (ANY* v) => @3=ຫຼັງຈາກ+pp $2
+[被 EVENT+] AFTER (ANY* v) => @2=ຫຼັງຈາກ+pp $1   # 被狗咬了以后
 (start|conj) 在|当? [ANY+] 的时候&loc|时&loc => @3=ເວລາ+closed $2
 (start|conj) 在? [ANY+] BEFORE&!merged (end) => @3=ກ່ອນ+closed $2
 (start|conj) 在? [ANY+] AFTER&!merged (end) => @3=ຫຼັງຈາກ+closed $2
 
 == zh-lo predicates
 (START) located|loc (PREVERB* 有|没有) => ຢູ່ $1                          # 冰箱里有水
+(START) located (neg|禁止|严禁 aux? v) => ຢູ່ @1+pp   # 宿舍里不许做饭
 
 == lo-zh times
 DURATION ກ່ອນ|ຜ່ານມາ|ທີ່ຜ່ານມາ => $1 @2=前+time
@@ -55,6 +61,7 @@ DURATION ກ່ອນ|ຜ່ານມາ|ທີ່ຜ່ານມາ => $1 @2=�
 ກ່ອນ time => $2 @1=以前+time
 ພາຍໃນ|ໃນ DURATION|time => $2 @1=内+time
 (motion|ອອກ|ເລີ່ມ) ອີກ DURATION (FINAL) => $2 @1=后+time
+(ACTION&!motion) ຮອດ time => $1 @2+closed   # ເຮັດຮອດຫ້າໂມງ
 
 == lo-zh nouns
 (v) n ຂ້າງໆ|ໃກ້ໆ (FINAL|ເບິ່ງ) => $2 的 @1   # ຮ້ານຂ້າງໆ

@@ -47,6 +47,7 @@ time ຫາ|ເຖິງ time => @1 $2=到 $3                                   
 ຂຽນ|ເຊັນ|ຈົດ|ຕິດ NOUN ໃສ່ NOMINAL => 把 $2 $1 $3=在+v $4
 ສົ່ງ|ຂົນ|ຍ້າຍ|ໂອນ NOUN&!HUMAN ໄປ LOCATION => 把 $2 $1 $3=到+v $4            # ຂົນດິນຈີ່ໄປພຸ້ນ
 ບອກ ໃຫ້ (HUMAN) => $2=让+closed
+ມາ ຢູ່&prep (LOCATION) => $1   # ມາຢູ່ລາວ
 (PLACING) ຢູ່&prep => $1=在+v                                             # ພັກຢູ່
 (PLACING) ຢູ່ນີ້|ຢູ່ຫັ້ນ => 在+v $1
 (!start&!prep&!v&!conj|v&!motion&!ມັກ) ຢູ່ນີ້|ຢູ່ຫັ້ນ => 在 @1+pp                # ກິນຢູ່ນີ້
@@ -62,7 +63,7 @@ prep&!ເພື່ອ&!ເຖິງ&!ຫາ&!ກວ່າ OBJECT|time => @1+pp $
 [v OBJECT*] ໄດ້ time|ADJUNCT&wh => $3+closed $2+closed $1                # ມາໄດ້ມື້ໃດ
 [v&!mental&!speech OBJECT|v*] ໃຫ້&pp => $2 $1
 ເພື່ອ (v|aux|closed) => $1=以便+conj
-[motion* v&!ແມ່ນ OBJECT|adj*] [ADJUNCT+] => $2 $1                        # ກິນເຂົ້າຢູ່ເຮືອນ
+[motion|ເລີ່ມ* v&!ແມ່ນ OBJECT|adj|ໄວ້*] [ADJUNCT+] => $2 $1                        # ກິນເຂົ້າຢູ່ເຮືອນ
 adj ADJUNCT => $2 $1
-[PREVERB|ADJUNCT* v&!ແມ່ນ&!ເປັນ TAIL&!time*] time (FINAL|conj|ໄດ້|ບໍ່ໄດ້|time) => $2 $1  # ອອກຈັກໂມງ
+[PREVERB|ADJUNCT* v&!ແມ່ນ&!ເປັນ&!ມີແຕ່|CHANGE_OF_STATE TAIL&!time*] time (FINAL|conj|ໄດ້|ບໍ່ໄດ້|time) => $2 $1  # ອອກຈັກໂມງ
 (start) ຢູ່&pp (PREVERB* ມີ|ບໍ່ມີ) => $1=
