@@ -1,5 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 
+import {changeAppState} from '@test/appState';
+import {createTestServices} from '@test/createTestServices';
 import {advanceTime, pressControl, renderApp} from '@test/renderApp';
 
 import {getGoalStore} from '../logic/goalStore';
@@ -7,8 +9,8 @@ import {getStudyStore} from '../logic/studyStore';
 
 const DAY_MS = 86_400_000;
 
-async function openDailyGoal() {
-  const services = await renderApp();
+async function openDailyGoal(services = createTestServices()) {
+  await renderApp(services);
   await pressControl('Me', 'tab');
   await pressControl(/Daily goal/);
   return services;
@@ -53,6 +55,26 @@ it('skips the reminder of a day whose goal is met', async () => {
   });
 });
 
+it('does not reschedule the reminders on entering the background', async () => {
+  const {push} = await openDailyGoal();
+  await pressControl('20:00', 'radio');
+  const scheduleDaily = jest.spyOn(push, 'scheduleDaily');
+
+  await changeAppState('background');
+
+  expect(scheduleDaily).not.toHaveBeenCalled();
+});
+
+it('skips the reminder when the goal is met in the background', async () => {
+  const services = await openDailyGoal();
+  await pressControl('20:00', 'radio');
+  await changeAppState('background');
+
+  await meetGoal(services);
+
+  expect(services.push.isTodayScheduled).toBe(false);
+});
+
 it('starts a new day at midnight while the app is open', async () => {
   await meetGoal(await openDailyGoal());
 
@@ -70,5 +92,15 @@ it('keeps the goal and shows a hint when notifications are refused', async () =>
   await pressControl('20:00', 'radio');
 
   expect(getGoalStore(services).getState().goal).toEqual({dailyMinutes: 15});
+  expect(screen.getByText(/allow notifications in Settings/)).toBeOnTheScreen();
+});
+
+it('shows the hint for a stored reminder whose permission was revoked', async () => {
+  const services = createTestServices();
+  getGoalStore(services).getState().changeGoal({reminderTime: '20:00'});
+  services.push.isPermitted = false;
+
+  await openDailyGoal(services);
+
   expect(screen.getByText(/allow notifications in Settings/)).toBeOnTheScreen();
 });

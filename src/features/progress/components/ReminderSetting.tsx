@@ -1,5 +1,5 @@
 import moment from 'moment';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {ChoiceChips, Notice, Text, TitledCard} from '@ui/components';
@@ -19,6 +19,14 @@ export function ReminderSetting(): ReactElement {
   const {goal, changeGoal} = useGoal(state => state);
   const [isRefused, setIsRefused] = useState(false);
   const {reminderTime} = goal;
+  const hasReminder = reminderTime !== undefined;
+
+  // The permission can be revoked later, and a restored backup holds the reminder without it.
+  useEffect(() => {
+    if (hasReminder) {
+      push.register().catch(() => setIsRefused(true));
+    }
+  }, [push, hasReminder]);
 
   const selectTime = (time: string): void => {
     setIsRefused(false);

@@ -23,11 +23,14 @@ export function useReminderSchedule(): void {
         await push.cancelAll();
         return;
       }
-      await push.scheduleDaily(reminderTime, {
-        title: t('progress.reminderTitle'),
-        body: t('progress.reminderBody'),
-        channelName: t('progress.reminder'),
-      });
+      // Scheduling first cancels every reminder, and the system can end a background app midway.
+      if (isAppActive) {
+        await push.scheduleDaily(reminderTime, {
+          title: t('progress.reminderTitle'),
+          body: t('progress.reminderBody'),
+          channelName: t('progress.reminder'),
+        });
+      }
       if (isMet) {
         await push.cancelToday();
       }
