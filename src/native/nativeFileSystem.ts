@@ -20,9 +20,13 @@ export async function createParentDirectory(path: string): Promise<void> {
 }
 
 async function removePath(path: string): Promise<void> {
-  // Android rejects a missing path.
-  if (await fs.exists(path)) {
+  try {
     await fs.unlink(path);
+  } catch (error) {
+    // Android also rejects a missing path, which a concurrent removal can leave.
+    if (await fs.exists(path)) {
+      throw error;
+    }
   }
 }
 

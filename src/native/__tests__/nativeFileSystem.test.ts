@@ -45,10 +45,27 @@ it('rejects a copy whose parent directory cannot be created', async () => {
   ).rejects.toThrow('disk full');
 });
 
-it('ignores the removal of a missing path', async () => {
-  fs.exists.mockResolvedValue(false);
-  await nativeFileSystem.removePath('/cache/missing');
-  expect(fs.unlink).not.toHaveBeenCalled();
+it('resolves both of two concurrent removals of one path', async () => {
+  const paths = new Set(['/cache/a']);
+  fs.exists.mockImplementation(async path => paths.has(path));
+  fs.unlink.mockImplementation(async path => {
+    if (!paths.delete(path)) {
+      throw new Error(`failed to delete ${path}`);
+    }
+  });
+  await Promise.all([
+    nativeFileSystem.removePath('/cache/a'),
+    nativeFileSystem.removePath('/cache/a'),
+  ]);
+  expect(paths.size).toBe(0);
+});
+
+it('rejects a removal that leaves the path', async () => {
+  fs.unlink.mockRejectedValue(new Error('read-only file system'));
+  fs.exists.mockResolvedValue(true);
+  await expect(nativeFileSystem.removePath('/cache/a')).rejects.toThrow(
+    'read-only',
+  );
 });
 
 it('lists a missing directory as empty', async () => {
