@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {Notice, Skeleton, StatusView, Text, TileGrid} from '@ui/components';
-import {radius, spacing, useIsSingleColumn, useTheme} from '@ui/theme';
+import {radius, spacing, useIsSingleColumn, useTextScale} from '@ui/theme';
 
 import {
   arrangeCatalogue,
@@ -19,8 +19,8 @@ const SKELETON_TILE_COUNT = 4;
 const MIN_TWO_TILE_WIDTH = 336;
 
 function useColumnCount(): number {
-  const {width, fontScale} = useWindowDimensions();
-  return width / fontScale / useTheme().fontScale < MIN_TWO_TILE_WIDTH ? 1 : 2;
+  const {width} = useWindowDimensions();
+  return width / useTextScale() < MIN_TWO_TILE_WIDTH ? 1 : 2;
 }
 
 function CategoryRow({groups}: {groups: CategoryGroup[]}): ReactElement {

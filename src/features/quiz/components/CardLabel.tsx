@@ -7,7 +7,7 @@ import {
   type ColorName,
   SCREEN_GUTTER,
   spacing,
-  useTheme,
+  useTextScale,
 } from '@ui/theme';
 
 import {calculateMaxLabelSize} from '../logic/labelSize';
@@ -29,7 +29,7 @@ export function CardLabel({
   columnGap,
 }: CardLabelProps): ReactElement {
   const window = useWindowDimensions();
-  const textScale = useTheme().fontScale * window.fontScale;
+  const textScale = useTextScale();
   const width = (window.width - 2 * SCREEN_GUTTER - columnGap) / 2 - CARD_INSET;
   return (
     <Text
