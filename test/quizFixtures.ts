@@ -15,7 +15,7 @@ const UNIT_FILE = /\d+-.+\.toml$/;
 const WORD_LINE = /zh = "(.+?)", lao = "(.+?)"(?:.*illustration = "(.+?)")?/g;
 
 export const STARTER_WORDS = STARTER_COURSE.manifest.words.map(word =>
-  convertCourseWord(STARTER_COURSE, word),
+  convertCourseWord(word),
 );
 
 export const FULL_AVAILABILITY = {canSpeak: true, inaudibleTexts: []};

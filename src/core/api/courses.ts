@@ -61,3 +61,15 @@ export function getExample(word: Word): SpokenSentence {
     voice: word.exampleVoice,
   };
 }
+
+/** Lists the dialogue lines, then the examples, then the words. */
+export function listSpokenSentences({
+  units,
+  words,
+}: CourseManifest): SpokenSentence[] {
+  return [
+    ...units.flatMap(unit => unit.dialogue),
+    ...words.map(getExample),
+    ...words,
+  ];
+}

@@ -5,4 +5,4 @@ export {getAudioStore, useAudio} from './logic/audioStore';
 export {findLocalClip, loadClip, reconcilePinnedClips} from './logic/clipCache';
 export {useAudioNotices} from './logic/useAudioNotices';
 export {usePlaybackControl} from './logic/usePlayback';
-export type {Clip, Utterance} from './logic/utterance';
+export {type Clip, createLaoUtterance, type Utterance} from './logic/utterance';

@@ -5,11 +5,7 @@ export {Star, StarRow} from './components/StarRow';
 export {TeachingPointCard} from './components/TeachingPointCard';
 export {type LoadedUnit, UnitLoader} from './components/UnitLoader';
 export {getCatalogueStore} from './logic/catalogueStore';
-export {
-  createExampleUtterance,
-  createWordUtterance,
-  selectWords,
-} from './logic/courseContent';
+export {selectWords} from './logic/courseContent';
 export {getLatestUnitStore, useLatestUnit} from './logic/latestUnitStore';
 export {
   loadCourse,

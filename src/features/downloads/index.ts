@@ -2,7 +2,6 @@ export {DownloadBadge} from './components/DownloadBadge';
 export {DownloadCard} from './components/DownloadCard';
 export {DownloadsMenuRow} from './components/DownloadsMenuRow';
 export {
-  findPackageClip,
   loadDownloadedCourse,
   loadDownloadedCourses,
 } from './logic/downloadedCourse';

@@ -1,10 +1,14 @@
+import {CANNED_MANIFEST} from '@dev/cannedCourse';
 import {FakeTranslationApi} from '@dev/FakeTranslationApi';
+import {downloadCannedCourse} from '@test/coursePackage';
 import {createTestServices} from '@test/createTestServices';
 
 import {getAudioStore} from '../logic/audioStore';
+import {createLaoUtterance} from '../logic/utterance';
 
 const GREETING = {language: 'lo', text: 'ສະບາຍດີ'};
 const THANKS = {language: 'lo', text: 'ຂອບໃຈ'};
+const [COURSE_WORD] = CANNED_MANIFEST.words;
 const RECORDING = {bytes: new Uint8Array(1), isRecorded: true};
 
 async function playAndGetState(services, utterance = GREETING) {
@@ -23,15 +27,32 @@ it('prefers a human recording to the device voice', async () => {
 it('prefers the device voice to a synthetic package clip', async () => {
   const services = createTestServices();
   services.deviceVoice.hasVoice.mockResolvedValue(true);
-  const utterance = {
-    ...GREETING,
-    packageClip: {path: '/files/clip.m4a', isRecorded: false},
-  };
+  await downloadCannedCourse(services);
+  const utterance = createLaoUtterance(COURSE_WORD);
 
   expect(await playAndGetState(services, utterance)).toMatchObject({
     voice: 'device',
   });
 });
+
+it.each([
+  ['word', COURSE_WORD.lao, COURSE_WORD.audioUrl],
+  ['example', COURSE_WORD.exampleLao, COURSE_WORD.exampleAudioUrl],
+])(
+  'finds the package clip of a downloaded %s by its text',
+  async (_, text, audioUrl) => {
+    const services = createTestServices();
+    await downloadCannedCourse(services);
+    services.api.mode = '500';
+
+    await playAndGetState(services, {language: 'lo', text});
+
+    expect(services.audioPlayer.playFile).toHaveBeenCalledWith(
+      expect.stringContaining(audioUrl),
+      'normal',
+    );
+  },
+);
 
 it('uses the device voice while the server is unreachable', async () => {
   const services = createTestServices({api: new FakeTranslationApi('500')});

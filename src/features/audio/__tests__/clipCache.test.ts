@@ -12,7 +12,9 @@ const {signal} = new AbortController();
 
 async function listLocalTexts(files) {
   const clips = await Promise.all(
-    UTTERANCES.map(utterance => findLocalClip(files, utterance)),
+    UTTERANCES.map(utterance =>
+      findLocalClip(createTestServices({files}), utterance),
+    ),
   );
   return UTTERANCES.filter((_, index) => clips[index]).map(({text}) => text);
 }

@@ -4,6 +4,7 @@ import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils.js';
 import type {AudioResponse} from '@core/api';
 import type {FileSystem, Services} from '@core/services';
 
+import {findPackageClip} from './findPackageClip';
 import {type Clip, getUtteranceKey, type Utterance} from './utterance';
 
 export const MAX_CACHE_BYTES = 10 * 1024 * 1024;
@@ -49,13 +50,15 @@ export async function cacheClip(
   return {path, isRecorded};
 }
 
-/** Returns the best clip on the device: a recording before a synthetic one. */
+/** Returns the clip of a course package, else a stored recording, else a stored synthetic clip. */
 export async function findLocalClip(
-  files: FileSystem,
+  services: Services,
   utterance: Utterance,
 ): Promise<Clip | undefined> {
-  if (utterance.packageClip) {
-    return utterance.packageClip;
+  const {files} = services;
+  const packageClip = await findPackageClip(services, utterance);
+  if (packageClip) {
+    return packageClip;
   }
   for (const isRecorded of [true, false]) {
     for (const directory of [
@@ -73,14 +76,14 @@ export async function findLocalClip(
 
 /** Returns the local clip, or downloads one. Rejects when neither is possible. */
 export async function loadClip(
-  {api, files}: Services,
+  services: Services,
   utterance: Utterance,
   signal?: AbortSignal,
 ): Promise<Clip> {
-  const {language, text} = utterance;
+  const {api, files} = services;
   return (
-    (await findLocalClip(files, utterance)) ??
-    cacheClip(files, utterance, await api.fetchAudio({language, text}, signal))
+    (await findLocalClip(services, utterance)) ??
+    cacheClip(files, utterance, await api.fetchAudio(utterance, signal))
   );
 }
 

@@ -16,9 +16,8 @@ async function downloadRecording(
   {api, files}: Services,
   utterance: Utterance,
 ): Promise<Clip | undefined> {
-  const {language, text} = utterance;
   try {
-    const recording = await api.fetchRecording({language, text});
+    const recording = await api.fetchRecording(utterance);
     return recording && (await cacheClip(files, utterance, recording));
   } catch {
     // Every caller has another voice to use.
@@ -32,11 +31,11 @@ export async function selectAudioSource(
   utterance: Utterance,
   signal: AbortSignal,
 ): Promise<AudioSource> {
-  const localClip = await findLocalClip(services.files, utterance);
+  const localClip = await findLocalClip(services, utterance);
   if (localClip?.isRecorded) {
     return convertClipToSource(localClip);
   }
-  if (localClip && !utterance.packageClip) {
+  if (localClip && !localClip.isPackaged) {
     // Not awaited: a recording that was added after this clip was cached plays next time.
     downloadRecording(services, utterance);
   }

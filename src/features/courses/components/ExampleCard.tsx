@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {PlayButton, type Utterance, VoiceTag} from '@features/audio';
+import {createLaoUtterance, PlayButton, VoiceTag} from '@features/audio';
 import {type TextSpan, TitledCard} from '@ui/components';
 import {spacing, useIsSingleColumn} from '@ui/theme';
 import {getExample, type Word} from '@core/api';
@@ -12,17 +12,14 @@ import {SentenceTexts} from './SentenceTexts';
 
 interface ExampleCardProps {
   word: Word;
-  utterance: Utterance;
   onPlay: () => void;
 }
 
-export function ExampleCard({
-  word,
-  utterance,
-  onPlay,
-}: ExampleCardProps): ReactElement {
+export function ExampleCard({word, onPlay}: ExampleCardProps): ReactElement {
   const {t} = useTranslation();
   const isSingleColumn = useIsSingleColumn();
+  const example = getExample(word);
+  const utterance = createLaoUtterance(example);
   const laoSpans = splitExample(word).map<TextSpan>(({text, isHeadword}) => ({
     text,
     color: isHeadword ? 'primary' : 'text',
@@ -32,7 +29,7 @@ export function ExampleCard({
     <TitledCard icon="notes" title={t('courses.example')}>
       <View style={[styles.content, !isSingleColumn && styles.inlineContent]}>
         <View style={!isSingleColumn && styles.inlineTexts}>
-          <SentenceTexts sentence={getExample(word)} laoSpans={laoSpans} />
+          <SentenceTexts sentence={example} laoSpans={laoSpans} />
         </View>
         <View style={[styles.content, isSingleColumn && styles.inlineContent]}>
           <PlayButton utterance={utterance} onPress={onPlay} />

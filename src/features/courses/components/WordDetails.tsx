@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {PlayButton, VoiceTag} from '@features/audio';
+import {createLaoUtterance, PlayButton, VoiceTag} from '@features/audio';
 import {SyllableTones} from '@features/dictionary';
 import {FavouriteButton} from '@features/favourites';
 import {
@@ -16,28 +16,18 @@ import {spacing, useIsSingleColumn} from '@ui/theme';
 import type {Word} from '@core/api';
 import {selectSides} from '@core/text';
 
-import {
-  createExampleUtterance,
-  createWordUtterance,
-} from '../logic/courseContent';
-import type {LoadedCourse} from '../logic/loadCourse';
 import {ExampleCard} from './ExampleCard';
 import {TeachingPointCard} from './TeachingPointCard';
 
 interface WordDetailsProps {
-  course: LoadedCourse;
   word: Word;
   onPlay: () => void;
 }
 
-export function WordDetails({
-  course,
-  word,
-  onPlay,
-}: WordDetailsProps): ReactElement {
+export function WordDetails({word, onPlay}: WordDetailsProps): ReactElement {
   const {t} = useTranslation();
   const isSingleColumn = useIsSingleColumn();
-  const utterance = createWordUtterance(course, word);
+  const utterance = createLaoUtterance(word);
   return (
     <>
       <HeroCard style={styles.hero}>
@@ -91,11 +81,7 @@ export function WordDetails({
         <VoiceTag utterance={utterance} tone="hero" />
       </HeroCard>
       {word.teaches && <TeachingPointCard point={word.teaches} />}
-      <ExampleCard
-        word={word}
-        utterance={createExampleUtterance(course, word)}
-        onPlay={onPlay}
-      />
+      <ExampleCard word={word} onPlay={onPlay} />
       <TitledCard icon="graphic-eq" title={t('dictionary.tones')}>
         <SyllableTones
           syllables={word.syllables.map(({lao, roman, tone}) => [

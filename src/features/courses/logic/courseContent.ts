@@ -1,13 +1,4 @@
-import type {Utterance} from '@features/audio';
-import {findPackageClip} from '@features/downloads';
-import {
-  type CourseManifest,
-  getExample,
-  type SpokenSentence,
-  type Word,
-} from '@core/api';
-
-import type {LoadedCourse} from './loadCourse';
+import type {CourseManifest, Word} from '@core/api';
 
 const LAO_WORD = /([\u0E80-\u0EFF]+)/;
 
@@ -19,25 +10,6 @@ export function selectWords(
   return wordIds.flatMap(
     wordId => manifest.words.find(({id}) => id === wordId) ?? [],
   );
-}
-
-/** Also accepts a dialogue line. */
-export function createWordUtterance(
-  {packageDirectory}: LoadedCourse,
-  word: SpokenSentence,
-): Utterance {
-  return {
-    language: 'lo',
-    text: word.lao,
-    packageClip: findPackageClip(packageDirectory, word),
-  };
-}
-
-export function createExampleUtterance(
-  course: LoadedCourse,
-  word: Word,
-): Utterance {
-  return createWordUtterance(course, getExample(word));
 }
 
 /** Lao is written without spaces between words, which a beginner needs in order to read it. */

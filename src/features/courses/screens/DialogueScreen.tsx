@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useAudio} from '@features/audio';
+import {createLaoUtterance, useAudio} from '@features/audio';
 import {AutoScrollList, Button, Screen, TopBar} from '@ui/components';
 import {getTitles} from '@core/api';
 import {useUiLanguage} from '@core/i18n';
@@ -9,11 +9,10 @@ import type {RootScreenProps} from '@core/navigation';
 
 import {DialogueBubble} from '../components/DialogueBubble';
 import {type LoadedUnit, UnitLoader} from '../components/UnitLoader';
-import {createWordUtterance} from '../logic/courseContent';
 import {useSequentialPlayback} from '../logic/useSequentialPlayback';
 import {useWordStudyTimer} from '../logic/useWordStudyTimer';
 
-function Dialogue({course, unit}: LoadedUnit): ReactElement {
+function Dialogue({unit}: LoadedUnit): ReactElement {
   const {t} = useTranslation();
   const language = useUiLanguage();
   const markActivity = useWordStudyTimer(unit);
@@ -30,9 +29,7 @@ function Dialogue({course, unit}: LoadedUnit): ReactElement {
     if (isPlaying) {
       stopAudio();
     } else {
-      playSequence(
-        unit.dialogue.map(line => createWordUtterance(course, line)),
-      );
+      playSequence(unit.dialogue.map(createLaoUtterance));
     }
   };
 
@@ -53,7 +50,7 @@ function Dialogue({course, unit}: LoadedUnit): ReactElement {
           <DialogueBubble
             key={index}
             line={line}
-            utterance={createWordUtterance(course, line)}
+            utterance={createLaoUtterance(line)}
             isSecondSpeaker={index % 2 === 1}
             isActive={index === activeIndex}
             onPlay={interruptDialogue}

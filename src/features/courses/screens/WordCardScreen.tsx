@@ -134,7 +134,7 @@ function WordPager({
             contentContainerStyle={[listContentStyle, styles.page]}
             style={{width}}
           >
-            <WordDetails course={course} word={word} onPlay={markActivity} />
+            <WordDetails word={word} onPlay={markActivity} />
           </ScrollView>
         )}
         showsHorizontalScrollIndicator={false}

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 
+import {createLaoUtterance} from '@features/audio';
 import {
   Button,
   CardSegment,
@@ -16,7 +17,7 @@ import type {RootScreenProps} from '@core/navigation';
 
 import {type LoadedUnit, UnitLoader} from '../components/UnitLoader';
 import {WordRow} from '../components/WordRow';
-import {createWordUtterance, selectWords} from '../logic/courseContent';
+import {selectWords} from '../logic/courseContent';
 import {useWordStudyTimer} from '../logic/useWordStudyTimer';
 
 function WordList({course, unit}: LoadedUnit): ReactElement {
@@ -51,7 +52,7 @@ function WordList({course, unit}: LoadedUnit): ReactElement {
           <CardSegment index={index} count={words.length}>
             <WordRow
               word={word}
-              utterance={createWordUtterance(course, word)}
+              utterance={createLaoUtterance(word)}
               onPress={() => openCard(index)}
               onPlay={markActivity}
             />

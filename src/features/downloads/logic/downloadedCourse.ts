@@ -1,5 +1,4 @@
-import type {Clip} from '@features/audio';
-import type {CourseManifest, SpokenSentence} from '@core/api';
+import type {CourseManifest} from '@core/api';
 import {defineSingleton, type Services} from '@core/services';
 
 import {getDownloadsStore} from './downloadsStore';
@@ -49,13 +48,4 @@ export async function loadDownloadedCourses(
     ),
   );
   return courses.filter(course => course !== undefined);
-}
-
-export function findPackageClip(
-  packageDirectory: string | undefined,
-  {audioUrl, voice}: SpokenSentence,
-): Clip | undefined {
-  return packageDirectory && audioUrl
-    ? {path: packageDirectory + audioUrl, isRecorded: voice === 'recorded'}
-    : undefined;
 }

@@ -35,7 +35,7 @@ export async function loadLevelPlan(
   const {statsByWordId} = getWordStatsStore(services).getState();
   const listWords = (wordIds: string[]): QuizWord[] =>
     selectWords(course.manifest, wordIds).map(word =>
-      convertCourseWord(course, word, statsByWordId[word.id]),
+      convertCourseWord(word, statsByWordId[word.id]),
     );
   const words = listWords(level.wordIds);
   // New words keep the order in which the course teaches them.

@@ -1,3 +1,4 @@
+import {findLocalClip} from '@features/audio';
 import {getLatestUnitStore, STARTER_COURSE} from '@features/courses';
 import {getWordStatsStore} from '@features/progress';
 import {loadDictionary} from '@core/dictionary';
@@ -80,8 +81,7 @@ it('uses the clips of a downloaded package', async () => {
   await downloadCannedCourse(services);
 
   const [word] = (await loadPracticePlan(services)).words;
+  const clip = await findLocalClip(services, word.utterance);
 
-  expect(word.utterance.packageClip.path).toContain(
-    `/media/clips/${word.id}.m4a`,
-  );
+  expect(clip.path).toContain(`/media/clips/${word.id}.m4a`);
 });

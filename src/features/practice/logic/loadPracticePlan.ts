@@ -43,15 +43,11 @@ export async function loadPracticePlan(services: Services): Promise<QuizPlan> {
     loadDictionary(),
   ]);
   const {statsByWordId} = getWordStatsStore(services).getState();
-  // A later entry wins, so a word that is in a package has its clip.
   const courseWordsById = new Map(
     [latest.course, ...downloadedCourses].flatMap(course =>
       course.manifest.words.map(
         word =>
-          [
-            word.id,
-            convertCourseWord(course, word, statsByWordId[word.id]),
-          ] as const,
+          [word.id, convertCourseWord(word, statsByWordId[word.id])] as const,
       ),
     ),
   );

@@ -28,11 +28,11 @@ export function listSpokenTexts(words: QuizWord[]): SpokenText[] {
 }
 
 async function listTextsWithoutClip(
-  {files}: Services,
+  services: Services,
   texts: SpokenText[],
 ): Promise<string[]> {
   const clips = await Promise.all(
-    texts.map(({utterance}) => findLocalClip(files, utterance)),
+    texts.map(({utterance}) => findLocalClip(services, utterance)),
   );
   return texts.filter((_, index) => !clips[index]).map(({lao}) => lao);
 }

@@ -1,9 +1,4 @@
-import type {Utterance} from '@features/audio';
-import {
-  createExampleUtterance,
-  createWordUtterance,
-  type LoadedCourse,
-} from '@features/courses';
+import {createLaoUtterance, type Utterance} from '@features/audio';
 import type {WordStat} from '@features/progress';
 import {
   getExample,
@@ -38,19 +33,16 @@ function getFamiliarity(stat: WordStat | undefined): Familiarity {
   return stat.correct > stat.wrong ? 'known' : 'learning';
 }
 
-export function convertCourseWord(
-  course: LoadedCourse,
-  word: Word,
-  stat?: WordStat,
-): QuizWord {
+export function convertCourseWord(word: Word, stat?: WordStat): QuizWord {
+  const example = getExample(word);
   return {
     ...word,
     familiarity: getFamiliarity(stat),
-    utterance: createWordUtterance(course, word),
+    utterance: createLaoUtterance(word),
     segments: word.syllables.map(({lao}) => lao),
     example: {
-      ...getExample(word),
-      utterance: createExampleUtterance(course, word),
+      ...example,
+      utterance: createLaoUtterance(example),
       segments: word.exampleWords,
     },
   };
@@ -64,7 +56,7 @@ export function convertDictionaryEntry(
   return {
     ...entry,
     familiarity: getFamiliarity(stat),
-    utterance: {language: 'lo', text: entry.lao},
+    utterance: createLaoUtterance(entry),
     segments: syllables.length > 0 ? syllables : [entry.lao],
   };
 }

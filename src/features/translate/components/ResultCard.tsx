@@ -39,11 +39,7 @@ export function ResultCard({result, onUse}: ResultCardProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {direction, source, target, roman, translationMethod} = result;
-  const utterance = {
-    language: getTargetLanguage(direction),
-    text: target,
-    packageClip: result.packageClip,
-  };
+  const utterance = {language: getTargetLanguage(direction), text: target};
 
   return (
     <HeroCard style={styles.card} testID="result-card">

@@ -1,8 +1,7 @@
-import type {Clip} from '@features/audio';
-import {findPackageClip, loadDownloadedCourses} from '@features/downloads';
+import {loadDownloadedCourses} from '@features/downloads';
 import {
   type CourseManifest,
-  getExample,
+  listSpokenSentences,
   type SpokenSentence,
   type TranslateRequest,
 } from '@core/api';
@@ -11,24 +10,15 @@ import type {Services} from '@core/services';
 
 type SentenceIndex = Map<string, SpokenSentence>;
 
-interface DownloadedSentence extends SpokenSentence {
-  packageClip?: Clip;
-}
-
 const indexesByManifest = new WeakMap<CourseManifest, SentenceIndex>();
 
 /** Indexes the words, examples and dialogue lines by direction and match key. */
 function createSentenceIndex(
   dictionary: Dictionary,
-  {words, units}: CourseManifest,
+  manifest: CourseManifest,
 ): SentenceIndex {
-  const sentences = [
-    ...units.flatMap(unit => unit.dialogue),
-    ...words.map(getExample),
-    ...words,
-  ];
   return new Map(
-    sentences.flatMap(sentence => [
+    listSpokenSentences(manifest).flatMap(sentence => [
       [`zh-lo${dictionary.createMatchKey(sentence.zh)}`, sentence],
       [`lo-zh${dictionary.createMatchKey(sentence.lao)}`, sentence],
     ]),
@@ -40,21 +30,16 @@ export async function findDownloadedSentence(
   services: Services,
   dictionary: Dictionary,
   {direction, text}: TranslateRequest,
-): Promise<DownloadedSentence | undefined> {
+): Promise<SpokenSentence | undefined> {
   const key = direction + dictionary.createMatchKey(text);
-  for (const {manifest, packageDirectory} of await loadDownloadedCourses(
-    services,
-  )) {
+  for (const {manifest} of await loadDownloadedCourses(services)) {
     const index =
       indexesByManifest.get(manifest) ??
       createSentenceIndex(dictionary, manifest);
     indexesByManifest.set(manifest, index);
     const sentence = index.get(key);
     if (sentence) {
-      return {
-        ...sentence,
-        packageClip: findPackageClip(packageDirectory, sentence),
-      };
+      return sentence;
     }
   }
   return undefined;

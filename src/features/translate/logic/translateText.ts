@@ -1,4 +1,3 @@
-import type {Clip} from '@features/audio';
 import type {Sentence, TranslateRequest, TranslateResponse} from '@core/api';
 import {loadDictionary} from '@core/dictionary';
 import type {Services} from '@core/services';
@@ -6,11 +5,6 @@ import {type Direction, selectSides} from '@core/text';
 
 import {findDownloadedSentence} from './findDownloadedSentence';
 import {findLocalTranslation} from './findLocalTranslation';
-
-export interface TextTranslation extends TranslateResponse {
-  /** The clip of `target` in a downloaded course. */
-  packageClip?: Clip;
-}
 
 function convertSentence(
   direction: Direction,
@@ -33,14 +27,14 @@ export async function translateText(
   services: Services,
   request: TranslateRequest,
   signal: AbortSignal,
-): Promise<TextTranslation> {
+): Promise<TranslateResponse> {
   const dictionary = await loadDictionary();
+  const localTranslation = findLocalTranslation(dictionary, request);
+  if (localTranslation) {
+    return localTranslation;
+  }
   const sentence = await findDownloadedSentence(services, dictionary, request);
-  const response =
-    findLocalTranslation(dictionary, request) ??
-    (sentence && convertSentence(request.direction, sentence)) ??
-    (await services.api.translateText(request, signal));
-  return sentence?.lao === response.target
-    ? {...response, packageClip: sentence.packageClip}
-    : response;
+  return sentence
+    ? convertSentence(request.direction, sentence)
+    : services.api.translateText(request, signal);
 }

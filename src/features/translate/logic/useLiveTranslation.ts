@@ -1,15 +1,19 @@
 import {useEffect, useState} from 'react';
 
-import {type ErrorMessageKey, getErrorMessageKey} from '@core/api';
+import {
+  type ErrorMessageKey,
+  getErrorMessageKey,
+  type TranslateResponse,
+} from '@core/api';
 import {useServices} from '@core/services';
 import {type Direction, isBlank, isTooLong, type TextPair} from '@core/text';
 
 import type {HistoryWriter} from './historyWriter';
-import {type TextTranslation, translateText} from './translateText';
+import {translateText} from './translateText';
 
 export const DEBOUNCE_MS = 600;
 
-export interface TranslationResult extends TextTranslation, TextPair {
+export interface TranslationResult extends TranslateResponse, TextPair {
   translationId: string;
 }
 
@@ -52,7 +56,7 @@ export function useLiveTranslation(
     const abortController = new AbortController();
     const {signal} = abortController;
 
-    const showResponse = (response: TextTranslation): void => {
+    const showResponse = (response: TranslateResponse): void => {
       if (isBlank(response.target)) {
         setState({status: 'untranslated'});
         return;
