@@ -92,6 +92,7 @@ export const CANNED_HEALTH: HealthResponse = {
     speech: READY_ENGINE,
   },
   dictationLanguages: [],
+  pendingTemplateCount: 0,
 };
 
 /** 0.3 s of silence as AAC in an `.m4a` file. */

@@ -23,6 +23,8 @@ struct HealthResponse {
     engines: Engines,
     /// The languages in which `/speech` recognises free speech, beyond the stored phrases.
     dictation_languages: Vec<Language>,
+    /// The texts that a `ready` speech engine cannot recognise yet, while their templates are built.
+    pending_template_count: usize,
 }
 
 /// `degraded` means that the database or an engine is unavailable. Text translation still works.
@@ -105,6 +107,7 @@ async fn get_health(State(state): State<AppState>) -> (StatusCode, Json<HealthRe
         status,
         database,
         engines,
+        pending_template_count: state.speech.get_pending_text_count(),
         dictation_languages: [Language::Zh, Language::Lo]
             .into_iter()
             .filter(|&language| state.config.get_dictation_server(language).is_some())

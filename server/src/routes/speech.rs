@@ -11,7 +11,7 @@ use utoipa_axum::routes;
 
 use super::extract::{UploadForm, validate_text};
 use crate::audio::decode_audio;
-use crate::error::ApiError;
+use crate::error::{ApiError, ErrorCode};
 use crate::job_queue::JobPermit;
 use crate::language::Language;
 use crate::speech::{Clip, Recognition, SAMPLE_RATE, VocabularyEntry};
@@ -19,6 +19,8 @@ use crate::state::AppState;
 
 const MAX_AUDIO_BYTES: usize = 2 * 1024 * 1024;
 const MAX_AUDIO_DURATION: Duration = Duration::from_secs(35);
+/// Bounds the time and memory that synthesising `expectedText` takes.
+const MAX_EXPECTED_SYLLABLES: usize = 60;
 
 #[derive(ToSchema)]
 #[schema(rename_all = "camelCase")]
@@ -99,8 +101,19 @@ async fn match_known_phrases(
             .await?);
     };
     let entry = VocabularyEntry::new(&state.content().translator, language, &expected_text);
+    validate_syllable_count(entry.utterance.count_syllables())?;
     let expected = recognizer.builder.build_temporary_candidate(entry).await?;
     Ok(permit
         .run_blocking(move || recognizer.verify_clip(&expected, &clip))
         .await?)
+}
+
+fn validate_syllable_count(syllable_count: usize) -> Result<(), ApiError> {
+    if syllable_count > MAX_EXPECTED_SYLLABLES {
+        let message = format!(
+            "expectedText has {syllable_count} syllables; the maximum is {MAX_EXPECTED_SYLLABLES}"
+        );
+        return Err(ApiError::new(ErrorCode::TextTooLong, message));
+    }
+    Ok(())
 }

@@ -1,6 +1,7 @@
 //! The recogniser as the server holds it, and the task that keeps its candidates current.
 
 use std::sync::Arc;
+use std::sync::atomic::{AtomicUsize, Ordering};
 use std::time::Duration;
 
 use anyhow::Result;
@@ -24,6 +25,7 @@ const MIN_PARTIAL_CANDIDATE_COUNT: usize = 1000;
 pub struct SpeechService {
     /// The error is the engine's health while there is no recogniser.
     recognizer: watch::Sender<Result<Recognizer, EngineHealth>>,
+    pending_text_count: Arc<AtomicUsize>,
 }
 
 impl SpeechService {
@@ -36,6 +38,7 @@ impl SpeechService {
         };
         Self {
             recognizer: watch::Sender::new(Err(health)),
+            pending_text_count: Arc::default(),
         }
     }
 
@@ -44,6 +47,10 @@ impl SpeechService {
             Ok(_) => EngineHealth::from_missing(Vec::new()),
             Err(health) => health.clone(),
         }
+    }
+
+    pub fn get_pending_text_count(&self) -> usize {
+        self.pending_text_count.load(Ordering::SeqCst)
     }
 
     pub fn get_recognizer(&self) -> Result<Recognizer, ApiError> {
@@ -110,6 +117,11 @@ async fn build_recognizer(state: &AppState) -> Result<()> {
             "speech templates are ready for {} of {entry_count} texts",
             candidates.len()
         );
+        let pending_count = entry_count - candidates.len();
+        state
+            .speech
+            .pending_text_count
+            .store(pending_count, Ordering::SeqCst);
         if candidates.len() >= MIN_PARTIAL_CANDIDATE_COUNT.min(entry_count) {
             state
                 .speech

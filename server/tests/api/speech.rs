@@ -11,7 +11,7 @@ use crate::support::speech::{
     create_speech_form, create_spoken_form, post_speech, recognize_text, start_speech_app,
     synthesize_speech,
 };
-use crate::support::{TestApp, assert_error, wait_until};
+use crate::support::{TestApp, assert_error, read_json, wait_until};
 
 const LAO_PHRASE: &str = "ຫ້ອງນ້ຳຢູ່ໃສ?";
 const CHINESE_PHRASE: &str = "厕所在哪里？";
@@ -216,6 +216,35 @@ async fn rejects_an_expected_text_over_500_code_points() {
         "text_too_long",
     )
     .await;
+}
+
+#[tokio::test]
+async fn rejects_an_expected_text_over_60_syllables() {
+    let app = start_speech_app().await;
+    let form = create_spoken_form(&app, Zh, CHINESE_PHRASE).await;
+
+    let response = app
+        .post_multipart("/speech", form.text("expectedText", "好".repeat(61)))
+        .await;
+
+    assert_error(response, 422, "text_too_long").await;
+}
+
+#[tokio::test]
+async fn recognizes_a_phrase_of_falling_tones() {
+    let app = start_speech_app().await;
+
+    assert_eq!(recognize_text(&app, Zh, "太贵了").await["text"], "太贵了！");
+}
+
+#[tokio::test]
+async fn health_has_no_pending_templates_after_the_build() {
+    let app = start_speech_app().await;
+
+    assert_eq!(
+        read_json(app.get("/health").await).await["pendingTemplateCount"],
+        0
+    );
 }
 
 #[tokio::test]

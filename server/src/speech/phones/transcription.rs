@@ -55,12 +55,15 @@ pub fn transcribe_words(words: &[String]) -> Vec<Phone> {
         .enumerate()
     {
         let lao = parse_lao_syllables(word).into_iter().map(transcribe_lao);
-        let mandarin = readings.into_iter().flatten().map(transcribe_pinyin);
-        let latin = word
+        let characters = word
             .chars()
-            .filter(char::is_ascii_alphabetic)
-            .map(|_| vec![UNKNOWN_PHONE]);
-        for names in lao.chain(mandarin).chain(latin) {
+            .zip(readings)
+            .map(|(character, reading)| match reading {
+                Some(syllable) => transcribe_pinyin(syllable),
+                None if character.is_ascii_alphabetic() => vec![UNKNOWN_PHONE],
+                None => Vec::new(),
+            });
+        for names in lao.chain(characters) {
             phones.extend(names.iter().enumerate().map(|(index, &name)| Phone {
                 name,
                 position: get_position(index, names.len()),

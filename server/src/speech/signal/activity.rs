@@ -13,13 +13,15 @@ use crate::statistics::{calculate_median, calculate_quantile};
 
 const SILENCE_LEVEL_DB: f32 = -100.0;
 const MIN_VOWEL_LEVEL_DB: f32 = -60.0;
-const MIN_VOWEL_FRAMES: usize = 5;
+const MIN_VOWEL_FRAMES: usize = 4;
 /// The quantile of the frame levels that a vowel must exceed by `MIN_PROMINENCE_DB`.
 const BACKGROUND_QUANTILE: f32 = 0.05;
 const MIN_PROMINENCE_DB: f32 = 5.0;
 /// A vowel this far below the loudest one belongs to a bystander.
 const VOWEL_RANGE_DB: f32 = 22.0;
-/// The same range for the consonants around the vowels.
+/// A creaky or steeply falling vowel has no measurable pitch, and is found by this range instead.
+const UNPITCHED_VOWEL_RANGE_DB: f32 = 10.0;
+/// The range for the consonants around the vowels.
 const CONSONANT_RANGE_DB: f32 = 32.0;
 const MAX_CONSONANT_FRAMES: usize = 22;
 /// From the end of one vowel to the start of the next.
@@ -60,7 +62,12 @@ impl Clip {
 
 fn find_speech_frames(samples: &[f32]) -> Vec<Range<usize>> {
     let levels = measure_levels(samples);
-    let mut vowels = find_vowels(&levels, &track_pitch(samples));
+    let pitches = track_pitch(samples);
+    let background_level = calculate_quantile(levels.iter().copied(), BACKGROUND_QUANTILE);
+    let min_level = MIN_VOWEL_LEVEL_DB.max(background_level + MIN_PROMINENCE_DB);
+    let mut vowels = find_runs(
+        (0..levels.len()).filter(|&frame| pitches[frame].is_some() && levels[frame] > min_level),
+    );
     let measure_peak = |frames: &Range<usize>| {
         levels[frames.clone()]
             .iter()
@@ -73,7 +80,11 @@ fn find_speech_frames(samples: &[f32]) -> Vec<Range<usize>> {
         .fold(SILENCE_LEVEL_DB, f32::max);
     vowels.retain(|vowel| measure_peak(vowel) > peak_level - VOWEL_RANGE_DB);
 
-    let regions = group_vowels(vowels, levels.len());
+    let loud_level = min_level.max(peak_level - UNPITCHED_VOWEL_RANGE_DB);
+    let loud_runs = find_runs(levels.iter().positions(|&level| level > loud_level));
+    let mut regions = group_vowels([vowels.as_slice(), &loud_runs].concat(), levels.len());
+    regions.retain(|region| vowels.iter().any(|vowel| region.contains(&vowel.start)));
+
     let threshold = (peak_level - CONSONANT_RANGE_DB)
         .max(measure_noise_level(&levels, &regions) + MIN_PROMINENCE_DB);
     let trim_region = |region: Range<usize>| {
@@ -99,19 +110,17 @@ fn measure_levels(samples: &[f32]) -> Vec<f32> {
         .collect()
 }
 
-fn find_vowels(levels: &[f32], pitches: &[Option<f32>]) -> Vec<Range<usize>> {
-    let background_level = calculate_quantile(levels.iter().copied(), BACKGROUND_QUANTILE);
-    let threshold = MIN_VOWEL_LEVEL_DB.max(background_level + MIN_PROMINENCE_DB);
-    let voiced_frames =
-        (0..levels.len()).filter(|&frame| pitches[frame].is_some() && levels[frame] > threshold);
-    merge_ranges(voiced_frames.map(|frame| frame..frame + 1), 1)
+/// Returns the runs of consecutive `frames` that are long enough for a vowel.
+fn find_runs(frames: impl Iterator<Item = usize>) -> Vec<Range<usize>> {
+    merge_ranges(frames.map(|frame| frame..frame + 1), 1)
         .filter(|run| run.len() >= MIN_VOWEL_FRAMES)
         .collect()
 }
 
 /// Returns the frames between pauses, with room for a consonant on each side.
 fn group_vowels(vowels: Vec<Range<usize>>, frame_count: usize) -> Vec<Range<usize>> {
-    merge_ranges(vowels.into_iter(), MIN_PAUSE_FRAMES)
+    let ordered_vowels = vowels.into_iter().sorted_by_key(|vowel| vowel.start);
+    merge_ranges(ordered_vowels, MIN_PAUSE_FRAMES)
         .map(|group| {
             group.start.saturating_sub(MAX_CONSONANT_FRAMES)
                 ..frame_count.min(group.end + MAX_CONSONANT_FRAMES)
@@ -124,9 +133,9 @@ fn merge_ranges(
     min_gap: usize,
 ) -> impl Iterator<Item = Range<usize>> {
     ranges.coalesce(move |left, right| {
-        let is_close = right.start - left.end < min_gap;
+        let is_close = right.start < left.end + min_gap;
         is_close
-            .then_some(left.start..right.end)
+            .then_some(left.start..left.end.max(right.end))
             .ok_or((left, right))
     })
 }
@@ -204,6 +213,30 @@ mod tests {
                 create_syllable()
             ]),
             [4]
+        );
+    }
+
+    #[test]
+    fn keeps_a_loud_syllable_that_has_no_pitch() {
+        assert_eq!(
+            measure_segments(&[
+                create_noise(0.3, 0.3),
+                create_silence(0.2),
+                create_syllable()
+            ]),
+            [8]
+        );
+    }
+
+    #[test]
+    fn ignores_a_loud_noise_after_a_pause() {
+        assert_eq!(
+            measure_segments(&[
+                create_syllable(),
+                create_silence(0.7),
+                create_noise(0.1, 0.3)
+            ]),
+            [3]
         );
     }
 
