@@ -120,15 +120,18 @@ mod tests {
 
     /// Each line is its text, score and clarity.
     fn count_kept_lines(lines: &[(&str, f32, f32)]) -> usize {
-        let text_box = create_level_box(0.0, 0.0, 200.0, 40.0);
-        let readings = lines.iter().map(|&(text, score, clarity)| LineReading {
-            line: TextBlock {
-                text_box,
-                text: text.into(),
-            },
-            score,
-            clarity,
-        });
+        let boxes = (0..).map(|row| create_level_box(0.0, 100.0 * row as f32, 200.0, 40.0));
+        let readings = lines
+            .iter()
+            .zip(boxes)
+            .map(|(&(text, score, clarity), text_box)| LineReading {
+                line: TextBlock {
+                    text_box,
+                    text: text.into(),
+                },
+                score,
+                clarity,
+            });
         remove_noise(readings.collect()).len()
     }
 
