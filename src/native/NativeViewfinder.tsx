@@ -1,7 +1,14 @@
-import {type ReactElement, useImperativeHandle, useState} from 'react';
+import {
+  type ReactElement,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import {StyleSheet} from 'react-native';
 import {
   Camera,
+  type CameraRef,
   CommonResolutions,
   useCameraDevice,
   usePhotoOutput,
@@ -17,13 +24,23 @@ export function NativeViewfinder({
   onError,
 }: ViewfinderProps): ReactElement {
   const hasTorch = useCameraDevice('back')?.hasTorch ?? false;
+  const cameraRef = useRef<CameraRef>(null);
   const [isRunning, setIsRunning] = useState(false);
   const photoOutput = usePhotoOutput({
     // The default is HEIC on iOS.
     containerFormat: 'jpeg',
     targetResolution: CommonResolutions.QHD_4_3,
   });
-  const torchMode = isTorchOn ? 'on' : 'off';
+
+  useEffect(() => {
+    if (hasTorch && isRunning) {
+      // Android rejects a change that is superseded by the next one or by the camera closing.
+      // The `torchMode` property would report that to `onError` as a camera failure.
+      cameraRef.current?.controller
+        ?.setTorchMode(isTorchOn ? 'on' : 'off')
+        .catch(() => {});
+    }
+  }, [hasTorch, isRunning, isTorchOn]);
 
   useImperativeHandle(ref, () => ({
     capturePhoto: async () =>
@@ -32,6 +49,7 @@ export function NativeViewfinder({
 
   return (
     <Camera
+      ref={cameraRef}
       device="back"
       enableNativeTapToFocusGesture
       enableNativeZoomGesture
@@ -44,8 +62,6 @@ export function NativeViewfinder({
       onStopped={() => setIsRunning(false)}
       outputs={[photoOutput]}
       style={StyleSheet.absoluteFill}
-      // Any torch mode is an error without a torch, and on Android while the camera is closed.
-      torchMode={hasTorch && isRunning ? torchMode : undefined}
     />
   );
 }

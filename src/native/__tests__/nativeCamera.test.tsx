@@ -1,5 +1,5 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {createRef} from 'react';
 import {launchImageLibrary} from 'react-native-image-picker';
 import {useCameraDevice, usePhotoOutput} from 'react-native-vision-camera';
@@ -26,9 +26,12 @@ jest.mock('react-native-vision-camera', () => ({
 
 function renderViewfinder({hasTorch = true} = {}) {
   useCameraDevice.mockReturnValue({hasTorch});
-  const props = {ref: createRef(), onReady: jest.fn()};
-  render(<nativeCamera.Viewfinder {...props} isActive isTorchOn />);
-  return props;
+  const props = {ref: createRef(), onReady: jest.fn(), onError: jest.fn()};
+  const setTorchMode = jest.fn(async () => {});
+  render(<nativeCamera.Viewfinder {...props} isActive isTorchOn />, {
+    createNodeMock: () => ({controller: {setTorchMode}}),
+  });
+  return {...props, setTorchMode};
 }
 
 it('captures a JPEG file', async () => {
@@ -46,18 +49,27 @@ it('reports the torch once the camera has started', () => {
 });
 
 it('sets the torch only while the camera runs', () => {
-  renderViewfinder();
-  expect(screen.root.props.torchMode).toBeUndefined();
+  const {setTorchMode} = renderViewfinder();
+  expect(setTorchMode).not.toHaveBeenCalled();
 
   fireEvent(screen.root, 'started');
-  expect(screen.root.props.torchMode).toBe('on');
+  expect(setTorchMode).toHaveBeenCalledWith('on');
 });
 
 it('sets no torch mode on a device without a torch', () => {
-  renderViewfinder({hasTorch: false});
+  const {setTorchMode} = renderViewfinder({hasTorch: false});
   fireEvent(screen.root, 'started');
 
-  expect(screen.root.props.torchMode).toBeUndefined();
+  expect(setTorchMode).not.toHaveBeenCalled();
+});
+
+it('reports no camera error when a torch change is rejected', async () => {
+  const {setTorchMode, onError} = renderViewfinder();
+  setTorchMode.mockRejectedValue(new Error('OperationCanceledException'));
+  await act(async () => fireEvent(screen.root, 'started'));
+
+  expect(setTorchMode).toHaveBeenCalled();
+  expect(onError).not.toHaveBeenCalled();
 });
 
 it('returns the path of a picked photo', async () => {
