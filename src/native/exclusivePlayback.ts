@@ -1,6 +1,8 @@
 interface ExclusivePlayback {
-  /** Aborts the current playback, waits until it has settled, then calls `play`. */
-  startPlayback(play: (signal: AbortSignal) => Promise<void>): Promise<void>;
+  /** Aborts the current playback, waits until it has settled, then calls `playAudio`. */
+  startPlayback(
+    playAudio: (signal: AbortSignal) => Promise<void>,
+  ): Promise<void>;
   /** Aborts the current playback and resolves when it has settled. */
   stopPlayback(): Promise<void>;
 }
@@ -10,12 +12,12 @@ export function createExclusivePlayback(): ExclusivePlayback {
   let abortController = new AbortController();
   let settled = Promise.resolve();
   return {
-    startPlayback(play) {
+    startPlayback(playAudio) {
       abortController.abort();
       abortController = new AbortController();
       const {signal} = abortController;
       const playback = settled.then(() =>
-        signal.aborted ? undefined : play(signal),
+        signal.aborted ? undefined : playAudio(signal),
       );
       // The caller receives a failure through `playback`.
       settled = playback.catch(() => {});

@@ -3,7 +3,7 @@ import type {StringKey} from '@core/i18n';
 import type {ApiSchemas} from './translationApi';
 
 /** `connection` is a timeout, no connection, or a response that is not the server's. */
-export type ApiErrorCode = ApiSchemas['ErrorCode'] | 'connection';
+type ApiErrorCode = ApiSchemas['ErrorCode'] | 'connection';
 
 const MESSAGE_KEYS = {
   connection: 'errors.connection',

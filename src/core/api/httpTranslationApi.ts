@@ -6,7 +6,7 @@ import {fetchJson, sendRequest} from './sendRequest';
 import type {AudioResponse, TranslationApi} from './translationApi';
 import {uploadForm} from './uploadForm';
 
-/** Another voice is waiting, so a slow connection must not delay it for long. */
+/** Playback with the fallback voice waits for this request, so its timeout is short. */
 const RECORDING_TIMEOUT_MS = 1500;
 const NO_CONTENT_STATUS = 204;
 

@@ -6,10 +6,7 @@ export type TranslateRequest = ApiSchemas['TranslateRequest'];
 export type TranslateResponse = ApiSchemas['TranslateResponse'];
 export type AlignedToken = TranslateResponse['tokens'][number];
 export type Phrase = TranslateResponse['phrases'][number];
-export type AudioRequest = Pick<
-  ApiSchemas['AudioRequest'],
-  'language' | 'text'
->;
+type AudioRequest = Pick<ApiSchemas['AudioRequest'], 'language' | 'text'>;
 
 export type HealthResponse = ApiSchemas['HealthResponse'];
 export type PhotoResponse = ApiSchemas['PhotoResponse'];
@@ -20,7 +17,7 @@ export type SpeechResponse = ApiSchemas['SpeechResponse'];
 type WithFile<Request, Field extends keyof Request> = Omit<Request, Field> &
   Record<Field, Blob>;
 
-export type PhotoRequest = WithFile<ApiSchemas['PhotoRequest'], 'image'>;
+type PhotoRequest = WithFile<ApiSchemas['PhotoRequest'], 'image'>;
 export type SpeechRequest = WithFile<ApiSchemas['SpeechRequest'], 'audio'>;
 
 export interface UploadOptions {

@@ -3,7 +3,7 @@ import type {Phrase} from '@core/api';
 export type LaoTone =
   'lowRising' | 'highRising' | 'midLevel' | 'highFalling' | 'lowFalling';
 
-export type PartOfSpeech =
+type PartOfSpeech =
   | 'n'
   | 'v'
   | 'adj'

@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
 import moment from 'moment';
 
-export function formatDay(t: TFunction, date: string, nowMs: number): string {
+function formatDay(t: TFunction, date: string, nowMs: number): string {
   const day = moment(date);
   if (day.isSame(nowMs, 'day')) {
     return t('common.today');

@@ -13,7 +13,7 @@ import type {AudioRecorder} from './recorder';
 import type {Clipboard, SystemShare} from './sharing';
 import type {VideoViewProps} from './video';
 
-export interface Clock {
+interface Clock {
   /** Milliseconds since the Unix epoch. */
   now(): number;
 }

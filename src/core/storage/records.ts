@@ -4,7 +4,7 @@ import type {KeyValueStorage} from '@core/services';
 
 import {getInstallId, type StorageServices} from './ids';
 
-export interface RecordFormat<T> {
+interface RecordFormat<T> {
   /** Part of the storage key; it never changes after a release. */
   name: string;
   version: number;
@@ -17,7 +17,7 @@ export interface StoredValue<T> {
 }
 
 /** A collection with one storage key per record, so a write never rewrites the others. */
-export interface RecordTable<T> {
+interface RecordTable<T> {
   /** In ascending order. */
   listIds(): string[];
   read(id: string): T | undefined;

@@ -1,7 +1,7 @@
 import type {Direction} from './language';
 
 /** A word or phrase in both languages. */
-export interface BilingualText {
+interface BilingualText {
   zh: string;
   lao: string;
   pinyin: string;

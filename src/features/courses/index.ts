@@ -1,18 +1,17 @@
 export {CourseStars} from './components/CourseStars';
 export {CourseUnavailable} from './components/CourseUnavailable';
 export {SentenceTexts} from './components/SentenceTexts';
-export {Star, StarRow} from './components/StarRow';
+export {StarRow} from './components/StarRow';
 export {TeachingPointCard} from './components/TeachingPointCard';
 export {type LoadedUnit, UnitLoader} from './components/UnitLoader';
 export {getCatalogueStore} from './logic/catalogueStore';
 export {selectWords} from './logic/courseContent';
-export {getLatestUnitStore, useLatestUnit} from './logic/latestUnitStore';
+export {getLatestUnitStore} from './logic/latestUnitStore';
 export {
   loadCourse,
   type LoadedCourse,
   STARTER_COURSE,
 } from './logic/loadCourse';
-export {useCourse} from './logic/useCourse';
 export {getVideoProgressStore} from './logic/videoProgressStore';
 export {CourseScreen} from './screens/CourseScreen';
 export {DialogueScreen} from './screens/DialogueScreen';

@@ -7,7 +7,6 @@ export {getGoalStore, useGoal} from './logic/goalStore';
 export {
   calculateStarCount,
   getLevelResultsStore,
-  type LevelResult,
   STAR_THRESHOLDS,
   useLevelResults,
 } from './logic/levelResultsStore';

@@ -30,7 +30,7 @@ const VARIANTS: Record<
   hero: {face: 'heroOverlay', content: 'onHero'},
 };
 
-export interface RoundButtonProps extends Omit<FlatPressableProps, 'children'> {
+interface RoundButtonProps extends Omit<FlatPressableProps, 'children'> {
   icon: IconName;
   /** Read by screen readers. */
   label: string;

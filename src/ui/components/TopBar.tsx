@@ -36,19 +36,25 @@ export function TabTopBar({
   );
 }
 
-/** The header of a stacked screen, with its back button. */
-export function TopBar({title, children}: TopBarProps): ReactElement {
+export function BackButton(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  return (
+    <RoundButton
+      icon="arrow-back"
+      iconColor="text"
+      label={t('common.back')}
+      onPress={() => navigation.goBack()}
+    />
+  );
+}
+
+/** The header of a stacked screen, with its back button. */
+export function TopBar({title, children}: TopBarProps): ReactElement {
   const isSingleColumn = useIsSingleColumn();
   return (
     <View style={[styles.bar, styles.stackedBar]}>
-      <RoundButton
-        icon="arrow-back"
-        iconColor="text"
-        label={t('common.back')}
-        onPress={() => navigation.goBack()}
-      />
+      <BackButton />
       <Text
         accessibilityRole="header"
         variant={isSingleColumn ? 'subheading' : 'heading'}

@@ -8,7 +8,7 @@ export type FontScale = (typeof FONT_SCALES)[number];
 
 type Palette = typeof palettes.jade.day;
 
-export interface Colors extends Palette {
+interface Colors extends Palette {
   /** The one primary-coloured card of a screen. */
   hero: string;
   heroShadow: string;

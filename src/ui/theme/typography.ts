@@ -17,7 +17,7 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 /** `phonetic` is pinyin and romanisation, whose tone marks Lexend lacks. */
 export type FontScript = 'lao' | 'han' | 'latin' | 'phonetic';
 
-export interface ScriptRun {
+interface ScriptRun {
   text: string;
   script: FontScript;
 }

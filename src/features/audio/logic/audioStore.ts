@@ -36,7 +36,7 @@ function createAudioStore(services: Services): StoreApi<AudioState> {
   const {audioPlayer, deviceVoice} = services;
   let abortController = new AbortController();
 
-  const silenceOutputs = async (): Promise<void> => {
+  const stopOutputs = async (): Promise<void> => {
     await Promise.allSettled([
       audioPlayer.stopPlayback(),
       deviceVoice.stopSpeaking(),
@@ -64,7 +64,7 @@ function createAudioStore(services: Services): StoreApi<AudioState> {
 
       reportStatus('loading');
       try {
-        await silenceOutputs();
+        await stopOutputs();
         const source = await selectAudioSource(services, utterance, signal);
         if (signal.aborted) {
           return;
@@ -82,7 +82,7 @@ function createAudioStore(services: Services): StoreApi<AudioState> {
       set(({playback}) => ({
         playback: playback && {...playback, status: 'idle'},
       }));
-      await silenceOutputs();
+      await stopOutputs();
     },
   }));
 }

@@ -6,7 +6,7 @@ import type {PlaybackSpeed} from '@core/services';
 import {type Playback, type PlaybackStatus, useAudio} from './audioStore';
 import {getUtteranceKey, type Utterance} from './utterance';
 
-export interface PlaybackControl {
+interface PlaybackControl {
   status: PlaybackStatus;
   icon: IconName;
   label: string;

@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {FixedSizeText} from '@ui/components';
 import {radius, useTheme} from '@ui/theme';
-
-import {FixedSizeText} from './FixedSizeText';
 
 const FONT_SIZE_RATIO = 0.5;
 

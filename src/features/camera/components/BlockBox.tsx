@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {clamp} from 'react-native-reanimated';
 
-import {FlatPressable} from '@ui/components';
+import {FixedSizeText, FlatPressable} from '@ui/components';
 import {useTheme} from '@ui/theme';
 import type {TextBlock} from '@core/api';
 
@@ -14,7 +14,6 @@ import {
 } from '../logic/blockLayout';
 import {fitFontSize} from '../logic/fitFontSize';
 import {BlockBadge} from './BlockBadge';
-import {FixedSizeText} from './FixedSizeText';
 
 // Lengths are in units of the oversampled canvas.
 const MIN_BADGE_DIAMETER = 14;

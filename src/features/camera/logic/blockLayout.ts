@@ -86,7 +86,7 @@ export function calculateMedianHeight(frames: Size[]): number {
   return heights[Math.floor(heights.length / 2)] ?? 0;
 }
 
-/** Places a badge before the start of the text, without leaving `canvas`. */
+/** Positions a badge before the start of the text, without leaving `canvas`. */
 export function calculateBadgeCenter(
   {center, width, angle}: BlockFrame,
   diameter: number,

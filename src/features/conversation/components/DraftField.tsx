@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Notice, RoundButton, TextInput} from '@ui/components';
+import {LengthLimitNotice, RoundButton, TextInput} from '@ui/components';
 import {
   BORDER_WIDTH,
   createStyleHook,
@@ -10,12 +10,7 @@ import {
   SCREEN_GUTTER,
   spacing,
 } from '@ui/theme';
-import {
-  countCodePoints,
-  isBlank,
-  type Language,
-  MAX_TEXT_CODE_POINTS,
-} from '@core/text';
+import {isBlank, isTooLong, type Language} from '@core/text';
 
 interface DraftFieldProps {
   language: Language;
@@ -34,8 +29,7 @@ export function DraftField({
 }: DraftFieldProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const excess = countCodePoints(draft) - MAX_TEXT_CODE_POINTS;
-  const isValid = !isBlank(draft) && excess <= 0;
+  const isValid = !isBlank(draft) && !isTooLong(draft);
   const submitDraft = (): void => {
     if (isValid) {
       onSubmit(draft);
@@ -64,16 +58,7 @@ export function DraftField({
           onPress={submitDraft}
         />
       </View>
-      {excess > 0 && (
-        <Notice
-          icon="error"
-          tone="danger"
-          message={t('translate.tooLong', {
-            maximum: MAX_TEXT_CODE_POINTS,
-            excess,
-          })}
-        />
-      )}
+      <LengthLimitNotice text={draft} />
     </View>
   );
 }

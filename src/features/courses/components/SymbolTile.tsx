@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {Text} from '@ui/components';
-import {createStyleHook, spacing, useTheme} from '@ui/theme';
+import {FixedSizeText} from '@ui/components';
+import {createStyleHook, spacing} from '@ui/theme';
 
 interface SymbolTileProps {
   symbol: string;
@@ -12,7 +12,6 @@ interface SymbolTileProps {
 /** A letter, vowel or number in the position of an illustration, so it ignores the font scale. */
 export function SymbolTile({symbol, size}: SymbolTileProps): ReactElement {
   const styles = useStyles();
-  const {fontScale} = useTheme();
   return (
     <View
       style={[
@@ -20,15 +19,9 @@ export function SymbolTile({symbol, size}: SymbolTileProps): ReactElement {
         {borderRadius: size / 3, minHeight: size, minWidth: size},
       ]}
     >
-      <Text
-        allowFontScaling={false}
-        size={(size * 0.4) / fontScale}
-        isBold
-        color="primary"
-        align="center"
-      >
+      <FixedSizeText size={size * 0.4} color="primary" align="center">
         {symbol}
-      </Text>
+      </FixedSizeText>
     </View>
   );
 }

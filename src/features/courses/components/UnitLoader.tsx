@@ -29,7 +29,7 @@ export function UnitLoader({
   title,
   renderScreen,
 }: UnitLoaderProps): ReactElement {
-  const {course, hasFailed, retry} = useCourse(courseId);
+  const {course, hasFailed, retryLoad} = useCourse(courseId);
   const markUnitStudied = useLatestUnit(state => state.markUnitStudied);
   const unit = course?.manifest.units.find(({id}) => id === unitId);
 
@@ -43,7 +43,7 @@ export function UnitLoader({
     (course && unit && renderScreen({course, unit})) ?? (
       <Screen header={<TopBar title={title} />}>
         {course || hasFailed ? (
-          <CourseUnavailable onRetry={retry} />
+          <CourseUnavailable onRetry={retryLoad} />
         ) : (
           <CourseSkeleton />
         )}

@@ -7,11 +7,11 @@ import {defineSingleton, useServices} from '@core/services';
 import {useCatalogueEntry} from './catalogueStore';
 import {loadCourse, type LoadedCourse, STARTER_COURSE} from './loadCourse';
 
-export interface CourseQuery {
+interface CourseQuery {
   /** `undefined` while loading and after a failure. */
   course?: LoadedCourse;
   hasFailed: boolean;
-  retry(): void;
+  retryLoad(): void;
 }
 
 /** Lets a screen show at once the course that the previous screen loaded. */
@@ -54,7 +54,7 @@ export function useCourse(courseId: string): CourseQuery {
     };
   }, [services, courseId, installedSha256, serverSha256, retryCount]);
 
-  return {course, hasFailed, retry: () => setRetryCount(retryCount + 1)};
+  return {course, hasFailed, retryLoad: () => setRetryCount(retryCount + 1)};
 }
 
 /** Returns what is known of a course without loading its manifest. */

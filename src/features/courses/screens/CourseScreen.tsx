@@ -20,7 +20,7 @@ export function CourseScreen({route}: RootScreenProps<'Course'>): ReactElement {
   const {t} = useTranslation();
   const language = useUiLanguage();
   const {courseId, unitId} = route.params;
-  const {course, hasFailed, retry} = useCourse(courseId);
+  const {course, hasFailed, retryLoad} = useCourse(courseId);
   const summary = useCourseSummary(courseId) ?? course?.manifest;
   const refreshCatalogue = useCatalogue(state => state.refreshCatalogue);
   const scrollView = useRef<ScrollView>(null);
@@ -29,7 +29,7 @@ export function CourseScreen({route}: RootScreenProps<'Course'>): ReactElement {
 
   const reloadCourse = (): void => {
     refreshCatalogue();
-    retry();
+    retryLoad();
   };
   const scrollToUnit = ({nativeEvent}: LayoutChangeEvent): void => {
     if (!hasScrolledToUnit.current) {

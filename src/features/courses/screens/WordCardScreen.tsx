@@ -13,6 +13,7 @@ import {
 
 import {useAudio} from '@features/audio';
 import {
+  BackButton,
   Button,
   listContentStyle,
   ProgressBar,
@@ -35,15 +36,9 @@ interface PageProps {
 
 function PagerHeader({pageIndex, pageCount}: PageProps): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   return (
     <View style={[styles.row, styles.header]}>
-      <RoundButton
-        icon="arrow-back"
-        iconColor="text"
-        label={t('common.back')}
-        onPress={navigation.goBack}
-      />
+      <BackButton />
       <ProgressBar
         progress={(pageIndex + 1) / pageCount}
         label={t('courses.wordList')}

@@ -1,8 +1,12 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {IllustrationTile, isIllustrationName, Text} from '@ui/components';
-import {createStyleHook, useTheme} from '@ui/theme';
+import {
+  FixedSizeText,
+  IllustrationTile,
+  isIllustrationName,
+} from '@ui/components';
+import {createStyleHook} from '@ui/theme';
 import type {DictionaryEntry} from '@core/dictionary';
 import artwork from '@assets/artwork.json';
 
@@ -17,7 +21,6 @@ interface EntryPictureProps {
 /** The word's illustration, or its initial consonant when it has none. */
 export function EntryPicture({entry, size}: EntryPictureProps): ReactElement {
   const styles = useStyles();
-  const {fontScale} = useTheme();
   const isDefaultSense =
     entry.preferred === 'both' || entry.preferred === 'zh-lo';
   const illustration = ILLUSTRATIONS_BY_WORD[entry.zh];
@@ -29,14 +32,9 @@ export function EntryPicture({entry, size}: EntryPictureProps): ReactElement {
       aria-hidden
       style={[styles.tile, {borderRadius: size / 3, height: size, width: size}]}
     >
-      <Text
-        allowFontScaling={false}
-        size={(size * 0.42) / fontScale}
-        isBold
-        color="textMuted"
-      >
+      <FixedSizeText size={size * 0.42} color="textMuted">
         {LAO_CONSONANT.exec(entry.lao)?.[0] ?? entry.zh.charAt(0)}
-      </Text>
+      </FixedSizeText>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type {TextSpan} from '@ui/components';
 
 /** Lowers case and drops Latin diacritics, and keeps every character at its index. */
-function foldInPlace(text: string): string {
+function foldLatinLetters(text: string): string {
   return text.replace(/[A-Z\u00C0-\u024F]/g, letter =>
     letter.normalize('NFD').charAt(0).toLowerCase(),
   );
@@ -9,8 +9,8 @@ function foldInPlace(text: string): string {
 
 /** Colours the first occurrence of `query` in `text`. */
 export function highlightMatch(text: string, query: string): TextSpan[] {
-  const key = foldInPlace(query.trim());
-  const start = key === '' ? -1 : foldInPlace(text).indexOf(key);
+  const key = foldLatinLetters(query.trim());
+  const start = key === '' ? -1 : foldLatinLetters(text).indexOf(key);
   if (start < 0) {
     return [{text}];
   }

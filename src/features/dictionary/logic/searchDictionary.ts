@@ -24,7 +24,7 @@ import {
 const MAX_RESULT_COUNT = 60;
 const HAN_OR_LAO_CHARACTER = /[\u0E80-\u0EFF\u3400-\u9FFF]/;
 
-export type SearchResult = DictionaryEntry | DictionaryPhrase;
+type SearchResult = DictionaryEntry | DictionaryPhrase;
 
 type ColumnName =
   'script' | 'tonelessLao' | 'english' | 'pinyin' | 'roman' | 'looseRoman';

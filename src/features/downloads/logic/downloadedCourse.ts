@@ -4,7 +4,7 @@ import {defineSingleton, type Services} from '@core/services';
 import {getDownloadsStore} from './downloadsStore';
 import {findInstalledDirectory, readManifest} from './packageDirectory';
 
-export interface DownloadedCourse {
+interface DownloadedCourse {
   manifest: CourseManifest;
   /** Absolute. A media URL of the manifest, appended to it, is that file's path. */
   packageDirectory: string;

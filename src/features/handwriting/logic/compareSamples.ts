@@ -27,7 +27,7 @@ export interface Sample extends Vector {
   readonly angle: number;
 }
 
-export interface Comparison {
+interface Comparison {
   /** Distance of the most remote missing or surplus part from the other shape. */
   peakDistance: number;
   meanSquaredDistance: number;

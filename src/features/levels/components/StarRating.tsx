@@ -1,12 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import Animated, {ZoomIn} from 'react-native-reanimated';
 
-import {Star} from '@features/courses';
-import {STAR_THRESHOLDS} from '@features/progress';
+import {StarRow} from '@features/courses';
 import {Tag} from '@ui/components';
-import {durationMs, spacing} from '@ui/theme';
+import {spacing} from '@ui/theme';
 
 const STAR_SIZE = 56;
 
@@ -16,7 +14,7 @@ interface StarRatingProps {
   isEarlierBest: boolean;
 }
 
-/** A level's stars, which appear one after another. */
+/** A level's stars on its result screen. */
 export function StarRating({
   starCount,
   isEarlierBest,
@@ -24,26 +22,12 @@ export function StarRating({
   const {t} = useTranslation();
   return (
     <View style={styles.rating}>
-      <View
-        accessible
-        accessibilityLabel={t('courses.stars', {
-          earned: starCount,
-          total: STAR_THRESHOLDS.length,
-        })}
-        accessibilityRole="image"
+      <StarRow
+        count={starCount}
+        size={STAR_SIZE}
+        isAnimated
         style={styles.stars}
-      >
-        {STAR_THRESHOLDS.map((threshold, index) => (
-          <Animated.View
-            key={threshold}
-            entering={ZoomIn.duration(durationMs.transition).delay(
-              (index + 1) * durationMs.transition,
-            )}
-          >
-            <Star isEarned={index < starCount} size={STAR_SIZE} />
-          </Animated.View>
-        ))}
-      </View>
+      />
       {isEarlierBest && (
         <Tag
           icon="trophy"
@@ -58,6 +42,6 @@ export function StarRating({
 
 const styles = StyleSheet.create({
   rating: {alignItems: 'center', gap: spacing.xs},
-  stars: {flexDirection: 'row', gap: spacing.md},
+  stars: {gap: spacing.md},
   label: {alignSelf: 'center'},
 });

@@ -7,7 +7,7 @@ import {
   useServices,
 } from '@core/services';
 
-export interface PermissionControl {
+interface PermissionControl {
   /** `undefined` until the first check has finished. */
   status: PermissionStatus | undefined;
   /** Resolves to true when the permission is granted. */

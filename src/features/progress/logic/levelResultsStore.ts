@@ -15,7 +15,7 @@ const levelResultSchema = z.object({
   clearedAt: z.iso.datetime().optional(),
 });
 
-export type LevelResult = z.infer<typeof levelResultSchema>;
+type LevelResult = z.infer<typeof levelResultSchema>;
 
 interface LevelResultsState {
   resultsByLevelId: Record<string, LevelResult>;

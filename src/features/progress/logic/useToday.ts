@@ -13,7 +13,7 @@ import {
 } from './studyDays';
 import {useStudy} from './studyStore';
 
-export interface TodayProgress {
+interface TodayProgress {
   minutes: number;
   goalMinutes: number;
   /** From 0 to 1. */

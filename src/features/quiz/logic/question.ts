@@ -21,7 +21,7 @@ export interface Availability {
   inaudibleTexts: string[];
 }
 
-export type CardSide = 'lao' | 'meaning';
+type CardSide = 'lao' | 'meaning';
 
 export interface BoardCard {
   word: QuizWord;

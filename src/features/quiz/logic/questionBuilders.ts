@@ -16,7 +16,7 @@ const MIN_CHOICE_COUNT = 2;
 const DISTRACTOR_TILE_COUNT = 3;
 const EXAMPLE_PROBABILITY = 0.5;
 
-export interface BuilderInput {
+interface BuilderInput {
   word: QuizWord;
   /** Every word of the quiz, the least asked first. */
   quizWords: QuizWord[];

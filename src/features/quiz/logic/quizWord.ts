@@ -16,7 +16,7 @@ export interface SpokenText extends Sentence {
 }
 
 /** `new` has never been answered; `known` has more correct answers than wrong ones. */
-export type Familiarity = 'new' | 'learning' | 'known';
+type Familiarity = 'new' | 'learning' | 'known';
 
 export interface QuizWord extends SpokenText {
   id: string;

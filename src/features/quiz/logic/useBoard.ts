@@ -6,7 +6,7 @@ import type {QuizWord} from './quizWord';
 import {useQuizAudio} from './useQuizAudio';
 
 /** A wrong pair is shown for this long, unless the player moves first. */
-export const WRONG_PAIR_TIMEOUT_MS = 1400;
+const WRONG_PAIR_TIMEOUT_MS = 1400;
 
 /** Holds a match or memory board: speaks its cards, clears a wrong pair and grades the last move. */
 export function useBoard<State extends Board>(

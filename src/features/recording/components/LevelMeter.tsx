@@ -1,10 +1,10 @@
-import moment from 'moment';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {Text} from '@ui/components';
 import {type ColorName, radius, spacing, useTheme} from '@ui/theme';
+import {formatDuration} from '@core/i18n';
 
 import {useMicrophone} from '../logic/microphoneStore';
 import {MAX_RECORDING_MS} from '../logic/recordClip';
@@ -17,7 +17,7 @@ const LIMIT_WARNING_MS = 10_000;
 function formatElapsedTime(elapsedMs: number): string {
   const isNearLimit = elapsedMs >= MAX_RECORDING_MS - LIMIT_WARNING_MS;
   return (isNearLimit ? [elapsedMs, MAX_RECORDING_MS] : [elapsedMs])
-    .map(milliseconds => moment.utc(milliseconds).format('m:ss'))
+    .map(milliseconds => formatDuration(milliseconds / 1000))
     .join(' / ');
 }
 

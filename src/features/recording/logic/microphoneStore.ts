@@ -2,7 +2,7 @@ import {createStore} from 'zustand';
 
 import {createStoreHook, defineSingleton} from '@core/services';
 
-export const LEVEL_COUNT = 20;
+const LEVEL_COUNT = 20;
 const SILENCE_DECIBELS = -55;
 const LOUD_SPEECH_DECIBELS = -10;
 

@@ -29,9 +29,9 @@ interface RecorderState {
 }
 
 export interface Recorder extends RecorderState {
-  /** Records if `authorize` resolves to `granted`. Does nothing while the microphone is reserved. */
+  /** Records if `authorizeRecording` resolves to `granted`. Does nothing while the microphone is reserved. */
   startRecording(
-    authorize: () => Promise<'granted' | 'denied' | 'cancelled'>,
+    authorizeRecording: () => Promise<'granted' | 'denied' | 'cancelled'>,
   ): Promise<void>;
   finishRecording(): void;
   /** Discards the current recording and clears `failure`. */
@@ -85,7 +85,7 @@ export function useRecorder(listeners: RecordingListeners): Recorder {
   return {
     ...state,
 
-    async startRecording(authorize) {
+    async startRecording(authorizeRecording) {
       const microphone = getMicrophoneStore(services);
       if (microphone.getState().isReserved) {
         return;
@@ -98,7 +98,7 @@ export function useRecorder(listeners: RecordingListeners): Recorder {
       attemptRef.current = {clip, session};
       setState({status: 'starting'});
 
-      const outcome = await authorize()
+      const outcome = await authorizeRecording()
         .then<RecordingOutcome | 'denied'>(authorization =>
           authorization === 'granted'
             ? recordClip(services, clip, session, () =>

@@ -1,4 +1,4 @@
-export interface Credit {
+interface Credit {
   names: string;
   licence: string;
 }

@@ -35,7 +35,7 @@ export function ShareSheet({
   }, [services, language, text]);
 
   // This sheet stays open meanwhile: iOS dismisses the system sheet together with its presenter.
-  const closeAfter = (sharing: Promise<void>): void => {
+  const closeSheetAfter = (sharing: Promise<void>): void => {
     sharing.then(onClose, () => setHasShareFailed(true));
   };
 
@@ -45,7 +45,7 @@ export function ShareSheet({
         <MenuRow
           icon="notes"
           label={t('share.text')}
-          onPress={() => closeAfter(services.share.shareText(text))}
+          onPress={() => closeSheetAfter(services.share.shareText(text))}
         />
         {!isAudioUnavailable && (
           <MenuRow
@@ -60,7 +60,7 @@ export function ShareSheet({
               )
             }
             isLoading={!clip}
-            onPress={() => clip && closeAfter(shareClip(services, clip))}
+            onPress={() => clip && closeSheetAfter(shareClip(services, clip))}
           />
         )}
       </CardList>

@@ -6,7 +6,7 @@ import {
   Card,
   DirectionToggle,
   Divider,
-  Notice,
+  LengthLimitNotice,
   RoundButton,
   Text,
   TextInput,
@@ -16,6 +16,7 @@ import {
   countCodePoints,
   type Direction,
   getSourceLanguage,
+  isTooLong,
   MAX_TEXT_CODE_POINTS,
 } from '@core/text';
 
@@ -33,8 +34,7 @@ export function InputCard({
   onSwapDirection,
 }: InputCardProps): ReactElement {
   const {t} = useTranslation();
-  const codePointCount = countCodePoints(text);
-  const excess = codePointCount - MAX_TEXT_CODE_POINTS;
+  const isOverLimit = isTooLong(text);
   return (
     <Card style={styles.card}>
       <DirectionToggle direction={direction} onSwap={onSwapDirection} />
@@ -65,22 +65,13 @@ export function InputCard({
       <View style={styles.footer}>
         <Text
           variant="caption"
-          isBold={excess > 0}
-          color={excess > 0 ? 'danger' : 'textMuted'}
+          isBold={isOverLimit}
+          color={isOverLimit ? 'danger' : 'textMuted'}
           align="right"
         >
-          {`${codePointCount} / ${MAX_TEXT_CODE_POINTS}`}
+          {`${countCodePoints(text)} / ${MAX_TEXT_CODE_POINTS}`}
         </Text>
-        {excess > 0 && (
-          <Notice
-            icon="error"
-            tone="danger"
-            message={t('translate.tooLong', {
-              maximum: MAX_TEXT_CODE_POINTS,
-              excess,
-            })}
-          />
-        )}
+        <LengthLimitNotice text={text} />
       </View>
     </Card>
   );

@@ -11,7 +11,7 @@ import {type Direction, isBlank, isTooLong, type TextPair} from '@core/text';
 import type {HistoryWriter} from './historyWriter';
 import {translateText} from './translateText';
 
-export const DEBOUNCE_MS = 600;
+const DEBOUNCE_MS = 600;
 
 export interface TranslationResult extends TranslateResponse, TextPair {
   translationId: string;

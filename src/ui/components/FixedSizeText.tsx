@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 
-import {Text, type TextProps} from '@ui/components';
 import {useTheme} from '@ui/theme';
+
+import {Text, type TextProps} from './Text';
 
 /** Text whose size follows a shape, and so ignores the font size settings. */
 export function FixedSizeText({
