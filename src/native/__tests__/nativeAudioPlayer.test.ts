@@ -8,9 +8,10 @@ const mockSound = {
   stopPlayer: jest.fn(),
 };
 jest.mock('react-native-nitro-sound', () => ({createSound: () => mockSound}));
-jest.useFakeTimers();
-
-beforeEach(() => jest.resetAllMocks());
+beforeEach(() => {
+  jest.resetAllMocks();
+  jest.useFakeTimers();
+});
 
 function emitPlaybackEnd() {
   mockSound.addPlaybackEndListener.mock.lastCall[0]();

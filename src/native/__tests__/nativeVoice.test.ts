@@ -16,8 +16,6 @@ jest.mock('react-native-tts', () => ({
   stop: jest.fn(async () => true),
   voices: jest.fn(),
 }));
-jest.useFakeTimers();
-
 const tts = jest.mocked(Tts);
 
 function installVoices(...voices: Partial<Voice>[]) {
@@ -46,6 +44,7 @@ async function startSpeaking(speed: PlaybackSpeed = 'normal') {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  jest.useFakeTimers();
   jest.replaceProperty(Platform, 'OS', 'android');
   DeviceEventEmitter.removeAllListeners();
   installVoices({});
