@@ -45,6 +45,10 @@ export function QuizPlayer({setup, onFinish}: QuizPlayerProps): ReactElement {
     restrictAvailability({
       inaudibleTexts: listSpokenTexts(plan.words).map(({lao}) => lao),
     });
+  const finishIntroduction = (): void => {
+    markActivity();
+    dispatch({type: 'finishIntroduction'});
+  };
   const continueQuiz = (): void => {
     markActivity();
     if (outcomes.length < plan.questionCount) {
@@ -77,7 +81,7 @@ export function QuizPlayer({setup, onFinish}: QuizPlayerProps): ReactElement {
             <WordIntroduction
               key={newWord.id}
               word={newWord}
-              onContinue={() => dispatch({type: 'finishIntroduction'})}
+              onContinue={finishIntroduction}
             />
           ) : (
             <QuestionView
