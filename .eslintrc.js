@@ -35,7 +35,7 @@ module.exports = {
     'plugin:react-native-a11y/basic',
     'plugin:import/typescript',
   ],
-  plugins: ['import', 'simple-import-sort'],
+  plugins: ['@typescript-eslint', 'import', 'simple-import-sort'],
   ignorePatterns: ['build/', 'generated/', 'server/', 'android/', 'ios/'],
   settings: {
     'import/resolver': {typescript: true},
@@ -65,6 +65,7 @@ module.exports = {
     ],
   },
   overrides: [
+    {files: ['*.mts'], parser: '@typescript-eslint/parser'},
     {
       files: ['src/**', 'dev/**', 'scripts/**'],
       excludedFiles: ['**/__tests__/**'],

@@ -1,4 +1,4 @@
-import {test as baseTest, expect, type Page} from '@playwright/test';
+import {expect, type Page, test as baseTest} from '@playwright/test';
 
 const INSTALL_ID = 'e2e';
 

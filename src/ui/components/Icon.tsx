@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 
-import icons from '@assets/generated/icons.json';
 import {type ColorName, useTheme} from '@ui/theme';
+import icons from '@assets/generated/icons.json';
 
 export type IconName = keyof typeof icons;
 

@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SvgXml} from 'react-native-svg';
 
-import illustrations from '@assets/generated/illustrations.json';
 import {type ColorName, useTheme} from '@ui/theme';
+import illustrations from '@assets/generated/illustrations.json';
 
 export type IllustrationName = keyof typeof illustrations;
 
