@@ -63,7 +63,7 @@ type TokenRecord = (String, String, Option<String>);
 struct PhraseRecord<'a> {
     #[serde(flatten)]
     phrase: DisplayPhrase,
-    /// `None` for a sentence that serves only as an example and is never matched.
+    /// `None` for a course sentence or an example, which has no match keys.
     topic: Option<&'a str>,
     zh_keys: Vec<String>,
     lao_keys: Vec<String>,
@@ -84,7 +84,7 @@ pub fn export_dictionary(
     };
     let phrases = (0..language.phrases.len())
         .map(|index| exporter.create_phrase_record(index))
-        .chain(exporter.create_example_records(courses, examples))
+        .chain(exporter.create_sentence_records(courses, examples))
         .collect_vec();
     Ok(format!(
         "{{\n\"simplifiedCharacters\":{},\n\"entries\":{},\n\"phrases\":{}\n}}",
@@ -106,50 +106,65 @@ struct Exporter<'a> {
 
 impl<'a> Exporter<'a> {
     fn create_phrase_record(&self, index: usize) -> PhraseRecord<'a> {
+        let phrase = &self.content.phrases[index];
+        PhraseRecord {
+            topic: Some(&phrase.topic),
+            zh_keys: self.list_match_keys(index, Language::Zh),
+            lao_keys: self.list_match_keys(index, Language::Lo),
+            ..self.create_result_record(phrase)
+        }
+    }
+
+    /// Adds what the app shows with a translation: aligned words and related phrases.
+    fn create_result_record(&self, phrase: &Phrase) -> PhraseRecord<'a> {
         let phrases = &self.content.phrases;
-        let phrase = &phrases[index];
         let related = self
             .translator
             .find_related_phrases(Direction::ZhLo, &phrase.zh[0]);
         PhraseRecord {
-            phrase: DisplayPhrase::new(phrase, &self.translator),
-            topic: Some(&phrase.topic),
-            zh_keys: self.list_match_keys(index, Language::Zh),
-            lao_keys: self.list_match_keys(index, Language::Lo),
-            lao_tokens: self.list_tokens(index, Language::Lo),
-            zh_tokens: self.list_tokens(index, Language::Zh),
+            lao_tokens: self.list_tokens(phrase, Language::Lo),
+            zh_tokens: self.list_tokens(phrase, Language::Zh),
             related: related
                 .iter()
                 .filter_map(|related| phrases.iter().position(|other| other.id == related.id))
                 .collect(),
+            ..self.create_example_record(phrase)
         }
     }
 
-    fn create_example_records(
+    fn create_example_record(&self, phrase: &Phrase) -> PhraseRecord<'a> {
+        PhraseRecord {
+            phrase: DisplayPhrase::new(phrase, &self.translator),
+            topic: None,
+            zh_keys: Vec::new(),
+            lao_keys: Vec::new(),
+            lao_tokens: Vec::new(),
+            zh_tokens: Vec::new(),
+            related: Vec::new(),
+        }
+    }
+
+    /// A course sentence is also a translation result, once its course is downloaded.
+    fn create_sentence_records(
         &self,
         courses: &[CourseManifest],
         examples: Vec<Phrase>,
     ) -> Vec<PhraseRecord<'a>> {
+        let example_records = examples
+            .into_iter()
+            .map(|phrase| self.create_example_record(&phrase));
         courses
             .iter()
             .flat_map(CourseManifest::list_sentences)
             .map(|line| Phrase::new(EXAMPLE_TOPIC, vec![line.zh], vec![line.lao], line.en))
-            .chain(examples)
-            .filter(|phrase| {
+            .map(|phrase| self.create_result_record(&phrase))
+            .chain(example_records)
+            .filter(|record| {
                 self.translator
-                    .find_phrase_index(Language::Lo, &phrase.lao[0])
+                    .find_phrase_index(Language::Lo, &record.phrase.lao)
                     .is_none()
             })
-            .unique_by(|phrase| create_match_key(&phrase.lao[0]))
-            .map(|phrase| PhraseRecord {
-                phrase: DisplayPhrase::new(&phrase, &self.translator),
-                topic: None,
-                zh_keys: Vec::new(),
-                lao_keys: Vec::new(),
-                lao_tokens: Vec::new(),
-                zh_tokens: Vec::new(),
-                related: Vec::new(),
-            })
+            .unique_by(|record| create_match_key(&record.phrase.lao))
             .collect()
     }
 
@@ -164,8 +179,8 @@ impl<'a> Exporter<'a> {
             .collect()
     }
 
-    fn list_tokens(&self, index: usize, target: Language) -> Vec<TokenRecord> {
-        let tokens = self.translator.translate_phrase(index, target).tokens;
+    fn list_tokens(&self, phrase: &Phrase, target: Language) -> Vec<TokenRecord> {
+        let tokens = self.translator.translate_phrase(phrase, target).tokens;
         tokens
             .into_iter()
             .map(|token| match target {

@@ -100,7 +100,9 @@ impl Translator {
             .find_text(&text)
             .filter(|_| !text.trim().contains('\n'))
         {
-            Some(phrase_index) => self.translate_phrase(phrase_index, direction.target()),
+            Some(phrase_index) => {
+                self.translate_phrase(&self.phrases[phrase_index], direction.target())
+            }
             None => self.translate_clauses(direction, &text),
         }
     }
@@ -139,8 +141,7 @@ impl Translator {
         self.get_source(language).phrases.find_text(text)
     }
 
-    pub fn translate_phrase(&self, phrase_index: usize, target: Language) -> Translation {
-        let phrase = &self.phrases[phrase_index];
+    pub fn translate_phrase(&self, phrase: &Phrase, target: Language) -> Translation {
         let target_text = &phrase.wordings(target)[0];
         let source_text = phrase
             .wordings(Direction::from_source(target).target())

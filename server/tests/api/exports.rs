@@ -85,6 +85,15 @@ async fn a_course_sentence_is_an_example_outside_the_phrasebook() {
 }
 
 #[tokio::test]
+async fn a_course_sentence_has_aligned_words() {
+    let dictionary = export_json(&TestApp::builder().with_course(), "export-dictionary").await;
+
+    let sentence = find_first_example(&dictionary, "市场");
+
+    assert_eq!(sentence["laoTokens"][1][0], "市场");
+}
+
+#[tokio::test]
 async fn an_example_file_adds_sentences_that_are_never_matched() {
     let examples = "zh\tlao\ten\n我买咖啡。\tຂ້ອຍຊື້ກາເຟ\tI buy coffee.\n";
     let environment = TestApp::builder().with_content_file("examples/food.tsv", examples);

@@ -61,7 +61,7 @@ export interface DictionaryEntry {
 export type PhraseToken = [zh: string, lao: string, entryId: string | null];
 
 export interface DictionaryPhrase extends Phrase {
-  /** `null` for a sentence that is only an example, which has no keys, tokens or related phrases. */
+  /** `null` for a course sentence or an example, which has no match keys. */
   topic: PhraseTopic | null;
   /** Match keys of every wording. */
   zhKeys: string[];

@@ -24,7 +24,7 @@ impl Translator {
     pub fn translate_english(&self, text: &str, target: Language) -> Translation {
         let text = normalize_text(text);
         if let Some(phrase_index) = self.english.find_phrase(&text) {
-            return self.translate_phrase(phrase_index, target);
+            return self.translate_phrase(&self.phrases[phrase_index], target);
         }
         let words = self.split_english_words(&text, target);
         let mut items = Vec::new();

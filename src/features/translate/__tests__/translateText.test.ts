@@ -44,3 +44,9 @@ it('needs the server for an example that is not downloaded', async () => {
     translateOffline('zh-lo', word.exampleZh, {isDownloaded: false}),
   ).rejects.toMatchObject({code: 'internal_error'});
 });
+
+it('shows the aligned words of a downloaded example', async () => {
+  const {tokens} = await translateOffline('zh-lo', word.exampleZh);
+
+  expect(tokens.map(token => token.target).join('')).toContain(word.lao);
+});

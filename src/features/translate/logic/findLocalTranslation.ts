@@ -3,7 +3,7 @@ import type {
   TranslateRequest,
   TranslateResponse,
 } from '@core/api';
-import type {Dictionary, PhraseToken} from '@core/dictionary';
+import type {Dictionary, DictionaryPhrase, PhraseToken} from '@core/dictionary';
 import {type Direction, selectSides} from '@core/text';
 
 function convertTokens(
@@ -18,6 +18,25 @@ function convertTokens(
   }));
 }
 
+export function translatePhrase(
+  dictionary: Dictionary,
+  direction: Direction,
+  phrase: DictionaryPhrase,
+): TranslateResponse {
+  const {target, roman} = selectSides(direction, phrase);
+  return {
+    target,
+    roman,
+    translationMethod: 'phrasebook',
+    tokens: convertTokens(
+      direction,
+      direction === 'zh-lo' ? phrase.laoTokens : phrase.zhTokens,
+    ),
+    phrases: dictionary.getPhrases(phrase.related),
+    unknownWords: [],
+  };
+}
+
 /** Answers a request that exactly matches a bundled phrase or word, as the server would. */
 export function findLocalTranslation(
   dictionary: Dictionary,
@@ -25,18 +44,7 @@ export function findLocalTranslation(
 ): TranslateResponse | undefined {
   const phrase = dictionary.findExactPhrase(direction, text);
   if (phrase) {
-    const {target, roman} = selectSides(direction, phrase);
-    return {
-      target,
-      roman,
-      translationMethod: 'phrasebook',
-      tokens: convertTokens(
-        direction,
-        direction === 'zh-lo' ? phrase.laoTokens : phrase.zhTokens,
-      ),
-      phrases: dictionary.getPhrases(phrase.related),
-      unknownWords: [],
-    };
+    return translatePhrase(dictionary, direction, phrase);
   }
   const entry = dictionary.findExactEntry(direction, text);
   if (entry) {

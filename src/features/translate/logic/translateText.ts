@@ -1,16 +1,21 @@
 import type {Sentence, TranslateRequest, TranslateResponse} from '@core/api';
-import {loadDictionary} from '@core/dictionary';
+import {type Dictionary, loadDictionary} from '@core/dictionary';
 import type {Services} from '@core/services';
 import {type Direction, selectSides} from '@core/text';
 
 import {findDownloadedSentence} from './findDownloadedSentence';
-import {findLocalTranslation} from './findLocalTranslation';
+import {findLocalTranslation, translatePhrase} from './findLocalTranslation';
 
-function convertSentence(
+function translateSentence(
+  dictionary: Dictionary,
   direction: Direction,
   sentence: Sentence,
 ): TranslateResponse {
-  // A course has pinyin only for its words.
+  const phrase = dictionary.phrases.find(({lao}) => lao === sentence.lao);
+  if (phrase) {
+    return translatePhrase(dictionary, direction, phrase);
+  }
+  // The course is newer than the bundled dictionary, and has pinyin only for its words.
   const {target, roman} = selectSides(direction, {pinyin: '', ...sentence});
   return {
     target,
@@ -35,6 +40,6 @@ export async function translateText(
   }
   const sentence = await findDownloadedSentence(services, dictionary, request);
   return sentence
-    ? convertSentence(request.direction, sentence)
+    ? translateSentence(dictionary, request.direction, sentence)
     : services.api.translateText(request, signal);
 }
