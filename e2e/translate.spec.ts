@@ -114,3 +114,22 @@ test('opens the dictionary entry of a word chip', async ({page}) => {
 
   await expect(page.getByText('mango', {exact: true})).toBeVisible();
 });
+
+test('translates over a connection of 100 kbit/s with 1 s of latency', async ({
+  page,
+  context,
+}) => {
+  await page.getByTestId('phrase-row').first().waitFor();
+  const session = await context.newCDPSession(page);
+  await session.send('Network.enable');
+  await session.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 1000,
+    downloadThroughput: 12_500,
+    uploadThroughput: 12_500,
+  });
+
+  await page.getByRole('textbox').fill('先断电，再修机器');
+
+  await expect(page.getByTestId('result-text')).toHaveText(/ຕັດໄຟ.*ແປງເຄື່ອງຈັກ/);
+});
