@@ -23,7 +23,7 @@ export const CREDITS: Credit[] = [
   },
   {names: 'axum, SQLx, jieba, RTen, resvg', licence: 'MIT'},
   {
-    names: 'CMU Sphinx acoustic model (Carnegie Mellon University)',
+    names: 'PocketSphinx acoustic model (CMU Sphinx, Alpha Cephei)',
     licence: 'BSD-2-Clause',
   },
   {names: 'eSpeak NG; gcin-voice (Edward Der-Hua Liu)', licence: 'GPL-3.0'},
