@@ -8,7 +8,7 @@ use crate::text::script::{is_lao, is_thai};
 /// Below this score a reading is more likely noise than text.
 const MIN_SCORE: f32 = 0.43;
 /// From this score on, no other recogniser is asked.
-const CERTAIN_SCORE: f32 = 0.8;
+const CERTAIN_SCORE: f32 = 0.7;
 /// The score lost for each unit of doubt. Other scripts are often misread as Latin or Thai.
 const DEFAULT_DOUBT_WEIGHT: f32 = 1.5;
 const LATIN_DOUBT_WEIGHT: f32 = 3.5;

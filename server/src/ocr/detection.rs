@@ -23,12 +23,12 @@ const NORMALIZATION: Normalization = Normalization {
 };
 /// The model needs sides that are multiples of this.
 const SIDE_MULTIPLE: u32 = 32;
-const INPUT_PIXEL_COUNT: f32 = 960.0 * 720.0;
+const INPUT_PIXEL_COUNT: f32 = 768.0 * 576.0;
 const SMALL_PRINT_PIXEL_COUNT: f32 = 1408.0 * 1056.0;
 const MAX_INPUT_SIDE: f32 = 2400.0;
 const MAX_ENLARGEMENT: f32 = 2.0;
 /// A lower median line height, in input pixels, repeats the detection at the higher resolution.
-const SMALL_PRINT_HEIGHT: f32 = 14.0;
+const SMALL_PRINT_HEIGHT: f32 = 12.0;
 const TEXT_PIXEL_PROBABILITY: f32 = 0.3;
 const MIN_MEAN_PROBABILITY: f32 = 0.5;
 const MIN_KERNEL_SIDE: f32 = 2.0;

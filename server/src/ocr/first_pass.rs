@@ -2,10 +2,11 @@
 
 use anyhow::Result;
 use image::RgbImage;
+use itertools::Itertools;
 
 use super::geometry::TextBox;
 use super::line_image::LineImage;
-use super::numbers::has_doubtful_number;
+use super::numbers::{find_confident_numbers, find_numbers, has_doubtful_number, replace_numbers};
 use super::recognition::Recognizer;
 use super::rectification::LINE_HEIGHT;
 use super::segment::Segment;
@@ -14,7 +15,7 @@ use super::symbol::{calculate_confidence, count_symbols};
 use crate::text::script::is_han;
 
 /// From this many ink columns on, PP-OCR reads a sample first, because it is wasted on Lao.
-const LONG_LINE_WIDTH: usize = 10 * LINE_HEIGHT as usize;
+const LONG_LINE_WIDTH: usize = 5 * LINE_HEIGHT as usize;
 const SAMPLE_WIDTH: u32 = 3 * LINE_HEIGHT;
 const WORD_PADDING: u32 = LINE_HEIGHT / 6;
 /// A wider image leaves a blank time step between equal digits, as in 116 or 8,000.
@@ -69,6 +70,31 @@ pub fn read_alone(
         symbols: recognizer.recognize_columns(&image.strip, padded, WIDE_STRETCH)?,
         ..segment.clone()
     })
+}
+
+/// Returns `text`, which is Tesseract's reading of `segment`, with PP-OCR's reading of its numbers.
+pub fn verify_numbers(
+    text: &str,
+    line: &SplitLine,
+    segment: &Segment,
+    recognizer: &Recognizer,
+) -> Result<String> {
+    let words = if line.is_presumed_lao {
+        // Without symbols, the side bearing of the digit 1 would split its number.
+        vec![segment.clone()]
+    } else {
+        split_words(&segment.glyphs, line.image.body_height(), &segment.symbols)
+    };
+    let mut numbers_by_word = vec![Vec::new(); words.len()];
+    // Numbers are usually the narrowest words, so the wide Lao phrases seldom need to be read.
+    for index in (0..words.len()).sorted_by_key(|&index| words[index].columns().len()) {
+        let word = read_alone(&line.image, &words[index], recognizer)?;
+        numbers_by_word[index] = find_confident_numbers(&word.symbols);
+        if numbers_by_word.concat() == find_numbers(text) {
+            break;
+        }
+    }
+    Ok(replace_numbers(text, &numbers_by_word.concat()))
 }
 
 fn read_words(image: &LineImage, recognizer: &Recognizer) -> Result<Vec<Segment>> {

@@ -1,14 +1,19 @@
 //! Runs a PP-OCR model on an image.
 
 use std::path::Path;
+use std::sync::{Arc, LazyLock};
 
 use anyhow::{Context, Result};
 use image::RgbImage;
 use rayon::prelude::*;
-use rten::Model;
+use rten::{Model, RunOptions, ThreadPool};
 use rten_tensor::NdTensor;
 
 use crate::job_queue::count_cores;
+
+/// rten's default pool has a thread for each physical core, ignoring CPU affinity and quotas.
+static THREAD_POOL: LazyLock<Arc<ThreadPool>> =
+    LazyLock::new(|| Arc::new(ThreadPool::with_num_threads(count_cores())));
 
 /// The statistics with which a model's input is standardised, in BGR order.
 pub struct Normalization {
@@ -44,19 +49,33 @@ impl ImageModel {
         }
         let shape = [1, 3, image.height() as usize, image.width() as usize];
         let input = NdTensor::from_data(shape, values);
-        Ok(self.model.run_one(input.into(), None)?.try_into()?)
+        let options = RunOptions::default().with_thread_pool(Some(THREAD_POOL.clone()));
+        Ok(self
+            .model
+            .run_one(input.into(), Some(options))?
+            .try_into()?)
     }
 }
 
 /// Maps `items` on the models' thread pool.
 ///
-/// One chunk for each core bounds memory: with finer tasks, work stealing would start further
-/// model runs inside unfinished ones.
+/// `par_bridge` gives each thread one item at a time, which bounds memory. With `par_iter`, work
+/// stealing would start further model runs inside unfinished ones.
 pub fn map_in_parallel<T: Sync, U: Send>(items: &[T], map: impl Fn(&T) -> U + Sync) -> Vec<U> {
-    let chunks = items.par_chunks(items.len().div_ceil(count_cores()).max(1));
-    rten::thread_pool().run(|| {
-        chunks
-            .flat_map_iter(|chunk| chunk.iter().map(&map))
-            .collect()
-    })
+    let tasks = items.iter().enumerate().par_bridge();
+    let mut results: Vec<_> =
+        THREAD_POOL.run(|| tasks.map(|(index, item)| (index, map(item))).collect());
+    results.sort_by_key(|&(index, _)| index);
+    results.into_iter().map(|(_, result)| result).collect()
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn returns_results_in_the_order_of_the_items() {
+        let items: Vec<u32> = (0..10_000).collect();
+        assert_eq!(map_in_parallel(&items, |&item| item), items);
+    }
 }

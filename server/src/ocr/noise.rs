@@ -9,6 +9,8 @@ use crate::text::script::is_han;
 
 /// A box that has less than this share of a neighbour's height is one of its marks.
 const MAX_FRAGMENT_HEIGHT: f32 = 0.6;
+/// As a share of the height of the text in the leader's row.
+const MAX_LEADER_HEIGHT: f32 = 0.6;
 /// The height of a line with its marks, in line heights.
 const HEIGHT_WITH_MARKS: f32 = 1.6;
 
@@ -45,15 +47,13 @@ pub fn remove_noise(mut readings: Vec<LineReading>) -> Vec<TextBlock> {
         return Vec::new();
     }
     let readable = readings.iter().filter(|reading| is_readable(reading));
-    let occupied = readable
-        .map(|reading| include_marks(reading.line.text_box))
-        .collect_vec();
-    let is_row_of_marks = |line: &TextBlock| {
-        occupied
-            .iter()
-            .any(|area| area.contains(line.text_box.center))
+    let readable_boxes = readable.map(|reading| reading.line.text_box).collect_vec();
+    let is_marks_or_leader = |text_box: &TextBox| {
+        readable_boxes.iter().any(|line| {
+            include_marks(*line).contains(text_box.center) || is_leader_of(text_box, line)
+        })
     };
-    readings.retain(|reading| is_readable(reading) || !is_row_of_marks(&reading.line));
+    readings.retain(|reading| is_readable(reading) || !is_marks_or_leader(&reading.line.text_box));
     readings.into_iter().map(|reading| reading.line).collect()
 }
 
@@ -62,6 +62,15 @@ fn is_fragment_of(fragment: &TextBox, line: &TextBox) -> bool {
     fragment.height.min(fragment.width) < MAX_FRAGMENT_HEIGHT * line_height
         && fragment.height.max(fragment.width) < line_height
         && include_marks(*line).contains(fragment.center)
+}
+
+/// A dot leader is a thin box in the row of a dish or price.
+fn is_leader_of(leader: &TextBox, line: &TextBox) -> bool {
+    let row = TextBox {
+        width: f32::INFINITY,
+        ..include_marks(*line)
+    };
+    leader.height < MAX_LEADER_HEIGHT * line.height && row.contains(leader.center)
 }
 
 fn include_marks(mut line: TextBox) -> TextBox {
@@ -151,6 +160,16 @@ mod tests {
             create_level_box(0.0, 100.0, 200.0, 30.0),
         ];
         assert_eq!(remove_fragments(&boxes), boxes);
+    }
+
+    #[test]
+    fn identifies_a_leader_by_its_row_and_height() {
+        let dish = create_level_box(0.0, 0.0, 200.0, 40.0);
+        let is_leader =
+            |top, height| is_leader_of(&create_level_box(300.0, top, 200.0, height), &dish);
+        assert!(is_leader(20.0, 18.0));
+        assert!(!is_leader(70.0, 18.0));
+        assert!(!is_leader(0.0, 40.0));
     }
 
     #[test]

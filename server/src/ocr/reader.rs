@@ -6,15 +6,14 @@ use itertools::Itertools;
 
 use super::arbitration::ScoredText;
 use super::cleanup::clean_text;
-use super::first_pass::{SplitLine, read_alone};
+use super::first_pass::{SplitLine, read_alone, verify_numbers};
 use super::geometry::TextBox;
 use super::lao::{LaoLanguageModel, correct_readings};
 use super::line_image::Rendering;
 use super::model::map_in_parallel;
-use super::numbers::{find_confident_numbers, find_numbers, replace_numbers};
+use super::numbers::find_numbers;
 use super::recognition::Recognizer;
 use super::segment::Segment;
-use super::splitting::split_words;
 use super::tesseract::{LAO_MODEL_FILE, THAI_MODEL_FILE, Tesseract};
 use super::{TextBlock, UNREADABLE_MARK};
 use crate::text::script::is_lao;
@@ -169,23 +168,10 @@ impl LineReader<'_> {
     }
 
     fn check_numbers(&self, segments: Vec<&mut SegmentReading>) -> Result<()> {
-        let results = map_in_parallel(
-            &segments,
-            |SegmentReading {
-                 line,
-                 segment,
-                 best,
-             }| {
-                let mut numbers = Vec::new();
-                for word in split_words(&segment.glyphs, line.image.body_height(), &segment.symbols)
-                {
-                    numbers.extend(find_confident_numbers(
-                        &read_alone(&line.image, &word, self.recognizer)?.symbols,
-                    ));
-                }
-                anyhow::Ok(replace_numbers(&best.text, &numbers))
-            },
-        );
+        let results = map_in_parallel(&segments, |reading| {
+            let SegmentReading { line, segment, .. } = reading;
+            verify_numbers(&reading.best.text, line, segment, self.recognizer)
+        });
         for (segment, text) in segments.into_iter().zip(results) {
             segment.best.text = text?;
         }

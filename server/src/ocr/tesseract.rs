@@ -22,7 +22,7 @@ pub const LAO_MODEL_FILE: &str = "lao.traineddata";
 pub const THAI_MODEL_FILE: &str = "tha.traineddata";
 const TIMEOUT: Duration = Duration::from_secs(60);
 /// Reading this many pixel columns takes about as long as starting a process.
-const MIN_COLUMNS_PER_PROCESS: usize = 5000;
+const MIN_COLUMNS_PER_PROCESS: usize = 1200;
 const RAW_LINE_SEGMENTATION: &str = "13";
 const SETTINGS: [&str; 3] = [
     "tessedit_do_invert=0",

@@ -86,6 +86,15 @@ async fn translates_each_dish_of_a_lao_menu_with_its_price() {
 }
 
 #[tokio::test]
+async fn reads_the_numbers_within_long_lao_lines() {
+    let texts = json!(read_source_texts(read_fixture("lao_notice")).await).to_string();
+
+    for number in [" 60 ", " 20 ", " 18:30 "] {
+        assert!(texts.contains(number), "{number} is not in {texts}");
+    }
+}
+
+#[tokio::test]
 async fn locates_a_block_in_pixels_of_a_large_upload() {
     let enlarged = image::open(MENU_PATH).unwrap().thumbnail_exact(2400, 3200);
 

@@ -91,17 +91,19 @@ pub fn list_candidates(votes: &Votes) -> Vec<Candidate> {
     candidates.sort_by(|a, b| b.probability.total_cmp(&a.probability));
     // The lexicon says nothing about digits, so the readings alone decide on one.
     let is_digit = |candidate: &Candidate| candidate.text.starts_with(char::is_numeric);
-    let digit_vote_count = votes
-        .iter()
-        .flatten()
-        .filter(|symbol| symbol.character.is_numeric())
-        .count();
-    let is_digit_position = 2 * digit_vote_count >= votes.len();
+    let is_digit_position = has_digit_majority(votes);
     candidates.retain(|candidate| is_digit(candidate) == is_digit_position);
     if is_digit_position {
         candidates.truncate(1);
     }
     candidates
+}
+
+/// The first reading is the most accurate, so it decides a tie.
+fn has_digit_majority(votes: &Votes) -> bool {
+    let is_digit = |vote: &Option<Symbol>| vote.is_some_and(|symbol| symbol.character.is_numeric());
+    let digit_count = votes.iter().copied().filter(is_digit).count();
+    2 * digit_count > votes.len() || 2 * digit_count == votes.len() && is_digit(&votes[0])
 }
 
 fn list_explanations(vote: Option<Symbol>) -> Vec<(String, f32)> {

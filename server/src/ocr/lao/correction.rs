@@ -231,6 +231,12 @@ mod tests {
     }
 
     #[test]
+    fn follows_the_first_reading_in_a_tie_about_a_digit() {
+        assert_eq!(correct_texts(&["ກີບ", "1ກີບ"], 0.9).text, "ກີບ");
+        assert_eq!(correct_texts(&["1ກີບ", "ກີບ"], 0.9).text, "1ກີບ");
+    }
+
+    #[test]
     fn lowers_the_confidence_when_readings_disagree() {
         assert!(correct_texts(&["ກຂຄ", "ງຈສ", "ຍຜຫ"], 1.0).confidence < 0.4);
     }
