@@ -8,6 +8,7 @@
 # Words that their subject, object or complement decides
 开 (了? num? det? clf? vehicle|挖掘机|拖拉机) => $1=ຂັບ
 (vehicle !NOUN*) 开 (FINAL) => $1=ອອກ
+(money ANY*) 补 => $1=ຈ່າຍຍ້ອນຫຼັງ
 开 (ANY? ANY? document) => $1=ອອກ
 开 (ANY? ANY? medicine) => $1=ສັ່ງ
 (水) 开 (了) => $1=ຟົດ

@@ -34,6 +34,16 @@ mod tests {
     }
 
     #[test]
+    fn keeps_one_and_a_half_of_a_unit() {
+        assert_equivalent("一天半", "ໜຶ່ງມື້ເຄິ່ງ");
+    }
+
+    #[test]
+    fn supplies_the_one_that_lao_omits_before_a_half() {
+        assert_chinese("ກິໂລເຄິ່ງ", "一公斤半");
+    }
+
+    #[test]
     fn keeps_a_quantity_apart_from_its_price() {
         assert_chinese("ກິໂລໜຶ່ງສາມສິບຫ້າພັນ", "一公斤三万五千");
     }

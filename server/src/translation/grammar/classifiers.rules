@@ -32,6 +32,7 @@ PERSONAL 个 (NOUN) => $1
 num 号 NOUN => @3+determined $2=ເບີ $1                                   # 3号窗口
 num 楼 => @2=ຊັ້ນ+n+place $1                                              # 二楼
 digits 房间|房|室 => @2=ຫ້ອງ+n+place+determined $1
+ONE 斤 半 => $1=750 @2=ກຣາມ+quantity+unit
 ONE 斤 => $1=ເຄິ່ງ @2=ກິໂລ+quantity+unit
 半 斤 => $1=250 @2=ກຣາມ+quantity+unit
 wh 斤 => $1=ຈັກ @2=ກິໂລ+quantity+unit
@@ -41,6 +42,7 @@ num 个 duration => $1 @3+quantity
 num 多 clf => $1 $2=ກວ່າ @3+quantity                                     # 二十多公里
 多少 clf => $1=ຈັກ @2+quantity
 num 个|位|名|口? 人 => $1 @3+quantity+person                            # 一个人
+一 clf&!次 半 => $1 @2+quantity $3                                        # 一片半
 一 clf&!unit&!currency&!duration => @2+quantity $1                      # 一个 is ອັນໜຶ່ງ.
 num clf => $1 @2+quantity                                               # 几天
 num foreign => $1 @2+quantity+unit
@@ -79,6 +81,7 @@ num ຫາ|ເຖິງ num (clf) => @1 $2=到 $3
 ສອງ|ສາມ|ສີ່|ຫ້າ|ຫົກ|ເຈັດ|ແປດ|ຈັກ num&!digits => @1 $2                         # ສອງສາມມື້
 (neg ANY*) ຈັກ (clf|ຄົນ) => $1=一                                         # ບໍ່ມີຈັກຄົນ
 (ລະ) ~clf (FINAL) => 一+num $1+clf
+(!num) ເມັດ|ບ່ວງ|clf&!ໂມງ&!ທຸ່ມ ເຄິ່ງ (!clf&!ເມັດ&!ບ່ວງ) => 一+num $1+clf $2               # ເມັດເຄິ່ງ is one and a half tablets.
 
 == lo-zh quantities
 ເທື່ອ|ຄັ້ງ|ມື້|ຖ້ຽວ|ອັນ ສຸດທ້າຍ => $2 一 @1+n

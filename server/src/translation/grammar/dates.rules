@@ -36,7 +36,8 @@ year 年 => @2+time $1
 num 号|日 (!NOUN) => @2=ວັນທີ+time $1
 每 个? clf|人 (num|最|至少|大约|不) => @3+closed+movable $1=ລະ          # 每天三次
 每 个? clf|人 (PREVERB* v|money num 个? MEASURE&!点&!container|次|片|粒|顿|班|勺) => @3+closed+movable $1=ລະ  # 每天吃几次
-ONE 个? clf&!点|人 (多少|num currency|次|片|粒|钱|END) => @3+closed+movable $1=ລະ  # 一公斤多少钱
+ONE 个? clf&!点|人 (多少|num currency|次|片|粒|钱) => @3+closed+movable $1=ລະ  # 一公斤多少钱
+ONE 个? clf&!点|人 (多少|num&!半 END) => @3+closed+movable $1=ລະ            # 一公斤三万 is a rate; 一片半 is not.
 ONE 个? duration|次 (PREVERB* v num 个? 次|片|粒|小时|currency|钱) => @3+closed+movable $1=ລະ  # 一天吃几次
 每 个? 天|月|年|周|星期|DAY_PART|WEEKDAY => $1 @3+time+determined       # 每天
 每 晚 => $1 @2=ຄືນ+time+determined
