@@ -42,4 +42,9 @@ mod tests {
     fn converts_a_lao_evening_hour() {
         assert_chinese("ສາມທຸ່ມ", "晚上九点");
     }
+
+    #[test]
+    fn reads_one_in_the_afternoon_without_a_numeral() {
+        assert_chinese("ບ່າຍໂມງເຄິ່ງ", "下午一点半");
+    }
 }

@@ -64,6 +64,7 @@ clock|time&wh (PREVERB|ADJUNCT* v&!是|ability|方便|有空) => $1+pp       # �
 (NOMINAL&!HUMAN|是) time&merged&!wh (PREVERB|ADJUNCT* v&!是) => $1+pp
 
 == lo-zh words
+ບ່າຍ ໂມງ => $1=下午一 @2=点+time+clock                                    # One o'clock has no numeral.
 # ທຸ່ມ counts the hours after six in the evening.
 ONE ທຸ່ມ => $1=晚上七 @2=点+time+clock
 ສອງ|2 ທຸ່ມ => $1=晚上八 @2=点+time+clock

@@ -23,7 +23,7 @@ pub fn convert_chinese_measures<'a>(words: Vec<Word<'a>>, text: &'a str) -> Vec<
 fn convert_measure(number: &Word, unit: &str, text: &str) -> Option<String> {
     let parse_number = || {
         let mut numerals = parse_numerals(&text[number.offset..], Language::Zh).into_iter();
-        numerals.find(|numeral| numeral.byte_count == number.text.len())
+        numerals.find(|numeral| numeral.byte_count == number.text.trim_end_matches('斤').len())
     };
     match unit {
         // One 斤 stays a word of its own, because it is also a rate: 多少钱一斤.
@@ -33,6 +33,12 @@ fn convert_measure(number: &Word, unit: &str, text: &str) -> Option<String> {
                 "{} ກິໂລ",
                 format_decimal(mantissa.checked_mul(5)?, scale + 1)
             ))
+        }
+        // The half of 两斤半 is half a 斤, not half a kilogram.
+        "半" if number.text.ends_with('斤') => {
+            let jin_count = parse_number()?.value.mantissa;
+            let grams = jin_count.checked_mul(500)?.checked_add(250)?;
+            Some(format!("{} ກິໂລ", format_decimal(grams, 3)))
         }
         // 八折 and 85折 name the tenths or hundredths that are paid; Lao names the discount.
         "折" => {
@@ -64,6 +70,11 @@ mod tests {
     fn converts_jin_to_kilograms() {
         assert_lao("他买三斤鱼", "ລາວຊື້ປາ 1,5 ກິໂລ");
         assert_lao("他买120斤鱼", "ລາວຊື້ປາ 60 ກິໂລ");
+    }
+
+    #[test]
+    fn converts_a_trailing_half_jin() {
+        assert_lao("他买两斤半鱼", "ລາວຊື້ປາ 1,25 ກິໂລ");
     }
 
     #[test]
