@@ -12,7 +12,7 @@ import {
   Text,
   TopBar,
 } from '@ui/components';
-import {spacing} from '@ui/theme';
+import {spacing, useIsSingleColumn} from '@ui/theme';
 import {type RootScreenProps, useOpenTab} from '@core/navigation';
 import {getTargetLanguage} from '@core/text';
 
@@ -26,6 +26,8 @@ export function FullScreenTextScreen({
   const openTab = useOpenTab();
   const [isFlipped, setIsFlipped] = useState(false);
   const {direction, source, target} = route.params;
+  const fitsDisplaySize =
+    !useIsSingleColumn() && target.length <= MAX_DISPLAY_LENGTH;
   const utterance = {language: getTargetLanguage(direction), text: target};
 
   return (
@@ -63,7 +65,7 @@ export function FullScreenTextScreen({
         <VoiceTag utterance={utterance} tone="hero" />
         <View style={[styles.texts, isFlipped && styles.flipped]}>
           <Text
-            variant={target.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
+            variant={fitsDisplaySize ? 'display' : 'title'}
             color="onHero"
             align="center"
           >
