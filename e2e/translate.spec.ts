@@ -83,7 +83,7 @@ test('assembles a sentence that is in no content file', async ({page}) => {
   await expect(page.getByTestId('result-text')).toHaveText(
     /ຢາກຊື້ໝາກມ່ວງ ?ສອງ ?ໜ່ວຍ/,
   );
-  await expect(page.getByText('Machine-assembled')).toBeVisible();
+  await expect(page.getByText('Machine translation')).toBeVisible();
 });
 
 test('translates on Retry once the connection is back', async ({page}) => {

@@ -8,13 +8,13 @@ export const camera = {
   },
   directionHint_lo: {
     zh: '自动识别文字，英文译成老挝语',
-    en: 'Reads both. English becomes Lao.',
-    lo: 'ອັງກິດຈະແປເປັນລາວ',
+    en: 'English is translated into Lao',
+    lo: 'ພາສາອັງກິດຈະແປເປັນລາວ',
   },
   directionHint_zh: {
     zh: '自动识别文字，英文译成中文',
-    en: 'Reads both. English becomes Chinese.',
-    lo: 'ອັງກິດຈະແປເປັນຈີນ',
+    en: 'English is translated into Chinese',
+    lo: 'ພາສາອັງກິດຈະແປເປັນຈີນ',
   },
   framingHint: {
     zh: '把文字放进框内',
@@ -40,7 +40,7 @@ export const camera = {
   },
   photoKept: {
     zh: '照片还在，不用重拍。',
-    en: 'Your photo is kept.',
+    en: 'No need to retake the photo.',
     lo: 'ຮູບຍັງຢູ່, ບໍ່ຕ້ອງຖ່າຍໃໝ່.',
   },
   photoMissing: {

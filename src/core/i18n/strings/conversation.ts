@@ -32,7 +32,7 @@ export const conversation = {
     en: 'Knows everyday phrases',
     lo: 'ຟັງອອກສະເພາະປະໂຫຍກທົ່ວໄປ',
   },
-  recognizing: {zh: '正在识别', en: 'Recognising', lo: 'ກຳລັງຟັງ'},
+  recognizing: {zh: '正在识别', en: 'Recognising', lo: 'ກຳລັງຖອດສຽງ'},
   replay: {zh: '重播上一句', en: 'Replay the last turn', lo: 'ຟັງຄືນ'},
   send: {zh: '翻译并播放', en: 'Translate and play', lo: 'ແປ ແລະ ອ່ານອອກສຽງ'},
   swapSides: {zh: '交换上下两边', en: 'Swap sides', lo: 'ສະຫຼັບເບື້ອງ'},

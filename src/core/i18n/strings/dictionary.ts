@@ -19,14 +19,14 @@ export const dictionary = {
     lo: 'ລອງແປເບິ່ງ',
   },
   noResultsHint: {
-    zh: '可以用中文、拼音、老挝文、注音或英文来查。',
+    zh: '可以用中文、拼音、老挝语、拉丁注音或英文来查。',
     en: 'Try Chinese, pinyin, Lao, its romanisation or English.',
     lo: 'ລອງພິມເປັນພາສາລາວ, ຈີນ, ພິນອິນ ຫຼື ອັງກິດ.',
   },
   noResultsTitle: {zh: '没有找到这个词', en: 'No matching word', lo: 'ບໍ່ພົບຄຳນີ້'},
   otherSenses: {
     zh: '其他意思和说法',
-    en: 'Other senses and wordings',
+    en: 'Other meanings and synonyms',
     lo: 'ຄວາມໝາຍ ແລະ ຄຳເວົ້າອື່ນ',
   },
   phrasebook: {zh: '常用语手册', en: 'Phrasebook', lo: 'ປະໂຫຍກທີ່ໃຊ້ເລື້ອຍ'},
@@ -60,7 +60,7 @@ export const dictionary = {
   searchLabel: {zh: '查词', en: 'Search the dictionary', lo: 'ຊອກຫາຄຳສັບ'},
   searchPlaceholder: {
     zh: '中文、拼音或老挝语',
-    en: 'Search a word',
+    en: 'Look up a word',
     lo: 'ຊອກຫາຄຳສັບ',
   },
   title: {zh: '词典', en: 'Dictionary', lo: 'ວັດຈະນານຸກົມ'},

@@ -78,7 +78,7 @@ describe('requests', () => {
 
     await typeText('多少錢');
 
-    expect(screen.getByText('Stored phrase')).toBeVisible();
+    expect(screen.getByText('Common phrase')).toBeVisible();
     expect(api.translateText).not.toHaveBeenCalled();
   });
 });
@@ -90,7 +90,9 @@ describe('direction', () => {
     await typeText('ສະບາຍດີ');
 
     expect(screen.getByTestId('source-language')).toHaveTextContent('Lao');
-    expect(screen.getByText('Switched to Lao to Chinese')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Now translating Lao into Chinese'),
+    ).toBeOnTheScreen();
   });
 
   it('moves the result into the input on a swap', async () => {
