@@ -4,7 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 
-import {FlatPressable, Icon, type IconName, Text} from '@ui/components';
+import {
+  FlatPressable,
+  getTopFadeStyle,
+  Icon,
+  type IconName,
+  Text,
+} from '@ui/components';
 import {
   BORDER_WIDTH,
   createStyleHook,
@@ -41,7 +47,7 @@ export function FloatingTabBar({
 }: BottomTabBarProps): ReactElement | null {
   const {t} = useTranslation();
   const styles = useStyles();
-  const isNarrow = useIsSingleColumn();
+  const isSingleColumn = useIsSingleColumn();
   const [tabWidths, setTabWidths] = useState<number[]>(
     state.routes.map(() => 0),
   );
@@ -60,7 +66,7 @@ export function FloatingTabBar({
     <View
       style={[
         styles.container,
-        isNarrow && styles.narrowContainer,
+        isSingleColumn && styles.narrowContainer,
         {paddingBottom: Math.max(insets.bottom, spacing.lg)},
       ]}
     >
@@ -82,12 +88,12 @@ export function FloatingTabBar({
                   saveTabWidth(index, event.nativeEvent.layout.width)
                 }
                 onPress={() => navigation.navigate(name)}
-                style={[styles.tab, !isNarrow && styles.equalTab]}
+                style={[styles.tab, !isSingleColumn && styles.equalTab]}
               >
                 <Icon name={ICONS[name]} color={color} />
                 <Text
                   variant="label"
-                  size={isNarrow ? 11 : 12}
+                  size={isSingleColumn ? 11 : 12}
                   color={color}
                   align="center"
                 >
@@ -104,6 +110,7 @@ export function FloatingTabBar({
 
 const useStyles = createStyleHook(({colors}) => ({
   container: {
+    ...getTopFadeStyle(colors.background),
     backgroundColor: colors.background,
     paddingHorizontal: SCREEN_GUTTER,
     paddingTop: spacing.xs,

@@ -1,12 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  View,
-} from 'react-native';
+import {KeyboardAvoidingView, Modal, Pressable, ScrollView} from 'react-native';
 import Animated, {FadeInDown} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -18,8 +11,7 @@ import {
   spacing,
 } from '@ui/theme';
 
-import {RoundButton} from './RoundButton';
-import {Text} from './Text';
+import {ModalTopBar} from './TopBar';
 
 interface BottomSheetProps {
   title: string;
@@ -33,7 +25,6 @@ export function BottomSheet({
   children,
   onClose,
 }: BottomSheetProps): ReactElement {
-  const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -54,20 +45,7 @@ export function BottomSheet({
           entering={FadeInDown.duration(durationMs.transition)}
           style={[styles.sheet, {paddingBottom: insets.bottom}]}
         >
-          <View style={styles.header}>
-            <Text
-              accessibilityRole="header"
-              variant="heading"
-              style={styles.title}
-            >
-              {title}
-            </Text>
-            <RoundButton
-              icon="close"
-              label={t('common.close')}
-              onPress={onClose}
-            />
-          </View>
+          <ModalTopBar title={title} onClose={onClose} />
           <ScrollView
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
@@ -89,13 +67,5 @@ const useStyles = createStyleHook(({colors}) => ({
     borderTopRightRadius: radius.card,
     flexShrink: 1,
   },
-  header: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    paddingLeft: SCREEN_GUTTER,
-    paddingRight: spacing.sm,
-    paddingTop: spacing.md,
-  },
-  title: {flex: 1},
-  content: {gap: spacing.md, padding: SCREEN_GUTTER, paddingTop: spacing.sm},
+  content: {gap: spacing.md, padding: SCREEN_GUTTER, paddingTop: 0},
 }));

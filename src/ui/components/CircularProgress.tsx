@@ -4,13 +4,13 @@ import Svg, {Circle} from 'react-native-svg';
 
 import {useTheme} from '@ui/theme';
 
-import {convertToPercent} from './ProgressBar';
+import {
+  convertToPercent,
+  getProgressAccessibilityProps,
+  type ProgressProps,
+} from './progressProps';
 
-interface CircularProgressProps {
-  /** From 0 to 1. */
-  progress: number;
-  /** Read by screen readers. */
-  label: string;
+interface CircularProgressProps extends ProgressProps {
   size: number;
   /** Shown in the centre. */
   children?: ReactNode;
@@ -37,12 +37,7 @@ export function CircularProgress({
 
   return (
     <View
-      accessible
-      accessibilityLabel={label}
-      accessibilityRole="progressbar"
-      aria-valuemax={100}
-      aria-valuemin={0}
-      aria-valuenow={percent}
+      {...getProgressAccessibilityProps(label, percent)}
       style={[styles.container, {height: size, width: size}]}
     >
       <View style={StyleSheet.absoluteFill}>

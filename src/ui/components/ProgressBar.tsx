@@ -4,15 +4,13 @@ import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 
 import {createStyleHook, durationMs, radius} from '@ui/theme';
 
-export function convertToPercent(progress: number): number {
-  return Math.floor(Math.min(Math.max(progress, 0), 1) * 100);
-}
+import {
+  convertToPercent,
+  getProgressAccessibilityProps,
+  type ProgressProps,
+} from './progressProps';
 
-interface ProgressBarProps {
-  /** From 0 to 1. */
-  progress: number;
-  /** Read by screen readers. */
-  label: string;
+interface ProgressBarProps extends ProgressProps {
   style?: StyleProp<ViewStyle>;
 }
 
@@ -30,12 +28,7 @@ export function ProgressBar({
   }));
   return (
     <View
-      accessible
-      accessibilityLabel={label}
-      accessibilityRole="progressbar"
-      aria-valuemax={100}
-      aria-valuemin={0}
-      aria-valuenow={percent}
+      {...getProgressAccessibilityProps(label, percent)}
       style={[styles.track, style]}
     >
       <Animated.View style={[styles.fill, widthStyle]} />

@@ -1,6 +1,12 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {type ReactElement, type ReactNode, useContext} from 'react';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {SCREEN_GUTTER, spacing, useTheme} from '@ui/theme';
@@ -13,6 +19,12 @@ interface ScreenProps {
   /** False when the child is a virtualised list, which then uses `listContentStyle`. */
   isScrollable?: boolean;
   testID?: string;
+}
+
+/** Fades the content that scrolls behind a bottom bar, over the height of the content's bottom padding. */
+export function getTopFadeStyle(backgroundColor: string): ViewStyle {
+  const halfHeight = spacing.lg / 2;
+  return {boxShadow: `0 -${halfHeight}px ${halfHeight}px ${backgroundColor}`};
 }
 
 /** The frame of every screen: background, safe areas, keyboard avoidance and scrolling. */
@@ -52,7 +64,11 @@ export function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, getTopFadeStyle(colors.background)]}>
+            {footer}
+          </View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );

@@ -15,7 +15,7 @@ import {
   useTheme,
 } from '@ui/theme';
 
-interface TextInputProps extends NativeTextInputProps {
+export interface TextInputProps extends NativeTextInputProps {
   accessibilityLabel: string;
   value: string;
   variant?: TextVariant;

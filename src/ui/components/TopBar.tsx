@@ -3,7 +3,12 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {SCREEN_GUTTER, spacing, useIsSingleColumn} from '@ui/theme';
+import {
+  SCREEN_GUTTER,
+  spacing,
+  type TextVariant,
+  useIsSingleColumn,
+} from '@ui/theme';
 
 import {RoundButton} from './RoundButton';
 import {Text} from './Text';
@@ -12,6 +17,20 @@ interface TopBarProps {
   title: string;
   /** Controls at the end of the bar. */
   children?: ReactNode;
+}
+
+function BarTitle({
+  title,
+  variant,
+}: {
+  title: string;
+  variant: TextVariant;
+}): ReactElement {
+  return (
+    <Text accessibilityRole="header" variant={variant} style={styles.title}>
+      {title}
+    </Text>
+  );
 }
 
 /** The header of a tab's first screen. */
@@ -24,13 +43,7 @@ export function TabTopBar({
   return (
     <View style={styles.bar}>
       {!isSingleColumn && leading}
-      <Text
-        accessibilityRole="header"
-        variant={isSingleColumn ? 'heading' : 'title'}
-        style={styles.title}
-      >
-        {title}
-      </Text>
+      <BarTitle title={title} variant={isSingleColumn ? 'heading' : 'title'} />
       {children}
     </View>
   );
@@ -55,14 +68,32 @@ export function TopBar({title, children}: TopBarProps): ReactElement {
   return (
     <View style={[styles.bar, styles.stackedBar]}>
       <BackButton />
-      <Text
-        accessibilityRole="header"
+      <BarTitle
+        title={title}
         variant={isSingleColumn ? 'subheading' : 'heading'}
-        style={styles.title}
-      >
-        {title}
-      </Text>
+      />
       {children}
+    </View>
+  );
+}
+
+/** The header of a modal, with its close button. */
+export function ModalTopBar({
+  title,
+  onClose,
+}: {
+  title: string;
+  onClose: () => void;
+}): ReactElement {
+  const {t} = useTranslation();
+  const isSingleColumn = useIsSingleColumn();
+  return (
+    <View style={[styles.bar, styles.modalBar]}>
+      <BarTitle
+        title={title}
+        variant={isSingleColumn ? 'subheading' : 'heading'}
+      />
+      <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
     </View>
   );
 }
@@ -85,5 +116,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   stackedBar: {gap: spacing.xs, paddingLeft: spacing.xs},
+  modalBar: {gap: 0, paddingRight: spacing.sm},
   title: {flex: 1},
 });

@@ -2,8 +2,7 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Modal, StyleSheet, View} from 'react-native';
 
-import {RoundButton, Screen, Text} from '@ui/components';
-import {SCREEN_GUTTER, spacing} from '@ui/theme';
+import {ModalTopBar, Screen} from '@ui/components';
 import type {Language} from '@core/text';
 
 import {DraftField} from './DraftField';
@@ -54,20 +53,10 @@ export function Composer({
           style={[styles.content, side === 'top' && !isTyping && ROTATED_STYLE]}
           testID="composer"
         >
-          <View style={styles.header}>
-            <Text
-              accessibilityRole="header"
-              variant="subheading"
-              style={styles.title}
-            >
-              {t('conversation.compose')}
-            </Text>
-            <RoundButton
-              icon="close"
-              label={t('common.close')}
-              onPress={closeComposer}
-            />
-          </View>
+          <ModalTopBar
+            title={t('conversation.compose')}
+            onClose={closeComposer}
+          />
           <DraftField
             language={language}
             draft={draft}
@@ -84,11 +73,4 @@ export function Composer({
 
 const styles = StyleSheet.create({
   content: {flex: 1},
-  header: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    padding: spacing.sm,
-    paddingLeft: SCREEN_GUTTER,
-  },
-  title: {flex: 1},
 });

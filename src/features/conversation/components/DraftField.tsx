@@ -1,15 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
-import {LengthLimitNotice, RoundButton, TextInput} from '@ui/components';
-import {
-  BORDER_WIDTH,
-  createStyleHook,
-  radius,
-  SCREEN_GUTTER,
-  spacing,
-} from '@ui/theme';
+import {LengthLimitNotice, RoundButton, TextField} from '@ui/components';
+import {SCREEN_GUTTER, spacing} from '@ui/theme';
 import {isBlank, isTooLong, type Language} from '@core/text';
 
 interface DraftFieldProps {
@@ -28,7 +22,6 @@ export function DraftField({
   onSubmit,
 }: DraftFieldProps): ReactElement {
   const {t} = useTranslation();
-  const styles = useStyles();
   const isValid = !isBlank(draft) && !isTooLong(draft);
   const submitDraft = (): void => {
     if (isValid) {
@@ -38,18 +31,16 @@ export function DraftField({
 
   return (
     <View style={styles.container}>
-      <View style={styles.field}>
-        <TextInput
-          accessibilityLabel={t('translate.inputLabel')}
-          onChangeText={onChangeDraft}
-          onFocus={onFocus}
-          onSubmitEditing={submitDraft}
-          placeholder={t(`translate.placeholder_${language}`)}
-          returnKeyType="send"
-          style={styles.input}
-          testID="draft"
-          value={draft}
-        />
+      <TextField
+        accessibilityLabel={t('translate.inputLabel')}
+        onChangeText={onChangeDraft}
+        onFocus={onFocus}
+        onSubmitEditing={submitDraft}
+        placeholder={t(`translate.placeholder_${language}`)}
+        returnKeyType="send"
+        testID="draft"
+        value={draft}
+      >
         <RoundButton
           disabled={!isValid}
           icon="send"
@@ -57,26 +48,16 @@ export function DraftField({
           variant="primary"
           onPress={submitDraft}
         />
-      </View>
+      </TextField>
       <LengthLimitNotice text={draft} />
     </View>
   );
 }
 
-const useStyles = createStyleHook(({colors}) => ({
+const styles = StyleSheet.create({
   container: {
     gap: spacing.sm,
     paddingBottom: spacing.sm,
     paddingHorizontal: SCREEN_GUTTER,
   },
-  field: {
-    alignItems: 'center',
-    backgroundColor: colors.surface,
-    borderColor: colors.primary,
-    borderRadius: radius.tile,
-    borderWidth: BORDER_WIDTH,
-    flexDirection: 'row',
-    padding: spacing.xs,
-  },
-  input: {flex: 1, marginHorizontal: spacing.md},
-}));
+});

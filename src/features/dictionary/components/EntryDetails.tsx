@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {PlayButton, VoiceTag} from '@features/audio';
 import {FavouriteButton} from '@features/favourites';
 import {
+  ActionBar,
   Card,
   CardList,
   CopyButton,
@@ -58,7 +59,7 @@ export function EntryDetails({
   return (
     <>
       <HeroCard>
-        <View style={styles.wrappingRow}>
+        <View style={styles.tags}>
           <Tag label={t(`dictionary.pos_${entry.pos}`)} tone="hero" />
           <VoiceTag utterance={headwordUtterance} tone="hero" />
         </View>
@@ -70,21 +71,22 @@ export function EntryDetails({
             {headword.roman}
           </Text>
         </View>
-        <View style={[styles.wrappingRow, styles.actions]}>
-          <PlayButton utterance={headwordUtterance} variant="labelled" />
-          <View style={styles.wrappingRow}>
-            <PlayButton
-              utterance={headwordUtterance}
-              speed="slow"
-              variant="hero"
-            />
-            <CopyButton text={headword.target} variant="hero" />
-            <FavouriteButton
-              content={{...headword, kind: 'word', refId: entry.id}}
-              variant="hero"
-            />
-          </View>
-        </View>
+        <ActionBar
+          mainAction={
+            <PlayButton utterance={headwordUtterance} variant="labelled" />
+          }
+        >
+          <PlayButton
+            utterance={headwordUtterance}
+            speed="slow"
+            variant="hero"
+          />
+          <CopyButton text={headword.target} variant="hero" />
+          <FavouriteButton
+            content={{...headword, kind: 'word', refId: entry.id}}
+            variant="hero"
+          />
+        </ActionBar>
       </HeroCard>
 
       <AddToPractice wordId={entry.id} />
@@ -135,8 +137,7 @@ export function EntryDetails({
 }
 
 const styles = StyleSheet.create({
-  wrappingRow: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
-  actions: {justifyContent: 'space-between', paddingTop: spacing.xs},
+  tags: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
   meaningCard: {gap: spacing.sm},
   meaningRow: {alignItems: 'center', flexDirection: 'row', gap: spacing.md},
   meaningTexts: {flex: 1},

@@ -14,37 +14,32 @@ import {
 import {spacing} from '@ui/theme';
 import {
   countCodePoints,
-  type Direction,
   getSourceLanguage,
   isTooLong,
   MAX_TEXT_CODE_POINTS,
 } from '@core/text';
 
-interface InputCardProps {
-  direction: Direction;
-  text: string;
-  onChangeText: (text: string) => void;
-  onSwapDirection: () => void;
-}
+import type {Translator} from '../logic/useTranslator';
 
 export function InputCard({
-  direction,
-  text,
-  onChangeText,
-  onSwapDirection,
-}: InputCardProps): ReactElement {
+  translator,
+}: {
+  translator: Translator;
+}): ReactElement {
   const {t} = useTranslation();
+  const {input, changeText, swapDirection} = translator;
+  const {direction, text} = input;
   const isOverLimit = isTooLong(text);
   return (
     <Card style={styles.card}>
-      <DirectionToggle direction={direction} onSwap={onSwapDirection} />
+      <DirectionToggle direction={direction} onSwap={swapDirection} />
       <Divider />
       <View style={styles.inputRow}>
         {/* No `maxLength`: it breaks pinyin composition on iOS. */}
         <TextInput
           accessibilityLabel={t('translate.inputLabel')}
           multiline
-          onChangeText={onChangeText}
+          onChangeText={changeText}
           placeholder={t(
             `translate.placeholder_${getSourceLanguage(direction)}`,
           )}
@@ -58,7 +53,7 @@ export function InputCard({
           <RoundButton
             icon="cancel"
             label={t('translate.clear')}
-            onPress={() => onChangeText('')}
+            onPress={() => changeText('')}
           />
         )}
       </View>

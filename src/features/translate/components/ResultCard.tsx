@@ -7,6 +7,7 @@ import {PlayButton, VoiceTag} from '@features/audio';
 import {FavouriteButton} from '@features/favourites';
 import {ShareButton} from '@features/share';
 import {
+  ActionBar,
   CopyButton,
   HeroCard,
   type IconName,
@@ -64,33 +65,38 @@ export function ResultCard({result, onUse}: ResultCardProps): ReactElement {
         {roman}
       </Text>
       <WordChips tokens={result.tokens} />
-      <View style={styles.actions}>
-        <PlayButton utterance={utterance} variant="labelled" onPress={onUse} />
-        <View style={styles.roundActions}>
-          <CopyButton text={target} variant="hero" onPress={onUse} />
-          <FavouriteButton
-            content={{
-              kind: 'translation',
-              refId: result.translationId,
-              direction,
-              source,
-              target,
-              roman,
-            }}
-            variant="hero"
+      <ActionBar
+        mainAction={
+          <PlayButton
+            utterance={utterance}
+            variant="labelled"
             onPress={onUse}
           />
-          <ShareButton utterance={utterance} variant="hero" onPress={onUse} />
-          <RoundButton
-            icon="fullscreen"
-            label={t('translate.fullScreen')}
-            variant="hero"
-            onPress={() =>
-              navigation.navigate('FullScreenText', {direction, source, target})
-            }
-          />
-        </View>
-      </View>
+        }
+      >
+        <CopyButton text={target} variant="hero" onPress={onUse} />
+        <FavouriteButton
+          content={{
+            kind: 'translation',
+            refId: result.translationId,
+            direction,
+            source,
+            target,
+            roman,
+          }}
+          variant="hero"
+          onPress={onUse}
+        />
+        <ShareButton utterance={utterance} variant="hero" onPress={onUse} />
+        <RoundButton
+          icon="fullscreen"
+          label={t('translate.fullScreen')}
+          variant="hero"
+          onPress={() =>
+            navigation.navigate('FullScreenText', {direction, source, target})
+          }
+        />
+      </ActionBar>
     </HeroCard>
   );
 }
@@ -98,13 +104,4 @@ export function ResultCard({result, onUse}: ResultCardProps): ReactElement {
 const styles = StyleSheet.create({
   card: {gap: spacing.xs},
   tags: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
-  actions: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    justifyContent: 'space-between',
-    paddingTop: spacing.xs,
-  },
-  roundActions: {flexDirection: 'row', gap: spacing.xs},
 });

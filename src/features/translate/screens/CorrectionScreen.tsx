@@ -14,18 +14,13 @@ export function CorrectionScreen({
 }: RootScreenProps<'Correction'>): ReactElement {
   const {t} = useTranslation();
   const translator = useTranslator();
-  const {input, loadText, changeText, swapDirection} = translator;
+  const {loadText} = translator;
 
   useEffect(() => loadText(params.text, params.direction), [params, loadText]);
 
   return (
     <Screen header={<TopBar title={t('common.tabTranslate')} />}>
-      <InputCard
-        direction={input.direction}
-        text={input.text}
-        onChangeText={changeText}
-        onSwapDirection={swapDirection}
-      />
+      <InputCard translator={translator} />
       <TranslationOutput translator={translator} />
     </Screen>
   );

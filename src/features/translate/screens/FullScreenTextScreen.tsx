@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {PlayButton, VoiceTag} from '@features/audio';
 import {ShareButton} from '@features/share';
 import {
+  ActionBar,
   CopyButton,
   HeroCard,
   RoundButton,
@@ -49,16 +50,13 @@ export function FullScreenTextScreen({
         </TopBar>
       }
       footer={
-        <View style={styles.actions}>
-          <View style={styles.mainAction}>
-            <PlayButton utterance={utterance} variant="labelled" />
-          </View>
-          <View style={styles.roundActions}>
-            <PlayButton utterance={utterance} speed="slow" />
-            <CopyButton text={target} variant="soft" />
-            <ShareButton utterance={utterance} variant="soft" />
-          </View>
-        </View>
+        <ActionBar
+          mainAction={<PlayButton utterance={utterance} variant="labelled" />}
+        >
+          <PlayButton utterance={utterance} speed="slow" />
+          <CopyButton text={target} variant="soft" />
+          <ShareButton utterance={utterance} variant="soft" />
+        </ActionBar>
       }
     >
       <HeroCard style={styles.card}>
@@ -84,12 +82,4 @@ const styles = StyleSheet.create({
   card: {flexGrow: 1},
   texts: {flexGrow: 1, gap: spacing.lg, justifyContent: 'center'},
   flipped: {transform: [{rotate: '180deg'}]},
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    justifyContent: 'center',
-  },
-  mainAction: {flexGrow: 1},
-  roundActions: {flexDirection: 'row', gap: spacing.sm},
 });

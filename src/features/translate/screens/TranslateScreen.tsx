@@ -19,7 +19,7 @@ export function TranslateScreen({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const translator = useTranslator();
-  const {input, loadText} = translator;
+  const {loadText} = translator;
 
   useEffect(() => {
     if (params) {
@@ -49,12 +49,7 @@ export function TranslateScreen({
         </TabTopBar>
       }
     >
-      <InputCard
-        direction={input.direction}
-        text={input.text}
-        onChangeText={translator.changeText}
-        onSwapDirection={translator.swapDirection}
-      />
+      <InputCard translator={translator} />
       <TranslationOutput translator={translator} />
     </Screen>
   );
