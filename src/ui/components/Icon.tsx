@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 
-import {type ColorName, useTheme} from '@ui/theme';
+import {type ColorName, radius, useTheme} from '@ui/theme';
 import icons from '@assets/generated/icons.json';
 
 export type IconName = keyof typeof icons;
@@ -27,3 +27,39 @@ export function Icon({
     </View>
   );
 }
+
+interface IconCircleProps extends Required<IconProps> {
+  diameter: number;
+  backgroundColor: ColorName;
+}
+
+/** An icon on a circle, inside a larger control. */
+export function IconCircle({
+  diameter,
+  backgroundColor,
+  ...iconProps
+}: IconCircleProps): ReactElement {
+  const {colors} = useTheme();
+  return (
+    <View
+      style={[
+        styles.circle,
+        {
+          backgroundColor: colors[backgroundColor],
+          height: diameter,
+          width: diameter,
+        },
+      ]}
+    >
+      <Icon {...iconProps} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: {
+    alignItems: 'center',
+    borderRadius: radius.pill,
+    justifyContent: 'center',
+  },
+});

@@ -1,16 +1,10 @@
 import type {ReactElement} from 'react';
-import {ActivityIndicator, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
-import {
-  createStyleHook,
-  radius,
-  spacing,
-  useIsSingleColumn,
-  useTheme,
-} from '@ui/theme';
+import {spacing, useIsSingleColumn, useTheme} from '@ui/theme';
 
 import {FlatPressable} from './FlatPressable';
-import {Icon, type IconName} from './Icon';
+import {Icon, IconCircle, type IconName} from './Icon';
 import {Text} from './Text';
 
 interface MenuRowProps {
@@ -30,7 +24,6 @@ export function MenuRow({
   isLoading = false,
   onPress,
 }: MenuRowProps): ReactElement {
-  const styles = useStyles();
   const {colors} = useTheme();
   const isSingleColumn = useIsSingleColumn();
   return (
@@ -40,9 +33,13 @@ export function MenuRow({
       onPress={onPress}
       style={styles.row}
     >
-      <View style={styles.iconCircle}>
-        <Icon name={icon} size={22} color="primary" />
-      </View>
+      <IconCircle
+        name={icon}
+        size={22}
+        diameter={42}
+        color="primary"
+        backgroundColor="primarySoft"
+      />
       <View style={[styles.texts, !isSingleColumn && styles.inlineTexts]}>
         <Text size={17}>{label}</Text>
         {detail ? (
@@ -60,21 +57,13 @@ export function MenuRow({
   );
 }
 
-const useStyles = createStyleHook(({colors}) => ({
+const styles = StyleSheet.create({
   row: {
     alignItems: 'center',
     flexDirection: 'row',
     gap: 10,
     minHeight: 60,
     paddingVertical: spacing.sm,
-  },
-  iconCircle: {
-    alignItems: 'center',
-    backgroundColor: colors.primarySoft,
-    borderRadius: radius.pill,
-    height: 42,
-    justifyContent: 'center',
-    width: 42,
   },
   texts: {flex: 1},
   inlineTexts: {
@@ -84,4 +73,4 @@ const useStyles = createStyleHook(({colors}) => ({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
   },
-}));
+});

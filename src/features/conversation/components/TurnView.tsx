@@ -5,7 +5,13 @@ import {StyleSheet, View} from 'react-native';
 import {usePlaybackControl, VoiceTag} from '@features/audio';
 import {useMicrophone} from '@features/recording';
 import {markUnknownWords} from '@features/translate';
-import {FlatPressable, Icon, Tag, Text} from '@ui/components';
+import {
+  FlatPressable,
+  IconCircle,
+  Tag,
+  Text,
+  TONE_COLORS,
+} from '@ui/components';
 import {spacing, TOUCH_TARGET, useIsSingleColumn} from '@ui/theme';
 import type {Language} from '@core/text';
 
@@ -62,7 +68,13 @@ export function TurnView({
         {isListener ? target : turn.source}
       </Text>
       <View style={styles.row}>
-        <Icon name={icon} size={20} color={colors.highlight} />
+        <IconCircle
+          name={icon}
+          size={18}
+          diameter={28}
+          color={colors.highlight}
+          backgroundColor={TONE_COLORS[colors.tag].background}
+        />
         <Text
           variant={isLatest ? 'body' : 'caption'}
           color={colors.mutedText}
