@@ -1,7 +1,7 @@
 import BlobUtil from 'react-native-blob-util';
 import {createSound} from 'react-native-nitro-sound';
 
-import {createNativeRecorder} from '../nativeRecorder';
+import {createNativeRecorder, MIN_RECORDING_MS} from '../nativeRecorder';
 
 jest.mock('react-native-blob-util', () => ({fs: {dirs: {}, mkdir: jest.fn()}}));
 jest.mock('react-native-nitro-sound', () => ({
@@ -67,9 +67,19 @@ it('reports an interruption when the level updates end', async () => {
 it('reports no interruption after it was stopped', async () => {
   const {sound, recorder, onInterruption} = await startRecording();
   sound.reportProgress({currentMetering: -20});
-  await recorder.stopRecording();
-  jest.advanceTimersByTime(2000);
+  recorder.stopRecording();
+  await jest.advanceTimersByTimeAsync(2000);
 
   expect(sound.stopRecorder).toHaveBeenCalled();
   expect(onInterruption).not.toHaveBeenCalled();
+});
+
+it('delays a stop until the recording has its minimum duration', async () => {
+  const {sound, recorder} = await startRecording();
+  recorder.stopRecording();
+
+  await jest.advanceTimersByTimeAsync(MIN_RECORDING_MS - 1);
+  expect(sound.stopRecorder).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(sound.stopRecorder).toHaveBeenCalled();
 });
