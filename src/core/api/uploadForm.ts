@@ -3,6 +3,8 @@ import {REQUEST_TIMEOUT_MS} from './sendRequest';
 import type {UploadOptions} from './translationApi';
 
 const OK_STATUS = 200;
+/** 100 kbit/s. */
+const SLOW_UPLINK_BYTES_PER_MS = 12.5;
 
 type FormFields = Record<string, string | Blob | undefined>;
 
@@ -35,16 +37,19 @@ export function uploadForm<Data>(
     const request = new XMLHttpRequest();
     const abortRequest = (): void => request.abort();
     let timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
-    const restartTimer = (): void => {
+    const restartTimer = (extraMs: number): void => {
       clearTimeout(timer);
-      timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+      timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS + extraMs);
     };
+    const startMs = Date.now();
 
     request.upload.onprogress = ({loaded, total}) => {
-      restartTimer();
+      // `loaded` counts the bytes in the socket's send buffer, which can hold a whole photo.
+      const slowUplinkEndMs = startMs + loaded / SLOW_UPLINK_BYTES_PER_MS;
+      restartTimer(Math.max(0, slowUplinkEndMs - Date.now()));
       onProgress?.(loaded / total);
     };
-    request.onprogress = restartTimer;
+    request.onprogress = () => restartTimer(0);
     request.onloadend = () => {
       clearTimeout(timer);
       signal?.removeEventListener('abort', abortRequest);

@@ -70,6 +70,16 @@ it('fails after 10 s without progress', async () => {
   expect(await result).toBe('connection');
 });
 
+it('allows 24 s more for 300 kB that the send buffer accepted at once', () => {
+  const {request} = startUpload();
+  request.upload.onprogress({loaded: 300_000, total: 300_000});
+
+  jest.advanceTimersByTime(REQUEST_TIMEOUT_MS + 23_999);
+  expect(request.abort).not.toHaveBeenCalled();
+  jest.advanceTimersByTime(1);
+  expect(request.abort).toHaveBeenCalled();
+});
+
 it('aborts the request with the signal', () => {
   const abortController = new AbortController();
   const {request} = startUpload({signal: abortController.signal});
