@@ -4,10 +4,13 @@ import {downloadCannedCourse} from '@test/coursePackage';
 import {createTestServices} from '@test/createTestServices';
 
 import {getAudioStore} from '../logic/audioStore';
+import {reconcilePinnedClips} from '../logic/clipCache';
 import {createLaoUtterance} from '../logic/utterance';
 
 const GREETING = {language: 'lo', text: 'ສະບາຍດີ'};
 const THANKS = {language: 'lo', text: 'ຂອບໃຈ'};
+const SENTENCES = Array.from('ກຂຄງ', letter => `${`${letter}າ`.repeat(70)}.`);
+const PARAGRAPH = {language: 'lo', text: SENTENCES.join(' ')};
 const [COURSE_WORD] = CANNED_MANIFEST.words;
 const RECORDING = {bytes: new Uint8Array(1), isRecorded: true};
 
@@ -110,4 +113,40 @@ it('passes the slow speed to the player', async () => {
     expect.any(String),
     'slow',
   );
+});
+
+it('plays a paragraph of over 500 characters sentence by sentence', async () => {
+  const services = createTestServices();
+  const fetchAudio = jest.spyOn(services.api, 'fetchAudio');
+
+  await playAndGetState(services, PARAGRAPH);
+
+  expect(fetchAudio.mock.calls.map(([{text}]) => text)).toEqual(SENTENCES);
+  expect(services.audioPlayer.playFile).toHaveBeenCalledTimes(SENTENCES.length);
+});
+
+it('plays no further sentence of a paragraph after a stop', async () => {
+  const services = createTestServices();
+  services.audioPlayer.playFile.mockImplementation(
+    getAudioStore(services).getState().stopAudio,
+  );
+
+  await playAndGetState(services, PARAGRAPH);
+
+  expect(services.audioPlayer.playFile).toHaveBeenCalledTimes(1);
+});
+
+it('plays a pinned paragraph while the server is unreachable', async () => {
+  const services = createTestServices();
+  await reconcilePinnedClips(
+    services,
+    [PARAGRAPH],
+    new AbortController().signal,
+  );
+  await services.files.removePath(services.files.cacheDirectory);
+  services.api.mode = '500';
+
+  expect(await playAndGetState(services, PARAGRAPH)).toMatchObject({
+    status: 'idle',
+  });
 });

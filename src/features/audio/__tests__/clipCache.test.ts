@@ -1,3 +1,4 @@
+import {ApiError} from '@core/api';
 import {createTestServices} from '@test/createTestServices';
 
 import {
@@ -49,4 +50,15 @@ it('removes a clip that is no longer pinned', async () => {
   await services.files.removePath(services.files.cacheDirectory);
 
   expect(await listLocalTexts(services.files)).toEqual(['三']);
+});
+
+it('pins the clips that follow an unspeakable text', async () => {
+  const services = createTestServices();
+  jest
+    .spyOn(services.api, 'fetchAudio')
+    .mockRejectedValueOnce(new ApiError('invalid_text', 'nothing to speak'));
+
+  await reconcilePinnedClips(services, UTTERANCES, signal);
+
+  expect(await listLocalTexts(services.files)).toEqual(['二', '三']);
 });

@@ -12,6 +12,7 @@ import {
   selectAudioSource,
   type Voice,
 } from './selectAudioSource';
+import {splitUtterance} from './splitUtterance';
 import type {Utterance} from './utterance';
 
 export type PlaybackStatus = 'idle' | 'loading' | 'playing' | 'failed';
@@ -44,7 +45,8 @@ function createAudioStore(services: Services): StoreApi<AudioState> {
   };
   const playSource = (
     source: AudioSource,
-    {utterance, speed}: Playback,
+    utterance: Utterance,
+    speed: PlaybackSpeed,
   ): Promise<void> =>
     source.voice === 'device'
       ? deviceVoice.speakText(utterance.text, utterance.language, speed)
@@ -65,13 +67,23 @@ function createAudioStore(services: Services): StoreApi<AudioState> {
       reportStatus('loading');
       try {
         await stopOutputs();
-        const source = await selectAudioSource(services, utterance, signal);
-        if (signal.aborted) {
-          return;
+        let voice: Voice | undefined;
+        let segmentEnd = Promise.resolve();
+        for (const segment of splitUtterance(utterance)) {
+          // A segment loads while the previous one plays.
+          const [source] = await Promise.all([
+            selectAudioSource(services, segment, signal),
+            segmentEnd,
+          ]);
+          if (signal.aborted) {
+            return;
+          }
+          voice = source.voice;
+          reportStatus('playing', voice);
+          segmentEnd = playSource(source, segment, speed);
         }
-        reportStatus('playing', source.voice);
-        await playSource(source, playback);
-        reportStatus('idle', source.voice);
+        await segmentEnd;
+        reportStatus('idle', voice);
       } catch {
         reportStatus('failed');
       }

@@ -1,10 +1,11 @@
 import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils.js';
 
-import type {AudioResponse} from '@core/api';
+import {ApiError, type AudioResponse} from '@core/api';
 import type {FileSystem, Services} from '@core/services';
 
 import {findPackageClip} from './findPackageClip';
+import {splitUtterance} from './splitUtterance';
 import {type Clip, getUtteranceKey, type Utterance} from './utterance';
 
 export const MAX_CACHE_BYTES = 10 * 1024 * 1024;
@@ -99,7 +100,14 @@ async function pinClip(
   );
 }
 
-/** Makes the pinned clips those of `utterances`. Stops at the first clip that cannot be loaded. */
+/** A text without a speakable letter never gets a clip, so a retry is pointless. */
+function ignoreUnspeakableText(error: unknown): void {
+  if (!(error instanceof ApiError && error.code === 'invalid_text')) {
+    throw error;
+  }
+}
+
+/** Makes the pinned clips those of `utterances`. Rejects at the first failure that a retry may fix. */
 export async function reconcilePinnedClips(
   services: Services,
   utterances: Utterance[],
@@ -113,18 +121,17 @@ export async function reconcilePinnedClips(
   const listFileNames = (utterance: Utterance): string[] =>
     [true, false].map(isRecorded => getFileName(utterance, isRecorded));
 
-  const expectedNames = new Set(utterances.flatMap(listFileNames));
+  const segments = utterances.flatMap(splitUtterance);
+  const expectedNames = new Set(segments.flatMap(listFileNames));
   for (const name of pinnedNames) {
     if (!expectedNames.has(name) && !signal.aborted) {
       await files.removePath(`${directory}/${name}`);
     }
   }
-  for (const utterance of utterances) {
-    const isPinned = listFileNames(utterance).some(name =>
-      pinnedNames.has(name),
-    );
+  for (const segment of segments) {
+    const isPinned = listFileNames(segment).some(name => pinnedNames.has(name));
     if (!isPinned && !signal.aborted) {
-      await pinClip(services, utterance);
+      await pinClip(services, segment).catch(ignoreUnspeakableText);
     }
   }
 }

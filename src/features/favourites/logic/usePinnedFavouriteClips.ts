@@ -3,7 +3,7 @@ import {useEffect} from 'react';
 import {reconcilePinnedClips} from '@features/audio';
 import {useIsAppActive} from '@core/hooks';
 import {useServices} from '@core/services';
-import {getTargetLanguage, isTooLong} from '@core/text';
+import {getTargetLanguage} from '@core/text';
 
 import {useFavourites} from './favouritesStore';
 
@@ -19,12 +19,10 @@ export function usePinnedFavouriteClips(): void {
     if (!isAppActive) {
       return undefined;
     }
-    const utterances = favourites
-      .filter(({target}) => !isTooLong(target))
-      .map(({direction, target}) => ({
-        language: getTargetLanguage(direction),
-        text: target,
-      }));
+    const utterances = favourites.map(({direction, target}) => ({
+      language: getTargetLanguage(direction),
+      text: target,
+    }));
     const abortController = new AbortController();
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
