@@ -3,6 +3,8 @@ import {defineConfig, type Plugin} from 'vite';
 
 // Libraries publish their browser builds as `.web.js`. No `.web.ts` is listed, so no app file is swapped.
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
+/** Skia requires this module only to load a Metro image asset, and the app has none. */
+const EXTERNAL_MODULES = ['react-native/Libraries/Image/AssetRegistry'];
 const WORKLET_LIBRARY = /react-native-(reanimated|gesture-handler|worklets)/;
 
 const workletsPlugin: Plugin = {
@@ -27,22 +29,23 @@ export default defineConfig(({mode}) => ({
   plugins: [workletsPlugin],
   define: {global: 'globalThis', __DEV__: mode === 'development'},
   resolve: {
-    alias: {
-      // Skia imports this module, which has another path in react-native-web.
-      'react-native/Libraries/Image/AssetRegistry':
-        'react-native-web/dist/modules/AssetRegistry',
-      'react-native': 'react-native-web',
-    },
+    alias: {'react-native': 'react-native-web'},
     extensions: EXTENSIONS,
     mainFields: ['browser', 'module', 'main'],
     tsconfigPaths: true,
   },
-  optimizeDeps: {rolldownOptions: {resolve: {extensions: EXTENSIONS}}},
+  optimizeDeps: {
+    rolldownOptions: {
+      external: EXTERNAL_MODULES,
+      resolve: {extensions: EXTENSIONS},
+    },
+  },
   build: {
     outDir: '../build/preview',
     emptyOutDir: true,
     minify: false,
     reportCompressedSize: false,
+    rolldownOptions: {external: EXTERNAL_MODULES},
   },
   server: {
     host: '127.0.0.1',
