@@ -8,7 +8,7 @@ import {
 } from '../test/syntheticTraces';
 
 /** Reserved for reporting: neither the tests nor the choice of thresholds use this seed. */
-const SEED = 581_203;
+const SEED = 740_119;
 
 const MEASUREMENTS = [
   ['Jittered letter', SAME_LETTER_PAIRS, createJitteredTrace, 200],

@@ -129,6 +129,25 @@ it('accepts at most 2% of jittered traces of other letters', () => {
   expect(rate).toBeLessThanOrEqual(0.02);
 });
 
+it.each([
+  ['ໜ', 'ໝ'],
+  ['ຮ', 'ຣ'],
+])(
+  'accepts at most 20%% of jittered traces of %s for %s',
+  (drawn, expected) => {
+    const rate = measureAcceptanceRate(
+      [[expected, drawn]],
+      createJitteredTrace,
+      {
+        seed: 5,
+        tracesPerPair: 100,
+      },
+    );
+
+    expect(rate).toBeLessThanOrEqual(0.2);
+  },
+);
+
 it('rejects an exact trace of every other letter', () => {
   const acceptedPairs = OTHER_LETTER_PAIRS.filter(
     ([expected, drawn]) =>

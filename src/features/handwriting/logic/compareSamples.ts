@@ -1,3 +1,4 @@
+import {fitAffineTransform} from './fitAffineTransform';
 import {
   calculateAngle,
   calculateDistance,
@@ -17,6 +18,7 @@ const SMOOTHING_PASS_COUNT = 2;
 const ALIGNMENT_SAMPLE_STRIDE = 3;
 const ALIGNMENT_ITERATION_COUNT = 3;
 const MAX_ALIGNMENT_STEP = 25;
+const AFFINE_ITERATION_COUNT = 5;
 /** Few enough that one missing tail or loop determines `peakDistance`. */
 const PEAK_SAMPLE_COUNT = 3;
 /** A perpendicular line counts as this fraction further away, so it cannot cover a missing part. */
@@ -30,7 +32,6 @@ export interface Sample extends Vector {
 interface Comparison {
   /** Distance of the most remote missing or surplus part from the other shape. */
   peakDistance: number;
-  meanSquaredDistance: number;
   /** 1 when the trace is parallel to the template everywhere, 0.5 for random directions. */
   parallelism: number;
 }
@@ -80,11 +81,39 @@ export function compareSamples(
       calculatePeak(surplusDistances),
       calculatePeak(missingDistances),
     ),
-    meanSquaredDistance: calculateMean(
-      [...surplusDistances, ...missingDistances].map(distance => distance ** 2),
-    ),
     parallelism: calculateMean(tracePairs.map(calculateParallelism)),
   };
+}
+
+/** Returns the mean squared distance that remains once position, size and slant are corrected. */
+export function calculateShapeError(
+  trace: Sample[],
+  template: Sample[],
+): number {
+  let fittedTrace = trace;
+  let pairs = pairBothWays(fittedTrace, template);
+  for (let iteration = 0; iteration < AFFINE_ITERATION_COUNT; iteration++) {
+    const transformPoint = fitAffineTransform(
+      pairs.map(({source, nearest}) => [source, nearest]),
+    );
+    fittedTrace = fittedTrace.map(sample => {
+      const {x, y} = transformPoint(sample);
+      return {x, y, angle: sample.angle};
+    });
+    pairs = pairBothWays(fittedTrace, template);
+  }
+  return calculateMean(pairs.map(pair => calculatePairDistance(pair) ** 2));
+}
+
+/** Pairs every sample of both shapes with the nearest of the other. `source` is always of `trace`. */
+function pairBothWays(trace: Sample[], template: Sample[]): SamplePair[] {
+  return [
+    ...pairWithNearest(trace, template),
+    ...pairWithNearest(template, trace).map(({source, nearest}) => ({
+      source: nearest,
+      nearest: source,
+    })),
+  ];
 }
 
 /** One step of iterative closest point alignment, restricted to a bounded translation. */

@@ -1,4 +1,9 @@
-import {compareSamples, type Sample, sampleStroke} from './compareSamples';
+import {
+  calculateShapeError,
+  compareSamples,
+  type Sample,
+  sampleStroke,
+} from './compareSamples';
 import {getLetterTemplate} from './letterTemplate';
 import type {Stroke} from './stroke';
 
@@ -24,7 +29,7 @@ const CONFUSABLE_GROUPS = [
   'ປຢ',
 ];
 /** A confusable letter matches when its error is below this fraction of the expected letter's. */
-const CONFUSABLE_ERROR_RATIO = 0.8;
+const CONFUSABLE_ERROR_RATIO = 0.85;
 const CONFUSABLE_SCORE_FACTOR = 0.6;
 
 /** Returns the similarity of `strokes` to the template of `letter`, from 0 to 1. */
@@ -34,18 +39,16 @@ export function scoreTrace(letter: string, strokes: readonly Stroke[]): number {
   if (trace.length === 0 || trace.length > template.length * MAX_LENGTH_RATIO) {
     return 0;
   }
-  const {peakDistance, parallelism, meanSquaredDistance} = compareSamples(
-    trace,
-    template,
-  );
+  const {peakDistance, parallelism} = compareSamples(trace, template);
   const similarity = Math.min(scorePeakDistance(peakDistance), parallelism);
   if (similarity < MIN_TRACE_SIMILARITY) {
     return similarity;
   }
+  const shapeError = calculateShapeError(trace, template);
   const matchesOtherLetter = listConfusableLetters(letter).some(
     otherLetter =>
-      compareSamples(trace, sampleLetter(otherLetter)).meanSquaredDistance <
-      meanSquaredDistance * CONFUSABLE_ERROR_RATIO,
+      calculateShapeError(trace, sampleLetter(otherLetter)) <
+      shapeError * CONFUSABLE_ERROR_RATIO,
   );
   return matchesOtherLetter ? similarity * CONFUSABLE_SCORE_FACTOR : similarity;
 }
