@@ -1,6 +1,7 @@
 import {downloadCannedCourse, publishCannedCourse} from '@test/coursePackage';
 import {createTestServices} from '@test/createTestServices';
 
+import {calculateRequiredBytes} from '../logic/download';
 import {loadDownloadedCourse} from '../logic/downloadedCourse';
 import {getDownloadsStore} from '../logic/downloadsStore';
 import {STALL_TIMEOUT_MS} from '../logic/transferArchive';
@@ -145,6 +146,30 @@ describe('a download', () => {
     await getStore().startDownload(course);
 
     expect(getDownload()).toMatchObject(expected);
+  });
+});
+
+describe('an archive that leaves too little space for its extraction', () => {
+  beforeEach(() => {
+    jest
+      .spyOn(services.packageFiles, 'getFreeBytes')
+      .mockResolvedValueOnce(course.packageBytes * 1.5)
+      .mockResolvedValue(course.packageBytes * 0.5);
+  });
+
+  it('is kept without being extracted', async () => {
+    await getStore().startDownload(course);
+
+    expect(getDownload()).toMatchObject({state: 'failed', failure: 'noSpace'});
+    expect(await listPackageFiles()).toEqual([`${course.packageSha256}.zip`]);
+  });
+
+  it('requires space only for the extraction', async () => {
+    await getStore().startDownload(course);
+
+    expect(calculateRequiredBytes(getDownload())).toBe(
+      course.packageBytes * 1.2,
+    );
   });
 });
 

@@ -23,11 +23,9 @@ function formatSize({state, progress, bytes}: Download): string {
     : formatMegabytes(bytes);
 }
 
-function describeFailure(
-  t: TFunction,
-  {failure = 'interrupted', course, installedPackage}: Download,
-): string {
-  const size = formatMegabytes(calculateRequiredBytes(course));
+function describeFailure(t: TFunction, download: Download): string {
+  const {failure = 'interrupted', installedPackage} = download;
+  const size = formatMegabytes(calculateRequiredBytes(download));
   const reason = t(`downloads.failure_${failure}`, {size});
   return installedPackage
     ? `${reason} ${t('downloads.oldVersionWorks')}`

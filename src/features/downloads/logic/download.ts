@@ -47,8 +47,14 @@ export function isPending({state}: Download): boolean {
   return state === 'queued' || state === 'downloading';
 }
 
-export function calculateRequiredBytes({packageBytes}: Course): number {
+/** The free space that the transfer and the extraction each require when they start. */
+export function calculateMinFreeBytes({packageBytes}: Course): number {
   return packageBytes * FREE_SPACE_FACTOR;
+}
+
+/** The free space with which a retry completes: the rest of the archive, and then its extraction. */
+export function calculateRequiredBytes({course, progress}: Download): number {
+  return (1 - progress) * course.packageBytes + calculateMinFreeBytes(course);
 }
 
 export function sumInstalledBytes(downloads: Download[]): number {

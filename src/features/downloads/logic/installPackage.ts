@@ -2,7 +2,7 @@ import type {Course} from '@core/api';
 import type {Services} from '@core/services';
 
 import {
-  calculateRequiredBytes,
+  calculateMinFreeBytes,
   type DownloadFailure,
   type InstalledPackage,
 } from './download';
@@ -19,7 +19,18 @@ async function hasFreeSpace(
   {packageFiles}: Services,
   course: Course,
 ): Promise<boolean> {
-  return (await packageFiles.getFreeBytes()) >= calculateRequiredBytes(course);
+  return (await packageFiles.getFreeBytes()) >= calculateMinFreeBytes(course);
+}
+
+async function checkFreeSpace(
+  services: Services,
+  course: Course,
+): Promise<void> {
+  if (!(await hasFreeSpace(services, course))) {
+    throw new Error(
+      `course ${course.id} needs ${calculateMinFreeBytes(course)} free bytes`,
+    );
+  }
 }
 
 /** Downloads, verifies and extracts a package beside the installed one, which it never touches. */
@@ -33,11 +44,7 @@ export async function installPackage(
   if (!packageUrl || !packageSha256) {
     throw new Error(`course ${id} has no package`);
   }
-  if (!(await hasFreeSpace(services, course))) {
-    throw new Error(
-      `course ${id} needs ${calculateRequiredBytes(course)} free bytes`,
-    );
-  }
+  await checkFreeSpace(services, course);
 
   const directory = getPackageDirectory(files, id, packageSha256);
   const archivePath = `${directory}.zip`;
@@ -54,6 +61,9 @@ export async function installPackage(
     await files.removePath(archivePath);
     throw new ChecksumError(`SHA-256 is ${sha256}; expected ${packageSha256}`);
   }
+  options.onProgress(1);
+  // The archive now occupies some of the space that the first check found.
+  await checkFreeSpace(services, course);
   await packageFiles.extractArchive(archivePath, directory);
   await readManifest(files, directory);
   await files.removePath(archivePath);
