@@ -2,19 +2,17 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {createLaoUtterance, useAudio} from '@features/audio';
-import {AutoScrollList, Button, Screen, TopBar} from '@ui/components';
-import {getTitles} from '@core/api';
-import {useUiLanguage} from '@core/i18n';
+import {AutoScrollList} from '@ui/components';
 import type {RootScreenProps} from '@core/navigation';
 
 import {DialogueBubble} from '../components/DialogueBubble';
+import {UnitListFrame} from '../components/UnitListFrame';
 import {type LoadedUnit, UnitLoader} from '../components/UnitLoader';
 import {useSequentialPlayback} from '../logic/useSequentialPlayback';
 import {useWordStudyTimer} from '../logic/useWordStudyTimer';
 
 function Dialogue({unit}: LoadedUnit): ReactElement {
   const {t} = useTranslation();
-  const language = useUiLanguage();
   const markActivity = useWordStudyTimer(unit);
   const stopAudio = useAudio(state => state.stopAudio);
   const {activeIndex, playSequence, endSequence} = useSequentialPlayback();
@@ -34,16 +32,13 @@ function Dialogue({unit}: LoadedUnit): ReactElement {
   };
 
   return (
-    <Screen
-      isScrollable={false}
-      header={<TopBar title={getTitles(unit)[language]} />}
-      footer={
-        <Button
-          icon={isPlaying ? 'stop' : 'play-arrow'}
-          label={t(isPlaying ? 'audio.stop' : 'courses.playDialogue')}
-          onPress={toggleDialogue}
-        />
-      }
+    <UnitListFrame
+      unit={unit}
+      action={{
+        icon: isPlaying ? 'stop' : 'play-arrow',
+        label: t(isPlaying ? 'audio.stop' : 'courses.playDialogue'),
+        onPress: toggleDialogue,
+      }}
     >
       <AutoScrollList activeIndex={activeIndex}>
         {unit.dialogue.map((line, index) => (
@@ -57,7 +52,7 @@ function Dialogue({unit}: LoadedUnit): ReactElement {
           />
         ))}
       </AutoScrollList>
-    </Screen>
+    </UnitListFrame>
   );
 }
 

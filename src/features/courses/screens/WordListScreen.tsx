@@ -4,17 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 
 import {createLaoUtterance} from '@features/audio';
-import {
-  Button,
-  CardSegment,
-  listContentStyle,
-  Screen,
-  TopBar,
-} from '@ui/components';
-import {getTitles} from '@core/api';
-import {useUiLanguage} from '@core/i18n';
+import {CardSegment, listContentStyle} from '@ui/components';
 import type {RootScreenProps} from '@core/navigation';
 
+import {UnitListFrame} from '../components/UnitListFrame';
 import {type LoadedUnit, UnitLoader} from '../components/UnitLoader';
 import {WordRow} from '../components/WordRow';
 import {selectWords} from '../logic/courseContent';
@@ -22,7 +15,6 @@ import {useWordStudyTimer} from '../logic/useWordStudyTimer';
 
 function WordList({course, unit}: LoadedUnit): ReactElement {
   const {t} = useTranslation();
-  const language = useUiLanguage();
   const navigation = useNavigation();
   const markActivity = useWordStudyTimer(unit);
   const words = selectWords(course.manifest, unit.wordIds);
@@ -34,16 +26,13 @@ function WordList({course, unit}: LoadedUnit): ReactElement {
     });
 
   return (
-    <Screen
-      isScrollable={false}
-      header={<TopBar title={getTitles(unit)[language]} />}
-      footer={
-        <Button
-          icon="style"
-          label={t('courses.studyCards')}
-          onPress={() => openCard(0)}
-        />
-      }
+    <UnitListFrame
+      unit={unit}
+      action={{
+        icon: 'style',
+        label: t('courses.studyCards'),
+        onPress: () => openCard(0),
+      }}
     >
       <FlatList
         contentContainerStyle={listContentStyle}
@@ -59,7 +48,7 @@ function WordList({course, unit}: LoadedUnit): ReactElement {
           </CardSegment>
         )}
       />
-    </Screen>
+    </UnitListFrame>
   );
 }
 
