@@ -12,6 +12,7 @@ export {
   type LoadedCourse,
   STARTER_COURSE,
 } from './logic/loadCourse';
+export {useClearedPredicate} from './logic/useCourseProgress';
 export {getVideoProgressStore} from './logic/videoProgressStore';
 export {CourseScreen} from './screens/CourseScreen';
 export {DialogueScreen} from './screens/DialogueScreen';

@@ -1,4 +1,5 @@
 export {GoalCard} from './components/GoalCard';
+export {GoalMenuRow} from './components/GoalMenuRow';
 export {MinutesChart} from './components/MinutesChart';
 export {StreakBadge} from './components/StreakBadge';
 export {StreakCard} from './components/StreakCard';
@@ -17,6 +18,7 @@ export {
   type StudySubject,
   useStudy,
 } from './logic/studyStore';
+export {useDueWordCount} from './logic/useDueWordCount';
 export {useReminderSchedule} from './logic/useReminderSchedule';
 export {useStudyTimer} from './logic/useStudyTimer';
 export {useStreak, useTodayProgress} from './logic/useToday';

@@ -1,6 +1,11 @@
 import type {StringTable} from '../stringTable';
 
 export const courses = {
+  allCleared: {
+    zh: '全部课程已学完',
+    en: 'All courses complete',
+    lo: 'ຮຽນຈົບທຸກຫຼັກສູດແລ້ວ',
+  },
   category_business: {zh: '商务工作', en: 'For business', lo: 'ສຳລັບທຸລະກິດ'},
   category_medical: {zh: '看病就医', en: 'For medical care', lo: 'ສຳລັບການປິ່ນປົວ'},
   category_pronunciation: {
@@ -9,6 +14,11 @@ export const courses = {
     lo: 'ສຳລັບການອອກສຽງ',
   },
   category_travel: {zh: '出门旅行', en: 'For travel', lo: 'ສຳລັບການເດີນທາງ'},
+  cleared: {
+    zh: '{{title}} · 已学完',
+    en: '{{title}} · Complete',
+    lo: '{{title}} · ຮຽນຈົບແລ້ວ',
+  },
   consonant_high: {zh: '高辅音', en: 'High consonant', lo: 'ອັກສອນສູງ'},
   consonant_low: {zh: '低辅音', en: 'Low consonant', lo: 'ອັກສອນຕ່ຳ'},
   consonant_mid: {zh: '中辅音', en: 'Middle consonant', lo: 'ອັກສອນກາງ'},
@@ -27,6 +37,11 @@ export const courses = {
   emptyTitle: {zh: '还没有课程', en: 'No courses yet', lo: 'ຍັງບໍ່ມີຫຼັກສູດ'},
   example: {zh: '例句', en: 'Example', lo: 'ປະໂຫຍກຕົວຢ່າງ'},
   finish: {zh: '完成', en: 'Finish', lo: 'ສຳເລັດ'},
+  keepPractising: {
+    zh: '常复习，记得牢',
+    en: 'Keep your Lao fresh',
+    lo: 'ທວນຄືນເລື້ອຍໆ ຈະບໍ່ລືມ',
+  },
   level: {zh: '第 {{number}} 关', en: 'Level {{number}}', lo: 'ດ່ານ {{number}}'},
   lineCount_one: {
     zh: '{{count}} 句',
@@ -37,6 +52,11 @@ export const courses = {
     zh: '{{count}} 句',
     en: '{{count}} lines',
     lo: '{{count}} ປະໂຫຍກ',
+  },
+  nextCourse: {
+    zh: '下一门：{{title}}',
+    en: 'Next: {{title}}',
+    lo: 'ຕໍ່ໄປ: {{title}}',
   },
   nextWord: {zh: '下一个', en: 'Next', lo: 'ຕໍ່ໄປ'},
   note: {zh: '用法', en: 'Usage', lo: 'ວິທີໃຊ້'},
@@ -64,6 +84,7 @@ export const courses = {
     lo: 'ວິດີໂອ ແລະ ຊຸດດາວໂຫຼດກຳລັງກະກຽມ. ຄຳສັບ ແລະ ດ່ານຮຽນໄດ້ເລີຍ.',
   },
   previousWord: {zh: '上一个', en: 'Previous', lo: 'ກ່ອນໜ້າ'},
+  reviewWords: {zh: '复习单词', en: 'Review words', lo: 'ທວນຄຳສັບ'},
   stars: {
     zh: '{{earned}} 颗星，共 {{total}} 颗',
     en: '{{earned}} of {{total}} stars',

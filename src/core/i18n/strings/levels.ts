@@ -1,6 +1,7 @@
 import type {StringTable} from '../stringTable';
 
 export const levels = {
+  allCourses: {zh: '看看其他课程', en: 'See all courses', lo: 'ເບິ່ງຫຼັກສູດອື່ນ'},
   allStars: {
     zh: '这一关的三颗星都到手了',
     en: 'You have all three stars for this level.',
@@ -21,6 +22,11 @@ export const levels = {
   nextLevel: {zh: '下一关', en: 'Next level', lo: 'ດ່ານຕໍ່ໄປ'},
   replay: {zh: '再玩一次', en: 'Play again', lo: 'ຫຼິ້ນອີກ'},
   titleCleared: {zh: '过关啦！', en: 'Level cleared!', lo: 'ຜ່ານດ່ານແລ້ວ!'},
+  titleCourseComplete: {
+    zh: '这门课学完啦！',
+    en: 'Course complete!',
+    lo: 'ຮຽນຈົບຫຼັກສູດແລ້ວ!',
+  },
   titleFailed: {zh: '再接再厉', en: 'Keep going', lo: 'ພະຍາຍາມອີກ'},
   titlePerfect: {zh: '全对，太棒了！', en: 'Perfect!', lo: 'ເກັ່ງຫຼາຍ!'},
 } satisfies StringTable;

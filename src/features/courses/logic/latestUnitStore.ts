@@ -16,16 +16,16 @@ const latestUnitSchema = z.object({
   title: z.record(z.enum(UI_LANGUAGES), z.string()),
 });
 
-type LatestUnit = z.infer<typeof latestUnitSchema>;
+export type UnitSummary = z.infer<typeof latestUnitSchema>;
 
 interface LatestUnitState {
   /** The unit that was studied last; the bundled first unit on a fresh install. */
-  latestUnit: LatestUnit;
+  latestUnit: UnitSummary;
   hasStudied: boolean;
   markUnitStudied(unit: Unit): void;
 }
 
-function summarizeUnit(unit: Unit): LatestUnit {
+export function summarizeUnit(unit: Unit): UnitSummary {
   const {courseId, id, order} = unit;
   return {courseId, unitId: id, order, title: getTitles(unit)};
 }

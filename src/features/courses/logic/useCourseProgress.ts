@@ -13,6 +13,13 @@ export function useBestStars(levelIds: string[]): number[] {
   return levelIds.map(levelId => resultsByLevelId[levelId]?.bestStars ?? 0);
 }
 
+/** Returns a function that tells whether each of `levelIds` has at least one star. */
+export function useClearedPredicate(): (levelIds: string[]) => boolean {
+  const resultsByLevelId = useLevelResults(state => state.resultsByLevelId);
+  return levelIds =>
+    levelIds.every(levelId => resultsByLevelId[levelId]?.bestStars);
+}
+
 export function useCourseProgress({levelIds}: CourseSummary): CourseProgress {
   const bestStars = useBestStars(levelIds);
   return {

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {GoalCard, StreakBadge} from '@features/progress';
 import {Screen, TabTopBar} from '@ui/components';
+import {useIsSingleColumn} from '@ui/theme';
 
 import {Catalogue} from '../components/Catalogue';
 import {ContinueCard} from '../components/ContinueCard';
@@ -10,6 +11,8 @@ import {useCatalogueRefresh} from '../logic/useCatalogueRefresh';
 
 export function LearnScreen(): ReactElement {
   const {t} = useTranslation();
+  // With large text, a fixed goal card would leave little room for the catalogue.
+  const isSingleColumn = useIsSingleColumn();
   useCatalogueRefresh();
   return (
     <Screen
@@ -18,10 +21,11 @@ export function LearnScreen(): ReactElement {
           <StreakBadge />
         </TabTopBar>
       }
+      footer={!isSingleColumn && <GoalCard />}
     >
       <ContinueCard />
       <Catalogue />
-      <GoalCard />
+      {isSingleColumn && <GoalCard />}
     </Screen>
   );
 }

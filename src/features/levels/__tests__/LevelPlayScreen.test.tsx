@@ -302,6 +302,21 @@ describe('result', () => {
   });
 });
 
+it('announces a complete course after its last level and leads to the catalogue', async () => {
+  const level = {...CANNED_MANIFEST.levels[0], questionTypes: ['listenPick']};
+  services.api.manifests = [
+    {...CANNED_MANIFEST, levels: [level], levelIds: [LEVEL_ID]},
+  ];
+  await renderCourse(services);
+  await pressElement(screen.getByTestId(LEVEL_ID));
+  await finishLevel(6);
+  expect(screen.getByText('Course complete!')).toBeOnTheScreen();
+
+  await pressButton('See all courses');
+
+  expect(screen.getByTestId('course-travel')).toBeVisible();
+});
+
 describe('leaving', () => {
   it('asks before Android’s back button closes the level', async () => {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');

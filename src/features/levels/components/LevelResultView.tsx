@@ -2,8 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useClearedPredicate} from '@features/courses';
 import {calculateStarCount, useLevelResults} from '@features/progress';
 import {type QuizResultProps, ResultView} from '@features/quiz';
+import {useOpenTab} from '@core/navigation';
 
 import {countAnswersToNextStar} from '../logic/countAnswersToNextStar';
 import type {LevelPlan} from '../logic/loadLevelPlan';
@@ -29,7 +31,8 @@ export function LevelResultView({
 }: LevelResultViewProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {levelId, nextLevelId, questionCount} = plan;
+  const openTab = useOpenTab();
+  const {levelId, nextLevelId, courseLevelIds, questionCount} = plan;
   const bestStars = useLevelResults(
     state => state.resultsByLevelId[levelId]?.bestStars ?? 0,
   );
@@ -40,14 +43,21 @@ export function LevelResultView({
     questionCount,
   );
   const isCleared = bestStars > 0;
+  const areCleared = useClearedPredicate();
+  const isCourseComplete = !nextLevelId && areCleared(courseLevelIds);
 
   const backAction = {
     label: t('levels.backToCourse'),
     onPress: () => navigation.goBack(),
   };
+  const catalogueAction = {
+    label: t('levels.allCourses'),
+    onPress: () => openTab('Learn'),
+  };
+  const exitAction = isCourseComplete ? catalogueAction : backAction;
   const forwardAction = nextLevelId
     ? {label: t('levels.nextLevel'), onPress: () => onOpenLevel(nextLevelId)}
-    : backAction;
+    : exitAction;
   const replayAction = {label: t('levels.replay'), onPress: onRestart};
 
   return (
@@ -60,7 +70,11 @@ export function LevelResultView({
           isEarlierBest={starCount < bestStars}
         />
       }
-      title={t(TITLE_KEYS[starCount]!)}
+      title={t(
+        isCourseComplete && starCount > 0
+          ? 'levels.titleCourseComplete'
+          : TITLE_KEYS[starCount]!,
+      )}
       message={
         missingCount === undefined
           ? t('levels.allStars')

@@ -15,6 +15,7 @@ export interface LevelPlan extends QuizPlan {
   levelId: string;
   /** `undefined` for a course's last level. */
   nextLevelId?: string;
+  courseLevelIds: string[];
 }
 
 /** Also marks the level's unit as the latest one. Rejects when the level is unavailable. */
@@ -43,6 +44,7 @@ export async function loadLevelPlan(
   return {
     levelId,
     nextLevelId: levels[levels.indexOf(level) + 1]?.id,
+    courseLevelIds: course.manifest.levelIds,
     words: isAllNew ? words : shuffleItems(words, services.random),
     distractors: listWords(unit.wordIds),
     questionTypes: level.questionTypes,

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {DownloadsMenuRow} from '@features/downloads';
 import {useFavourites} from '@features/favourites';
-import {StreakCard, useGoal} from '@features/progress';
+import {GoalMenuRow, StreakCard} from '@features/progress';
 import {CardList, MenuRow, Screen, TabTopBar} from '@ui/components';
 
 import {StudyTotals} from '../components/StudyTotals';
@@ -13,8 +13,6 @@ export function MeScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const favouriteCount = useFavourites(state => state.favourites.length);
-  const {dailyMinutes, reminderTime} = useGoal(state => state.goal);
-  const goalText = t('progress.minutes', {minutes: dailyMinutes});
   return (
     <Screen header={<TabTopBar title={t('common.tabMe')} />}>
       <StreakCard />
@@ -36,12 +34,7 @@ export function MeScreen(): ReactElement {
           label={t('progress.title')}
           onPress={() => navigation.navigate('Progress')}
         />
-        <MenuRow
-          icon="flag"
-          label={t('progress.dailyGoal')}
-          detail={reminderTime ? `${goalText} · ${reminderTime}` : goalText}
-          onPress={() => navigation.navigate('DailyGoal')}
-        />
+        <GoalMenuRow />
         <DownloadsMenuRow />
         <MenuRow
           icon="settings"

@@ -4,26 +4,21 @@ import {useTranslation} from 'react-i18next';
 
 import {CourseStars} from '@features/courses';
 import {
-  isDue,
+  GoalMenuRow,
   MinutesChart,
   StudyCalendar,
+  useDueWordCount,
   useStreak,
-  useWordStats,
 } from '@features/progress';
-import {Button, MetricTiles, Screen, TopBar} from '@ui/components';
-import {useServices} from '@core/services';
+import {Button, CardList, MetricTiles, Screen, TopBar} from '@ui/components';
 
 import {WeakWords} from '../components/WeakWords';
 
 export function ProgressScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {clock} = useServices();
   const streak = useStreak();
-  const statsByWordId = useWordStats(state => state.statsByWordId);
-  const dueCount = Object.values(statsByWordId).filter(stat =>
-    isDue(stat, clock.now()),
-  ).length;
+  const dueCount = useDueWordCount();
 
   return (
     <Screen
@@ -44,6 +39,9 @@ export function ProgressScreen(): ReactElement {
         ]}
       />
       <MinutesChart />
+      <CardList>
+        <GoalMenuRow />
+      </CardList>
       <StudyCalendar />
       <CourseStars />
       <WeakWords />

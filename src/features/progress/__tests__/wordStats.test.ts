@@ -1,4 +1,4 @@
-import {applyAnswer, isWeak} from '../logic/wordStats';
+import {applyAnswer, isDue, isWeak} from '../logic/wordStats';
 
 const NOW_MS = Date.parse('2027-01-01T00:00:00Z');
 
@@ -34,6 +34,22 @@ it('resets the interval on a wrong answer', () => {
 it('is due one interval from now', () => {
   expect(applyAnswers(CORRECT, CORRECT).dueAt).toBe('2027-01-03T00:00:00.000Z');
 });
+
+it.each([
+  ['2027-01-01T23:59', false],
+  ['2027-01-02T00:00', true],
+])(
+  'after an answer at 20:00 on 1 January, isDue at %s is %s',
+  (localTime, expected) => {
+    const stat = applyAnswer(
+      undefined,
+      {wordId: 'word', ...CORRECT},
+      Date.parse('2027-01-01T20:00'),
+    );
+
+    expect(isDue(stat, Date.parse(localTime))).toBe(expected);
+  },
+);
 
 it('stays weak until a low pronunciation score is replaced', () => {
   expect(

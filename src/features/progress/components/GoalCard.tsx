@@ -1,19 +1,28 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Button, Card, FlatPressable, Text} from '@ui/components';
-import {spacing, useIsSingleColumn} from '@ui/theme';
+import {
+  BORDER_WIDTH,
+  createStyleHook,
+  radius,
+  spacing,
+  useIsSingleColumn,
+} from '@ui/theme';
 
+import {useDueWordCount} from '../logic/useDueWordCount';
 import {GoalRing, useGoalCaption} from './GoalRing';
 
-/** Today's goal ring, which opens Progress, and the Practice button. */
+/** Today's goal ring, which opens Progress, and the Practice button with the number of due words. */
 export function GoalCard(): ReactElement {
   const {t} = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   const isSingleColumn = useIsSingleColumn();
   const caption = useGoalCaption();
+  const dueCount = useDueWordCount();
   return (
     <Card style={[styles.card, !isSingleColumn && styles.row]}>
       <FlatPressable
@@ -28,18 +37,44 @@ export function GoalCard(): ReactElement {
           </Text>
         </View>
       </FlatPressable>
-      <Button
-        icon="bolt"
-        label={t('progress.practice')}
-        isCompact
-        onPress={() => navigation.navigate('Practice')}
-      />
+      <View>
+        <Button
+          icon="bolt"
+          label={t('progress.practice')}
+          isCompact
+          onPress={() => navigation.navigate('Practice')}
+        />
+        {dueCount > 0 && (
+          <View
+            accessible
+            accessibilityLabel={`${t('progress.dueWords')}: ${dueCount}`}
+            style={styles.badge}
+          >
+            <Text variant="label" color="onAccent" align="center">
+              {String(dueCount)}
+            </Text>
+          </View>
+        )}
+      </View>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({colors}) => ({
   card: {gap: spacing.md, padding: spacing.md},
   row: {alignItems: 'center', flexDirection: 'row', gap: 10},
   fill: {flex: 1},
-});
+  badge: {
+    backgroundColor: colors.accent,
+    borderColor: colors.surface,
+    borderRadius: radius.pill,
+    borderWidth: BORDER_WIDTH,
+    minWidth: 26,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    pointerEvents: 'none',
+    position: 'absolute',
+    right: -spacing.xs,
+    top: -10,
+  },
+}));

@@ -58,8 +58,9 @@ export function markDue(
   };
 }
 
+/** A word is due for the whole local day of `dueAt`, so an evening's words are ready the next morning. */
 export function isDue(stat: WordStat, nowMs: number): boolean {
-  return Date.parse(stat.dueAt) <= nowMs;
+  return Date.parse(stat.dueAt) <= moment(nowMs).endOf('day').valueOf();
 }
 
 export function isWeak({
