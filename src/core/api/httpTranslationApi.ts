@@ -8,6 +8,8 @@ import {uploadForm} from './uploadForm';
 
 /** Playback with the fallback voice waits for this request, so its timeout is short. */
 const RECORDING_TIMEOUT_MS = 1500;
+/** A clip is up to 100 times the size of a text response. */
+const AUDIO_TIMEOUT_MS = 20_000;
 const NO_CONTENT_STATUS = 204;
 
 function readAudio({
@@ -47,10 +49,10 @@ export function createHttpTranslationApi(baseUrl: string): TranslationApi {
 
     fetchHealth: () => fetchJson(signal => client.GET('/health', {signal})),
 
-    async fetchAudio(body, callerSignal) {
+    async fetchAudio(body) {
       const result = await sendRequest(
         signal => client.POST('/audio', {body, signal, parseAs: 'arrayBuffer'}),
-        {signal: callerSignal},
+        {timeoutMs: AUDIO_TIMEOUT_MS},
       );
       return readAudio(result);
     },

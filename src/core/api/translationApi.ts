@@ -47,10 +47,7 @@ export interface TranslationApi {
     options?: UploadOptions,
   ): Promise<SpeechResponse>;
   fetchHealth(): Promise<HealthResponse>;
-  fetchAudio(
-    request: AudioRequest,
-    signal?: AbortSignal,
-  ): Promise<AudioResponse>;
+  fetchAudio(request: AudioRequest): Promise<AudioResponse>;
   /** Resolves to `undefined` when no human recording exists. Its timeout is short. */
   fetchRecording(request: AudioRequest): Promise<AudioResponse | undefined>;
   /** Ordered by category. */

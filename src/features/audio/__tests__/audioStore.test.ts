@@ -9,7 +9,7 @@ import {createLaoUtterance} from '../logic/utterance';
 
 const GREETING = {language: 'lo', text: 'ສະບາຍດີ'};
 const THANKS = {language: 'lo', text: 'ຂອບໃຈ'};
-const SENTENCES = Array.from('ກຂຄງ', letter => `${`${letter}າ`.repeat(70)}.`);
+const SENTENCES = Array.from('ກຂຄງຈສ', letter => `${`${letter}າ`.repeat(45)}.`);
 const PARAGRAPH = {language: 'lo', text: SENTENCES.join(' ')};
 const [COURSE_WORD] = CANNED_MANIFEST.words;
 const RECORDING = {bytes: new Uint8Array(1), isRecorded: true};

@@ -4,6 +4,7 @@ import {createTestServices} from '@test/createTestServices';
 import {
   cacheClip,
   findLocalClip,
+  loadClip,
   MAX_CACHE_BYTES,
   reconcilePinnedClips,
 } from '../logic/clipCache';
@@ -61,4 +62,27 @@ it('pins the clips that follow an unspeakable text', async () => {
   await reconcilePinnedClips(services, UTTERANCES, signal);
 
   expect(await listLocalTexts(services.files)).toEqual(['二', '三']);
+});
+
+it('downloads a clip once for two simultaneous requests', async () => {
+  const services = createTestServices();
+  const fetchAudio = jest.spyOn(services.api, 'fetchAudio');
+
+  await Promise.all([
+    loadClip(services, UTTERANCES[0]),
+    loadClip(services, UTTERANCES[0]),
+  ]);
+
+  expect(fetchAudio).toHaveBeenCalledTimes(1);
+});
+
+it('downloads a clip again after a failure', async () => {
+  const services = createTestServices();
+  services.api.mode = '500';
+  await expect(loadClip(services, UTTERANCES[0])).rejects.toThrow(ApiError);
+  services.api.mode = 'success';
+
+  await loadClip(services, UTTERANCES[0]);
+
+  expect(await listLocalTexts(services.files)).toEqual(['一']);
 });

@@ -72,7 +72,7 @@ function createAudioStore(services: Services): StoreApi<AudioState> {
         for (const segment of splitUtterance(utterance)) {
           // A segment loads while the previous one plays.
           const [source] = await Promise.all([
-            selectAudioSource(services, segment, signal),
+            selectAudioSource(services, segment),
             segmentEnd,
           ]);
           if (signal.aborted) {

@@ -2,7 +2,7 @@ import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils.js';
 
 import {ApiError, type AudioResponse} from '@core/api';
-import type {FileSystem, Services} from '@core/services';
+import {defineSingleton, type FileSystem, type Services} from '@core/services';
 
 import {findPackageClip} from './findPackageClip';
 import {splitUtterance} from './splitUtterance';
@@ -75,16 +75,32 @@ export async function findLocalClip(
   return undefined;
 }
 
+const getPendingDownloads = defineSingleton(
+  () => new Map<string, Promise<Clip>>(),
+);
+
+/** Joins a pending download, so playing and pinning one clip do not compete for a slow connection. */
+function downloadClip(services: Services, utterance: Utterance): Promise<Clip> {
+  const pendingDownloads = getPendingDownloads(services);
+  const key = getUtteranceKey(utterance);
+  const download =
+    pendingDownloads.get(key) ??
+    services.api
+      .fetchAudio(utterance)
+      .then(audio => cacheClip(services.files, utterance, audio))
+      .finally(() => pendingDownloads.delete(key));
+  pendingDownloads.set(key, download);
+  return download;
+}
+
 /** Returns the local clip, or downloads one. Rejects when neither is possible. */
 export async function loadClip(
   services: Services,
   utterance: Utterance,
-  signal?: AbortSignal,
 ): Promise<Clip> {
-  const {api, files} = services;
   return (
     (await findLocalClip(services, utterance)) ??
-    cacheClip(files, utterance, await api.fetchAudio(utterance, signal))
+    downloadClip(services, utterance)
   );
 }
 

@@ -29,7 +29,6 @@ async function downloadRecording(
 export async function selectAudioSource(
   services: Services,
   utterance: Utterance,
-  signal: AbortSignal,
 ): Promise<AudioSource> {
   const localClip = await findLocalClip(services, utterance);
   if (localClip?.isRecorded) {
@@ -46,6 +45,6 @@ export async function selectAudioSource(
     return recording ? convertClipToSource(recording) : {voice: 'device'};
   }
   return convertClipToSource(
-    localClip ?? (await loadClip(services, utterance, signal)),
+    localClip ?? (await loadClip(services, utterance)),
   );
 }

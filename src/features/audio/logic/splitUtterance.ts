@@ -2,8 +2,8 @@ import type {Language} from '@core/text';
 
 import type {Utterance} from './utterance';
 
-/** About 10 s of speech, whose clip arrives within the request timeout at 100 kbit/s. */
-export const MAX_SEGMENT_LENGTHS: Record<Language, number> = {zh: 40, lo: 150};
+/** About 15 s of speech, whose clip takes about 7 s to download at 100 kbit/s. */
+export const MAX_SEGMENT_LENGTHS: Record<Language, number> = {zh: 30, lo: 100};
 /** The server rejects a segment of closing punctuation alone. */
 const MIN_REMAINDER_LENGTH = 4;
 

@@ -26,12 +26,9 @@ export function ShareSheet({
   const [hasShareFailed, setHasShareFailed] = useState(false);
 
   useEffect(() => {
-    const abortController = new AbortController();
-    loadClip(services, {language, text}, abortController.signal).then(
-      setClip,
-      () => setIsAudioUnavailable(!abortController.signal.aborted),
+    loadClip(services, {language, text}).then(setClip, () =>
+      setIsAudioUnavailable(true),
     );
-    return () => abortController.abort();
   }, [services, language, text]);
 
   // This sheet stays open meanwhile: iOS dismisses the system sheet together with its presenter.
