@@ -22,7 +22,7 @@ pub async fn run_at_low_priority<T: Send + 'static>(job: impl FnOnce() -> T + Se
     result.unwrap_or_else(|payload| panic::resume_unwind(payload))
 }
 
-pub fn lower_thread_priority() {
+fn lower_thread_priority() {
     // Only Linux keeps a niceness for each thread; elsewhere it would apply to the whole server.
     if cfg!(target_os = "linux") {
         lower_priority(None);

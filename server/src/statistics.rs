@@ -28,11 +28,12 @@ pub fn calculate_median(values: impl IntoIterator<Item = f32>) -> f32 {
 pub fn calculate_correlation(pairs: &[(f32, f32)]) -> f32 {
     let mean_x = calculate_mean(pairs.iter().map(|pair| pair.0));
     let mean_y = calculate_mean(pairs.iter().map(|pair| pair.1));
-    let average = |term: fn(f32, f32) -> f32| {
+    let calculate_moment = |term: fn(f32, f32) -> f32| {
         calculate_mean(pairs.iter().map(|(x, y)| term(x - mean_x, y - mean_y)))
     };
-    let deviation_product = (average(|x, _| x * x) * average(|_, y| y * y)).sqrt();
-    average(|x, y| x * y) / deviation_product.max(f32::EPSILON)
+    let deviation_product =
+        (calculate_moment(|x, _| x * x) * calculate_moment(|_, y| y * y)).sqrt();
+    calculate_moment(|x, y| x * y) / deviation_product.max(f32::EPSILON)
 }
 
 /// Returns the first of the items with the highest score.

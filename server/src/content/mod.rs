@@ -3,7 +3,7 @@
 mod courses;
 mod fields;
 mod lexicon;
-pub mod model;
+mod model;
 mod phrases;
 pub mod table;
 mod templates;

@@ -8,6 +8,8 @@ use anyhow::{Context, Result, anyhow, ensure};
 use csv::{ReaderBuilder, StringRecord, Trim};
 use itertools::Itertools;
 
+use crate::files::list_entries;
+
 const MISSPELLING_DISTANCES: RangeInclusive<usize> = 1..=2;
 
 pub struct Columns {
@@ -32,23 +34,6 @@ impl Row<'_> {
         self.get_optional(column)
             .with_context(|| format!("column `{column}` is empty"))
     }
-}
-
-/// Lists a directory by name. A missing directory is empty.
-pub fn list_entries(directory: &Path) -> Result<Vec<PathBuf>> {
-    if !directory.exists() {
-        return Ok(Vec::new());
-    }
-    let mut paths = Vec::new();
-    for entry in fs::read_dir(directory).with_context(|| directory.display().to_string())? {
-        let entry = entry?;
-        // Editors and macOS leave lock and metadata files beside the real ones.
-        if !entry.file_name().to_string_lossy().starts_with(['.', '~']) {
-            paths.push(entry.path());
-        }
-    }
-    paths.sort();
-    Ok(paths)
 }
 
 pub fn list_files(directory: &Path, extension: &str) -> Result<Vec<PathBuf>> {

@@ -10,8 +10,8 @@ use sqlx::PgPool;
 use tokio_cron_scheduler::{Job, JobScheduler};
 
 use super::media::{MediaKind, MediaStore};
-use crate::content::table::list_entries;
 use crate::db::releases::MediaLock;
+use crate::files::list_entries;
 use crate::state::AppState;
 
 /// Daily at 20:00 UTC, which is 03:00 in Laos.

@@ -10,7 +10,7 @@ mod templates;
 
 use std::time::Duration;
 
-use anyhow::{Context, Result, anyhow, ensure};
+use anyhow::{Context, Result, anyhow, bail, ensure};
 use sqlx::migrate::MigrateDatabase;
 use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
 use sqlx::{Connection, PgConnection, PgPool, Postgres};
@@ -53,9 +53,7 @@ pub async fn create_database_if_absent(database_url: &str) -> Result<()> {
         // A concurrent import may have created it first.
         && is_absent().await
     {
-        return Err(anyhow!(
-            "cannot create the database of DATABASE_URL: {error}"
-        ));
+        bail!("cannot create the database of DATABASE_URL: {error}");
     }
     Ok(())
 }

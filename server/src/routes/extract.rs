@@ -14,7 +14,7 @@ use strum::VariantNames;
 use crate::error::{ApiError, ErrorCode};
 use crate::text::normalize_text;
 
-pub const MAX_TEXT_CODE_POINTS: usize = 500;
+const MAX_TEXT_CODE_POINTS: usize = 500;
 const MAX_JSON_BYTES: usize = 16 * 1024;
 /// Allowance for a form's boundaries, headers and text fields.
 const FORM_OVERHEAD_BYTES: usize = 16 * 1024;

@@ -6,12 +6,12 @@ use axum::Router;
 use axum::extract::{Request, State};
 use axum::http::header;
 use axum::response::{IntoResponse, Response};
+use strum::VariantArray;
 use tower_http::services::ServeDir;
 
 use crate::courses::media::{MediaKind, MediaStore};
 use crate::error::{ApiError, ErrorCode};
 use crate::state::AppState;
-use strum::VariantArray;
 
 /// A file's name is a hash, so it can be cached for a year.
 const CACHE_CONTROL: &str = "public, max-age=31536000, immutable";

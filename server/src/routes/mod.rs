@@ -2,7 +2,7 @@
 
 mod audio;
 mod courses;
-pub mod extract;
+mod extract;
 pub mod health;
 mod media;
 mod middleware;

@@ -14,8 +14,9 @@ use self::unit::UnitReader;
 use self::word::LexiconIndex;
 use super::fields::UniqueKeys;
 use super::model::LexiconEntry;
-use super::table::{list_entries, list_files};
+use super::table::list_files;
 use crate::courses::manifest::{CourseCategory, CourseManifest, CourseSummary, is_valid_id};
+use crate::files::list_entries;
 
 const COURSE_FILE_NAME: &str = "course.toml";
 

@@ -1,7 +1,6 @@
 //! Splits Lao text into letters. A tone mark is stored on the letter before it, so that vowel
 //! spellings match wherever the mark was typed.
 
-pub const REPETITION_MARK: char = 'ໆ';
 const CANCELLATION_MARK: char = '\u{0ECC}';
 /// Stands for a consonant where a vowel is cited alone, as in ◌າ and ◌ັ◌.
 pub const DOTTED_CIRCLE: char = '◌';

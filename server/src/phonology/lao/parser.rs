@@ -1,9 +1,10 @@
 //! Splits Lao text into the sequence of syllables with the lowest total cost.
 
 use super::candidates::{Candidate, list_candidates};
-use super::letters::{Letter, REPETITION_MARK, split_letters};
+use super::letters::{Letter, split_letters};
 use super::spelling::derive_tone;
 use super::syllable::{LaoSyllable, Vowel, VowelQuality};
+use crate::text::script::LAO_REPETITION_MARK;
 
 const SKIPPED_LETTER_COST: u32 = 100;
 
@@ -34,7 +35,7 @@ pub fn parse_lao_syllables(text: &str) -> Vec<LaoSyllable> {
     let mut index = 0;
     while index < letters.len() {
         let Some(candidate) = best_candidates[index] else {
-            if letters[index].character == REPETITION_MARK {
+            if letters[index].character == LAO_REPETITION_MARK {
                 syllables.extend(syllables.last().map(repeat_syllable));
             }
             follows_bare_consonant = false;
@@ -90,7 +91,7 @@ fn infer_vowel(follows_bare_consonant: bool, next_candidate: Option<Candidate>) 
 
 fn repeat_syllable(syllable: &LaoSyllable) -> LaoSyllable {
     LaoSyllable {
-        text: REPETITION_MARK.to_string(),
+        text: LAO_REPETITION_MARK.to_string(),
         ..*syllable
     }
 }

@@ -10,8 +10,7 @@ use std::{fs, io};
 use anyhow::Result;
 
 use super::features::{FEATURE_LENGTH, Template};
-use crate::content::table::list_entries;
-use crate::files::write_atomically;
+use crate::files::{list_entries, write_atomically};
 
 const DIRECTORY_NAME: &str = "speech";
 /// A replica that still runs the previous release may use a recent file.
