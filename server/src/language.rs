@@ -27,6 +27,15 @@ pub enum Language {
     Lo,
 }
 
+impl Language {
+    pub fn opposite(self) -> Self {
+        match self {
+            Self::Zh => Self::Lo,
+            Self::Lo => Self::Zh,
+        }
+    }
+}
+
 #[derive(
     Debug,
     Clone,
@@ -64,9 +73,6 @@ impl Direction {
     }
 
     pub fn target(self) -> Language {
-        match self {
-            Self::ZhLo => Language::Lo,
-            Self::LoZh => Language::Zh,
-        }
+        self.source().opposite()
     }
 }

@@ -14,7 +14,7 @@ use crate::language::{Direction, Language};
 impl Translator {
     /// `text` is normalised.
     pub(super) fn translate_clauses(&self, direction: Direction, text: &str) -> Translation {
-        let vocabulary = &self.get_source(direction.target()).vocabulary;
+        let vocabulary = self.get_vocabulary(direction.target());
         let words = self
             .get_source(direction.source())
             .split_translation_units(text);
@@ -63,7 +63,7 @@ impl Translator {
             .iter()
             .map(|clause| create_clause_key(clause.words))
             .collect();
-        let vocabulary = &self.get_source(direction.target()).vocabulary;
+        let vocabulary = self.get_vocabulary(direction.target());
         Some((
             align_stored_text(vocabulary, target_text, &source_text),
             clause_count,
@@ -77,7 +77,7 @@ impl Translator {
         is_continuation: bool,
     ) -> Vec<Piece<'a>> {
         let templates = &self.get_source(direction.source()).templates;
-        let vocabulary = &self.get_source(direction.target()).vocabulary;
+        let vocabulary = self.get_vocabulary(direction.target());
         templates
             .translate(clause.words, vocabulary)
             .unwrap_or_else(|| {

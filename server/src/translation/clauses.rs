@@ -8,7 +8,7 @@ use crate::content::PartOfSpeech::{
 };
 
 /// Bounds the work of one rule on text without punctuation, so time stays linear in its length.
-const MAXIMUM_CLAUSE_WORD_COUNT: usize = 40;
+const MAX_CLAUSE_WORD_COUNT: usize = 40;
 /// Lao puts spaces around these without ending the clause.
 const SPACED_CONJUNCTIONS: [&str; 3] = ["ແລະ", "ຫຼື", "ທີ່"];
 /// A clause boundary after one of these would turn the prohibition into an order.
@@ -53,7 +53,7 @@ pub fn split_clauses<'a>(mut words: &'a [Word<'a>]) -> Vec<Clause<'a>> {
     while !words.is_empty() {
         let unpunctuated = words
             .iter()
-            .take(MAXIMUM_CLAUSE_WORD_COUNT)
+            .take(MAX_CLAUSE_WORD_COUNT)
             .take_while(|word| !word.is_separator());
         let unpunctuated_count = unpunctuated.count();
         let pause_index = find_pause(&words[..unpunctuated_count]);
@@ -103,13 +103,13 @@ fn is_clause_space(left: &[Word], right: &[Word]) -> bool {
         && !expects_continuation(last)
         && !SPACED_CONJUNCTIONS.contains(&first.lemma())
         && (last.tags().intersects(Interjection)
-            || (has_predicate(left) && left.last_chunk().map_or(is_before_subject, is_run)))
+            || (has_predicate(left) && left.last_chunk().map_or(is_before_subject, is_contiguous)))
         && (first.tags().intersects(Interjection)
-            || (has_predicate(right) && right.first_chunk().is_some_and(is_run)))
+            || (has_predicate(right) && right.first_chunk().is_some_and(is_contiguous)))
 }
 
 /// Whether two adjacent words have no space between them, or one that a number or name explains.
-fn is_run([left, right]: &[Word; 2]) -> bool {
+fn is_contiguous([left, right]: &[Word; 2]) -> bool {
     !right.follows_space || !is_plain_word(left) || !is_plain_word(right)
 }
 
@@ -174,9 +174,6 @@ mod tests {
 
     #[test]
     fn limits_the_length_of_a_clause() {
-        assert_eq!(
-            split_lao(&"ປາ".repeat(MAXIMUM_CLAUSE_WORD_COUNT + 1)).len(),
-            2
-        );
+        assert_eq!(split_lao(&"ປາ".repeat(MAX_CLAUSE_WORD_COUNT + 1)).len(), 2);
     }
 }

@@ -36,8 +36,9 @@ use english::EnglishIndex;
 use output::create_translation;
 use segmentation::{WordKind, load_chinese_word_list};
 use source_model::SourceModel;
+use vocabulary::Vocabulary;
 
-const MAXIMUM_RELATED_PHRASE_COUNT: usize = 3;
+const MAX_RELATED_PHRASE_COUNT: usize = 3;
 
 #[derive(Debug, Clone, PartialEq, Eq)]
 pub struct Translation {
@@ -132,7 +133,7 @@ impl Translator {
             .map(|index| &self.phrases[index])
             .unique_by(|phrase| &phrase.lao[0])
             .skip(usize::from(own_index.is_some()))
-            .take(MAXIMUM_RELATED_PHRASE_COUNT)
+            .take(MAX_RELATED_PHRASE_COUNT)
             .collect()
     }
 
@@ -143,10 +144,8 @@ impl Translator {
 
     pub fn translate_phrase(&self, phrase: &Phrase, target: Language) -> Translation {
         let target_text = &phrase.wordings(target)[0];
-        let source_text = phrase
-            .wordings(Direction::from_source(target).target())
-            .concat();
-        let vocabulary = &self.get_source(target).vocabulary;
+        let source_text = phrase.wordings(target.opposite()).concat();
+        let vocabulary = self.get_vocabulary(target);
         let pieces = align_stored_text(vocabulary, target_text, &source_text);
         Translation {
             target: target_text.clone(),
@@ -159,6 +158,10 @@ impl Translator {
             Language::Zh => &self.chinese,
             Language::Lo => &self.lao,
         }
+    }
+
+    fn get_vocabulary(&self, language: Language) -> &Vocabulary {
+        &self.get_source(language).vocabulary
     }
 }
 

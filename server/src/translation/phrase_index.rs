@@ -8,7 +8,7 @@ use super::vocabulary::Vocabulary;
 use crate::content::Phrase;
 use crate::text::{create_match_key, normalize_text};
 
-const MAXIMUM_CLAUSE_COUNT: usize = 3;
+const MAX_CLAUSE_COUNT: usize = 3;
 const CLAUSE_KEY_SEPARATOR: &str = ",";
 
 /// The values of both maps are phrase indices.
@@ -46,7 +46,7 @@ impl PhraseIndex {
     pub fn find_prefix(&self, clauses: &[Clause]) -> Option<(usize, usize)> {
         let mut key = String::new();
         let mut longest = None;
-        for (index, clause) in clauses.iter().take(MAXIMUM_CLAUSE_COUNT).enumerate() {
+        for (index, clause) in clauses.iter().take(MAX_CLAUSE_COUNT).enumerate() {
             key += &create_clause_key(clause.words);
             longest = self
                 .by_clause_keys

@@ -11,7 +11,7 @@ use crate::content::Phrase;
 use crate::language::Language;
 use crate::text::numbers::parse_numerals;
 
-const MINIMUM_SIMILARITY: f32 = 0.3;
+const MIN_SIMILARITY: f32 = 0.3;
 /// Nouns name the subject of a text, so they count more than other words of the same frequency.
 const NOUN_WEIGHT: f32 = 1.5;
 
@@ -40,7 +40,8 @@ impl RelatedPhraseIndex {
         }
         let mut squared_norms = vec![0.0; phrases.len()];
         for term in terms.values_mut() {
-            term.weight *= calculate_rarity(term.phrase_indices.len(), phrases.len());
+            term.weight *=
+                calculate_inverse_document_frequency(term.phrase_indices.len(), phrases.len());
             term.phrase_indices
                 .iter()
                 .for_each(|&index| squared_norms[index] += term.weight.powi(2));
@@ -59,7 +60,7 @@ impl RelatedPhraseIndex {
             // A word that no phrase has lowers every similarity.
             let term = self.terms.get(key);
             let weight = term.map_or(
-                class_weight * calculate_rarity(1, self.norms.len()),
+                class_weight * calculate_inverse_document_frequency(1, self.norms.len()),
                 |term| term.weight,
             );
             squared_text_norm += weight.powi(2);
@@ -74,7 +75,7 @@ impl RelatedPhraseIndex {
                     product / (f32::sqrt(squared_text_norm) * self.norms[index]),
                 )
             })
-            .filter(|&(_, similarity)| similarity >= MINIMUM_SIMILARITY)
+            .filter(|&(_, similarity)| similarity >= MIN_SIMILARITY)
             .sorted_by(|left, right| right.1.total_cmp(&left.1).then(left.0.cmp(&right.0)))
             .map(|(index, _)| index)
             .collect()
@@ -82,7 +83,7 @@ impl RelatedPhraseIndex {
 }
 
 /// The inverse document frequency of a term that `count` of `phrase_count` phrases contain.
-fn calculate_rarity(count: usize, phrase_count: usize) -> f32 {
+fn calculate_inverse_document_frequency(count: usize, phrase_count: usize) -> f32 {
     (1.0 + phrase_count as f32 / count as f32).ln()
 }
 
@@ -123,7 +124,8 @@ fn extract_terms<'a>(
 }
 
 fn is_number(headword: &Headword, vocabulary: &Vocabulary) -> bool {
-    headword.is_usually(Numeral) && !parse_numerals(&headword.text, vocabulary.language).is_empty()
+    headword.has_preferred_sense(Numeral)
+        && !parse_numerals(&headword.text, vocabulary.language).is_empty()
 }
 
 /// Splits 肚子疼 into 肚子 and 疼. The parts of a shorter word rarely keep their own meaning.

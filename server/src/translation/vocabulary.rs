@@ -52,13 +52,13 @@ pub struct Headword {
 }
 
 impl Headword {
-    pub fn can_be(&self, part_of_speech: PartOfSpeech) -> bool {
+    pub fn has_sense(&self, part_of_speech: PartOfSpeech) -> bool {
         self.senses
             .iter()
             .any(|sense| sense.tags.intersects(part_of_speech))
     }
 
-    pub fn is_usually(&self, part_of_speech: PartOfSpeech) -> bool {
+    pub fn has_preferred_sense(&self, part_of_speech: PartOfSpeech) -> bool {
         self.senses[0].tags.intersects(part_of_speech)
     }
 }

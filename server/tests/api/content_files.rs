@@ -161,7 +161,7 @@ fn a_noun_without_a_class_is_rejected() {
 }
 
 #[test]
-fn an_unclosed_quotation_mark_is_named_instead_of_swallowing_rows() {
+fn an_unclosed_quotation_mark_is_rejected() {
     assert_lexicon_rows_rejected(
         "跑\tແລ່ນ\t\"run\tv\n走\tຍ່າງ\twalk\tv",
         "unclosed quotation mark",
@@ -174,7 +174,7 @@ fn text_that_a_legacy_encoding_replaced_is_rejected() {
 }
 
 #[test]
-fn a_comma_separated_file_is_told_to_use_tabs() {
+fn the_error_for_a_comma_separated_file_names_tabs() {
     assert_rejected(
         LEXICON_PATH,
         &LEXICON_TEXT.replace('\t', ","),
@@ -192,7 +192,7 @@ fn a_file_with_another_extension_is_not_skipped() {
 }
 
 #[test]
-fn a_utf16_file_is_told_to_use_utf8() {
+fn the_error_for_a_utf16_file_names_utf8() {
     let environment = TestApp::builder();
     let directory = &environment.config.content_directory;
     let bytes = "\u{feff}zh"

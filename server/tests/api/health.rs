@@ -11,7 +11,7 @@ async fn health_reports_a_reachable_database() {
 }
 
 #[tokio::test]
-async fn health_names_what_the_lesson_builder_lacks() {
+async fn health_names_the_missing_prerequisites_of_the_lesson_builder() {
     let app = TestApp::builder().with_unprepared_course().start().await;
     wait_for_course_builder(&app.state).await;
 

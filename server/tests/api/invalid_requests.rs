@@ -15,7 +15,7 @@ async fn post_bytes(app: &TestApp, path: &str, content_type: &str, body: &[u8]) 
 }
 
 #[tokio::test]
-async fn broken_json_is_an_invalid_request() {
+async fn malformed_json_is_an_invalid_request() {
     let app = TestApp::start().await;
     let bodies: [&[u8]; 4] = [
         b"",
@@ -66,7 +66,7 @@ async fn json_over_16_kibibytes_is_too_large() {
 }
 
 #[tokio::test]
-async fn broken_multipart_is_an_invalid_request() {
+async fn malformed_multipart_is_an_invalid_request() {
     let app = TestApp::start().await;
     let requests: [(&str, &[u8]); 5] = [
         ("application/json", b"{}"),
@@ -117,7 +117,7 @@ async fn a_media_path_cannot_leave_the_media_directory() {
 }
 
 #[tokio::test]
-async fn an_impossible_media_file_name_is_not_found() {
+async fn an_invalid_media_file_name_is_not_found() {
     let app = TestApp::start().await;
     std::fs::create_dir_all(app.state.config.media_directory.join("clips")).unwrap();
 

@@ -4,7 +4,7 @@
 use champa_server::language::Language;
 use reqwest::multipart::{Form, Part};
 use rustix::process::{Resource, Rlimit, prlimit};
-use tokio::io::{AsyncBufReadExt, AsyncWriteExt, BufReader};
+use tokio::io::{AsyncBufReadExt, AsyncRead, AsyncWriteExt, BufReader};
 use tokio::net::TcpStream;
 
 use crate::photo::create_jpeg_with_declared_size;
@@ -43,6 +43,15 @@ async fn send_request_head(server: &ServerProcess, path: &str, headers: &str) ->
     stream
 }
 
+async fn assert_payload_too_large(response: impl AsyncRead + Unpin, path: &str) {
+    let status_line = BufReader::new(response).lines().next_line().await;
+    assert_eq!(
+        status_line.unwrap().unwrap(),
+        "HTTP/1.1 413 Payload Too Large",
+        "{path}"
+    );
+}
+
 #[tokio::test]
 async fn a_declared_oversized_body_is_refused_before_it_is_sent() {
     let app = TestApp::start().await;
@@ -52,17 +61,12 @@ async fn a_declared_oversized_body_is_refused_before_it_is_sent() {
         let headers = format!("Content-Type: {content_type}\r\nContent-Length: 10000000000");
         let stream = send_request_head(&server, path, &headers).await;
 
-        let status_line = BufReader::new(stream).lines().next_line().await;
-        assert_eq!(
-            status_line.unwrap().unwrap(),
-            "HTTP/1.1 413 Payload Too Large",
-            "{path}"
-        );
+        assert_payload_too_large(stream, path).await;
     }
 }
 
 #[tokio::test]
-async fn an_endless_chunked_body_is_refused() {
+async fn an_unbounded_chunked_body_is_refused() {
     let app = TestApp::start().await;
     let server = start_limited_server(&app).await;
 
@@ -74,17 +78,12 @@ async fn an_endless_chunked_body_is_refused() {
         let chunk = format!("{CHUNK_BYTES:x}\r\n{}\r\n", " ".repeat(CHUNK_BYTES));
         tokio::spawn(async move { while writer.write_all(chunk.as_bytes()).await.is_ok() {} });
 
-        let status_line = BufReader::new(reader).lines().next_line().await;
-        assert_eq!(
-            status_line.unwrap().unwrap(),
-            "HTTP/1.1 413 Payload Too Large",
-            "{path}"
-        );
+        assert_payload_too_large(reader, path).await;
     }
 }
 
 #[tokio::test]
-async fn a_small_file_that_declares_a_huge_image_is_refused() {
+async fn a_small_file_that_declares_too_many_pixels_is_refused() {
     let app = TestApp::start().await;
     let server = start_limited_server(&app).await;
     let image = Part::bytes(create_jpeg_with_declared_size(60_000));

@@ -7,7 +7,7 @@ use crate::language::Language;
 
 pub(super) const GROUP_SIZE: usize = 3;
 /// Longer digit strings are identifiers, and overflow `u64`.
-pub(super) const MAXIMUM_DIGIT_COUNT: usize = 18;
+pub(super) const MAX_DIGIT_COUNT: usize = 18;
 const SEPARATORS: [char; 2] = ['.', ','];
 
 /// A time of day that is written `H:MM`.
@@ -81,7 +81,7 @@ fn interpret_run(run: &str, language: Language) -> Option<Numeral> {
     } else {
         (Notation::Separated, count_decimals(run, language)? as u32)
     };
-    (digit_count <= MAXIMUM_DIGIT_COUNT).then_some(Numeral {
+    (digit_count <= MAX_DIGIT_COUNT).then_some(Numeral {
         value: Number { mantissa, scale },
         notation,
         byte_count: run.len(),

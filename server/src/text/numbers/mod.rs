@@ -12,9 +12,9 @@ pub use speech::spell_out_numbers;
 pub use spelling::spell_number;
 
 /// From this value on, a number in words is translated to digits, which both speakers can check.
-const MINIMUM_VALUE_IN_DIGITS: u64 = 100;
+const MIN_VALUE_IN_DIGITS: u64 = 100;
 /// Smaller values include years, which have no thousands separator.
-const MINIMUM_GROUPED_VALUE: u64 = 10_000;
+const MIN_GROUPED_VALUE: u64 = 10_000;
 
 /// The exact value `mantissa / 10^scale`.
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
@@ -78,7 +78,7 @@ pub fn format_numeral(numeral: Numeral, target: Language) -> String {
         }
         Notation::Separated => digits::format_digits(value, target),
         _ if value.scale > 0 => digits::format_digits(value, target),
-        Notation::Words if value.mantissa < MINIMUM_VALUE_IN_DIGITS => spell_number(value, target),
+        Notation::Words if value.mantissa < MIN_VALUE_IN_DIGITS => spell_number(value, target),
         Notation::Words | Notation::Mixed => format_regrouped(value.mantissa, target),
     }
 }
@@ -89,14 +89,14 @@ fn format_regrouped(value: u64, target: Language) -> String {
         Language::Zh => [(100_000_000, "亿"), (10_000, "万")],
         Language::Lo => [(1_000_000_000, " ຕື້"), (1_000_000, " ລ້ານ")],
     };
-    if value < MINIMUM_GROUPED_VALUE {
+    if value < MIN_GROUPED_VALUE {
         return value.to_string();
     }
     match multipliers
         .iter()
-        .find(|(size, _)| value.is_multiple_of(*size))
+        .find(|(divisor, _)| value.is_multiple_of(*divisor))
     {
-        Some((size, word)) => format!("{}{word}", value / size),
+        Some((divisor, word)) => format!("{}{word}", value / divisor),
         None => digits::format_digits(Number::from_integer(value), target),
     }
 }

@@ -6,7 +6,7 @@ use super::spelling::{spell_digits, spell_integer, spell_number};
 use crate::language::Language;
 use crate::text::script::is_han;
 
-const MINIMUM_TELEPHONE_DIGIT_COUNT: usize = 7;
+const MIN_TELEPHONE_DIGIT_COUNT: usize = 7;
 const YEAR_DIGIT_COUNT: usize = 4;
 /// The characters before which 2 is an ordinal, and is read 二 instead of 两.
 const ORDINAL_SUFFIXES: &str = "月号日楼层路级";
@@ -63,7 +63,7 @@ fn find_code<'a>(preceding: &str, text: &'a str, language: Language) -> Option<&
     {
         end += 1 + group.len();
     }
-    let is_long = end >= MINIMUM_TELEPHONE_DIGIT_COUNT && !digits.ends_with("000");
+    let is_long = end >= MIN_TELEPHONE_DIGIT_COUNT && !digits.ends_with("000");
     let is_year =
         language == Language::Zh && end == YEAR_DIGIT_COUNT && text[end..].starts_with('年');
     (has_dialing_prefix || is_long || is_year).then_some(&text[..end])

@@ -9,7 +9,7 @@ pub(super) const LAO_FINAL_ONE: &str = "ເອັດ";
 
 pub(super) struct NumberWords {
     pub digits: [&'static str; 10],
-    /// Ordered by falling value.
+    /// Ordered by descending value.
     pub multipliers: &'static [(&'static str, u64)],
     pub point: &'static str,
 }
@@ -82,7 +82,7 @@ pub(super) fn spell_integer(value: u64, language: Language) -> String {
     let is_spoken = |multiplier| language == Language::Zh || multiplier != 10_000;
     let mut multipliers = words.multipliers.iter();
     let Some(&(word, multiplier)) =
-        multipliers.find(|&&(_, size)| size <= value && is_spoken(size))
+        multipliers.find(|&&(_, divisor)| divisor <= value && is_spoken(divisor))
     else {
         return words.digits[value as usize].to_owned();
     };

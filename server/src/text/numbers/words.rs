@@ -1,13 +1,13 @@
 //! Reads numbers in words, alone (三万五, ຊາວຫ້າພັນ) or with digits (3.5万, 25 ພັນ).
 
-use super::digits::{MAXIMUM_DIGIT_COUNT, parse_digits};
+use super::digits::{MAX_DIGIT_COUNT, parse_digits};
 use super::spelling::{LAO_FINAL_ONE, LAO_TWENTY, get_number_words};
 use super::{Notation, Number, Numeral};
 use crate::language::Language;
 use crate::text::script::is_han;
 
 /// Two digit words in a row are an estimate (两三天); more are a year or a telephone number.
-const MINIMUM_SEQUENCE_LENGTH: usize = 3;
+const MIN_SEQUENCE_LENGTH: usize = 3;
 const DIGIT_VARIANTS: [(&str, u64); 4] = [("两", 2), ("〇", 0), ("幺", 1), ("ນຶ່ງ", 1)];
 /// The characters that show 点 to be a decimal point, not an hour, when they follow the number.
 const UNIT_INITIALS: &str = "万亿公毫厘克米升吨度倍元美片粒小";
@@ -32,11 +32,11 @@ struct Term {
 
 #[derive(Default)]
 struct Accumulator {
-    /// Ordered by falling multiplier.
+    /// Ordered by descending multiplier.
     terms: Vec<Term>,
     coefficient: Option<Number>,
-    /// Whether a zero follows the last term, as in 三万零五.
-    has_gap: bool,
+    /// Whether 零 or ເອັດ follows the last term, so that no multiplier is omitted: 三万零五.
+    has_units_marker: bool,
 }
 
 /// Returns every prefix of `text` that is a number and has a number word, shortest first.
@@ -89,11 +89,11 @@ impl Accumulator {
             }
             Lexeme::FinalOne if self.terms.is_empty() => return None,
             Lexeme::FinalOne => {
-                self.has_gap = true;
+                self.has_units_marker = true;
                 self.coefficient = Some(Number::from_integer(1));
             }
-            Lexeme::DigitWord(0) if self.has_gap => return None,
-            Lexeme::DigitWord(0) if !self.terms.is_empty() => self.has_gap = true,
+            Lexeme::DigitWord(0) if self.has_units_marker => return None,
+            Lexeme::DigitWord(0) if !self.terms.is_empty() => self.has_units_marker = true,
             Lexeme::DigitWord(digit) => self.coefficient = Some(Number::from_integer(digit)),
             Lexeme::Digits(number) => self.coefficient = Some(number),
         }
@@ -117,13 +117,13 @@ impl Accumulator {
         let value = smaller_sum
             .checked_mul(multiplier)?
             .checked_add(scaled / divisor)?;
-        let is_valid = scaled.is_multiple_of(divisor) && self.has_room_for(value);
+        let is_valid = scaled.is_multiple_of(divisor) && self.is_below_last_multiplier(value);
         self.terms.push(Term { value, multiplier });
-        self.has_gap = false;
+        self.has_units_marker = false;
         is_valid.then_some(())
     }
 
-    fn has_room_for(&self, value: u64) -> bool {
+    fn is_below_last_multiplier(&self, value: u64) -> bool {
         self.terms.last().is_none_or(|term| value < term.multiplier)
     }
 
@@ -131,9 +131,9 @@ impl Accumulator {
     fn calculate_total(&self, source: &str, rest: &str, language: Language) -> Option<u64> {
         let sum = sum_terms(&self.terms)?;
         let Some(Number { mantissa, scale }) = self.coefficient else {
-            return (!self.has_gap).then_some(sum);
+            return (!self.has_units_marker).then_some(sum);
         };
-        if scale > 0 || !self.has_room_for(mantissa) {
+        if scale > 0 || !self.is_below_last_multiplier(mantissa) {
             return None;
         }
         let omitted_multiplier = self
@@ -155,7 +155,7 @@ impl Accumulator {
             Language::Lo => 1_000,
         };
         let multiplier = self.terms.last()?.multiplier;
-        (!self.has_gap && multiplier >= minimum_multiplier).then_some(multiplier / 10)
+        (!self.has_units_marker && multiplier >= minimum_multiplier).then_some(multiplier / 10)
     }
 }
 
@@ -186,7 +186,7 @@ fn parse_sequence(text: &str, language: Language) -> Option<Numeral> {
     let (digits, rest) = read_digit_words(text, language);
     let digit_count = digits.len();
     let is_discount = digit_count == 2 && rest.starts_with('折');
-    (digit_count >= MINIMUM_SEQUENCE_LENGTH || is_discount).then_some(Numeral {
+    (digit_count >= MIN_SEQUENCE_LENGTH || is_discount).then_some(Numeral {
         value: Number::from_integer(digits.parse().ok()?),
         notation: Notation::Sequence { digit_count },
         byte_count: text.len() - rest.len(),
@@ -196,7 +196,7 @@ fn parse_sequence(text: &str, language: Language) -> Option<Numeral> {
 /// Returns the digit words at the start of `text` as ASCII digits, and the remaining text.
 fn read_digit_words(mut text: &str, language: Language) -> (String, &str) {
     let mut digits = String::new();
-    while digits.len() < MAXIMUM_DIGIT_COUNT
+    while digits.len() < MAX_DIGIT_COUNT
         && let Some((digit, rest)) = read_digit_word(text, language)
     {
         digits += &digit.to_string();

@@ -9,7 +9,7 @@ use crate::text::create_match_key;
 use crate::translation::segmentation::{Word, WordKind};
 use crate::translation::vocabulary::Vocabulary;
 
-const MAXIMUM_TERM_WORD_COUNT: usize = 5;
+const MAX_TERM_WORD_COUNT: usize = 5;
 /// The sense that a word has on menus and signs, where the lexicon lacks it or prefers another.
 const SIGN_TERMS: &str = include_str!("sign_terms.tsv");
 /// An inflected ending and the ending of the base form.
@@ -71,7 +71,7 @@ impl EnglishIndex {
     pub fn find_longest_term(&self, words: &[Word]) -> Option<(&Term, usize)> {
         let latin_words = words
             .iter()
-            .take(MAXIMUM_TERM_WORD_COUNT)
+            .take(MAX_TERM_WORD_COUNT)
             .take_while(|word| matches!(word.kind, WordKind::Foreign));
         (1..=latin_words.count()).rev().find_map(|word_count| {
             let key = create_term_key(&words[..word_count].iter().map(|word| word.text).join(" "));

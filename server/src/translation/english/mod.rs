@@ -44,7 +44,7 @@ impl Translator {
             TranslationMethod::Rules
         };
         let pieces: Vec<_> = items.iter().map(|item| item.piece).collect();
-        create_translation(&pieces, method, &self.get_source(target).vocabulary)
+        create_translation(&pieces, method, self.get_vocabulary(target))
     }
 
     /// Signs in Laos write numbers in both styles, as Lao text does, so the Lao reader applies.

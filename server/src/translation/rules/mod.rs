@@ -110,13 +110,13 @@ fn apply_rules<'a>(
             continue;
         }
         let mut search_index = 0;
-        while let Some(found) = rule.pattern.find(&chunks, search_index) {
-            let range = found.get_captured_range();
-            let output = rule.create_output(&mut chunks, &found, &rules[rule_index..]);
+        while let Some(rule_match) = rule.pattern.find(&chunks, search_index) {
+            let range = rule_match.get_captured_range();
+            let output = rule.create_output(&mut chunks, &rule_match, &rules[rule_index..]);
             // A merged chunk can start the next match, as in a chain of nouns.
             let has_merged = rule.head_index.is_some() && range.len() > 1;
             search_index = if has_merged {
-                found.start
+                rule_match.start
             } else {
                 range.start + output.len()
             };
@@ -136,15 +136,15 @@ fn combine_tags(chunks: &[Chunk]) -> TagSet {
 }
 
 impl Rule {
-    /// Moves the captures of `found` out of `chunks`. Before several chunks of one capture
+    /// Moves the captures of `rule_match` out of `chunks`. Before several chunks of one capture
     /// disappear in a merge, `remaining_rules` translate them as a clause of their own.
     fn create_output<'a>(
         &self,
         chunks: &mut [Chunk<'a>],
-        found: &Match,
+        rule_match: &Match,
         remaining_rules: &[&Rule],
     ) -> Vec<Chunk<'a>> {
-        let classifiers: Vec<_> = (found.captures.iter())
+        let classifiers: Vec<_> = (rule_match.captures.iter())
             .map(|range| {
                 chunks[range.clone()]
                     .first()
@@ -155,7 +155,7 @@ impl Rule {
         let mut head_position = None;
         for (item_index, item) in self.output.iter().enumerate() {
             let mut item_chunks: Vec<_> = match item.source {
-                ItemSource::Capture(index) => chunks[found.captures[index].clone()]
+                ItemSource::Capture(index) => chunks[rule_match.captures[index].clone()]
                     .iter_mut()
                     .map(mem::take)
                     .collect(),

@@ -6,7 +6,7 @@ use super::lao_spelling::{has_vowel, is_spelling_variant, is_word_boundary};
 use super::verbatim::read_verbatim_word;
 use super::{Word, WordKind};
 use crate::content::PartOfSpeech;
-use crate::language::{Direction, Language};
+use crate::language::Language;
 use crate::text::numbers::{
     Notation, format_numeral, parse_clock_time, parse_numerals, spell_number,
 };
@@ -23,7 +23,7 @@ const UNKNOWN_WORD_COST: f32 = 16.0;
 const UNKNOWN_CHARACTER_COST: f32 = 5.5;
 /// A stray consonant shows that the neighbouring syllable is part of the unknown word too.
 const MISSING_VOWEL_COST: f32 = 20.0;
-const MAXIMUM_LAO_SYLLABLE_LENGTH: usize = 7;
+const MAX_LAO_SYLLABLE_LENGTH: usize = 7;
 
 pub struct Candidate<'a> {
     pub text: &'a str,
@@ -84,7 +84,7 @@ fn create_known_word<'a>(
     // The content has slots in place of most numbers, so its counts underrate them.
     let cost = match (
         prefix == headword.text,
-        headword.can_be(PartOfSpeech::Numeral),
+        headword.has_sense(PartOfSpeech::Numeral),
     ) {
         (true, true) => headword.cost.min(NUMBER_COST),
         (true, false) => headword.cost,
@@ -109,7 +109,7 @@ fn create_known_word<'a>(
 fn favor_classifier(candidate: &mut Candidate) {
     match candidate.kind {
         WordKind::Known(headword)
-            if headword.can_be(PartOfSpeech::Classifier) && candidate.text == headword.text =>
+            if headword.has_sense(PartOfSpeech::Classifier) && candidate.text == headword.text =>
         {
             candidate.cost = CLASSIFIER_COST
         }
@@ -123,7 +123,7 @@ fn add_numbers<'a>(
     language: Language,
     follows_number: bool,
 ) {
-    let target = Direction::from_source(language).target();
+    let target = language.opposite();
     for numeral in parse_numerals(text, language) {
         let number_text = &text[..numeral.byte_count];
         let is_headword = candidates
@@ -150,7 +150,7 @@ fn add_numbers<'a>(
 fn add_unknown_words<'a>(candidates: &mut Vec<Candidate<'a>>, text: &'a str, language: Language) {
     let maximum_length = match language {
         Language::Zh => 1,
-        Language::Lo => MAXIMUM_LAO_SYLLABLE_LENGTH,
+        Language::Lo => MAX_LAO_SYLLABLE_LENGTH,
     };
     let letters = text
         .char_indices()

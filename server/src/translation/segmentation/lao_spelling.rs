@@ -3,7 +3,7 @@
 use crate::text::script::{is_lao, is_lao_leading_vowel, is_lao_tone_mark};
 
 /// Shorter words differ by exactly the marks that folding removes: ໄກ (far), ໃກ້ (near).
-const MINIMUM_LOOSE_MATCH_LENGTH: usize = 4;
+const MIN_LOOSE_MATCH_LENGTH: usize = 4;
 
 /// Maps letters that writers confuse to one of them, and drops tone marks.
 pub fn fold_spelling(character: char) -> Option<char> {
@@ -31,7 +31,7 @@ pub fn is_spelling_variant(typed: &str, standard: &str) -> bool {
         typed.matches(is_lao_tone_mark).count() > standard.matches(is_lao_tone_mark).count();
     has_same_tones
         || omits_tones
-        || (!adds_tones && letters.chars().count() >= MINIMUM_LOOSE_MATCH_LENGTH)
+        || (!adds_tones && letters.chars().count() >= MIN_LOOSE_MATCH_LENGTH)
 }
 
 /// Whether a cut at `offset` leaves every Lao vowel and mark with its consonant.

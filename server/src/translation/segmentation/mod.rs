@@ -124,7 +124,7 @@ pub fn segment_text<'a>(vocabulary: &'a Vocabulary, text: &'a str) -> Vec<Word<'
             continue;
         };
         if character == ' ' {
-            keep_cheaper(&mut paths[offset + 1], path);
+            relax_path(&mut paths[offset + 1], path);
             continue;
         }
         for Candidate {
@@ -139,7 +139,7 @@ pub fn segment_text<'a>(vocabulary: &'a Vocabulary, text: &'a str) -> Vec<Word<'
                 kind,
                 follows_space: text[..offset].ends_with(' '),
             };
-            keep_cheaper(
+            relax_path(
                 &mut paths[word.end_offset()],
                 Path {
                     cost: path.cost + cost,
@@ -151,7 +151,8 @@ pub fn segment_text<'a>(vocabulary: &'a Vocabulary, text: &'a str) -> Vec<Word<'
     collect_words(paths, text)
 }
 
-fn keep_cheaper<'a>(current: &mut Option<Path<'a>>, alternative: Path<'a>) {
+/// Replaces `current` when `alternative` has a lower cost.
+fn relax_path<'a>(current: &mut Option<Path<'a>>, alternative: Path<'a>) {
     if current
         .as_ref()
         .is_none_or(|path| alternative.cost < path.cost)

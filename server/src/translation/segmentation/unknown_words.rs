@@ -46,7 +46,7 @@ fn merge_run<'a>(merged: &mut Vec<Word<'a>>, mut run: &[Word<'a>], text: &'a str
         };
         let (parts, rest) = run.split_at(last_index + 1);
         run = rest;
-        if is_sum_of_parts(listed_word.tag, parts) {
+        if is_compositional(listed_word.tag, parts) {
             merged.extend_from_slice(parts);
             continue;
         }
@@ -61,7 +61,7 @@ fn merge_run<'a>(merged: &mut Vec<Word<'a>>, mut run: &[Word<'a>], text: &'a str
     }
 }
 
-fn is_sum_of_parts(tag: &str, parts: &[Word]) -> bool {
+fn is_compositional(tag: &str, parts: &[Word]) -> bool {
     // Jieba also tags verb phrases such as 坐船去 as names.
     let is_name = tag == PLACE_NAME_TAG
         && !parts

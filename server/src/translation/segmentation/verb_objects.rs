@@ -13,7 +13,7 @@ const NOUN_MODIFIERS: [&str; 6] = ["ນີ້", "ນັ້ນ", "ໃດ", "ຫ�
 const ACTION_CLASSIFIERS: [&str; 2] = ["ເທື່ອ", "ຄັ້ງ"];
 /// Chinese words other than quantities that can separate a verb from its object.
 const INFIXES: [&str; 5] = ["了", "过", "完", "一下", "一会儿"];
-const MAXIMUM_INFIX_COUNT: usize = 4;
+const MAX_INFIX_COUNT: usize = 4;
 
 pub fn regroup_verb_objects<'a>(
     vocabulary: &'a Vocabulary,
@@ -51,13 +51,13 @@ fn join_separated_verb<'a, 'words>(
     };
     let infix_count = following
         .iter()
-        .take(MAXIMUM_INFIX_COUNT)
+        .take(MAX_INFIX_COUNT)
         .take_while(is_infix)
         .count();
     let object = following.get(infix_count).filter(|_| infix_count > 0)?;
     let headword = vocabulary
         .get_headword(&[verb.text, object.text].concat())
-        .filter(|headword| headword.is_usually(Verb))?;
+        .filter(|headword| headword.has_preferred_sense(Verb))?;
     Some((
         Word {
             text: &headword.text,
@@ -80,9 +80,9 @@ fn split_modified_object<'a>(
     {
         return None;
     }
-    let [verb, object] = vocabulary
-        .find_splits(word.text)
-        .find(|[verb, object]| verb.is_usually(Verb) && object.is_usually(Noun))?;
+    let [verb, object] = vocabulary.find_splits(word.text).find(|[verb, object]| {
+        verb.has_preferred_sense(Verb) && object.has_preferred_sense(Noun)
+    })?;
     Some([
         Word {
             text: &verb.text,

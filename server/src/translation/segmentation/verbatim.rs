@@ -1,7 +1,7 @@
 //! Reads the parts of a text that are not in the source language.
 
 use super::WordKind;
-use crate::language::{Direction, Language};
+use crate::language::Language;
 use crate::text::script::{is_emoji, is_han, is_in_script, is_lao, is_latin, is_thai};
 
 const CLAUSE_PUNCTUATION: &str = ".,?!;:()[]|\n。…【】";
@@ -12,7 +12,7 @@ const EMOJI_MODIFIERS: [char; 2] = ['\u{200D}', '\u{FE0F}'];
 
 /// Returns the first word of the non-empty `text`, which does not start with a `source` letter.
 pub fn read_verbatim_word(text: &str, source: Language) -> (&str, WordKind<'static>) {
-    let target = Direction::from_source(source).target();
+    let target = source.opposite();
     let first = text.chars().next().unwrap_or_default();
     if text.starts_with("http://") || text.starts_with("https://") {
         (

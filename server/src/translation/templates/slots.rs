@@ -12,8 +12,8 @@ use crate::translation::segmentation::Word;
 use crate::translation::tags::{Category, Feature, TagSet};
 
 /// A longer value has a structure of its own, which the grammar handles better.
-const MAXIMUM_WORD_COUNT: usize = 6;
-const MAXIMUM_NAME_WORD_COUNT: usize = 3;
+const MAX_WORD_COUNT: usize = 6;
+const MAX_NAME_WORD_COUNT: usize = 3;
 
 #[derive(Clone, Copy)]
 pub enum SlotType {
@@ -57,7 +57,7 @@ impl SlotType {
 
     /// Returns `None` when `words` are not a value of this type.
     pub fn translate<'a>(self, words: &'a [Word], direction: Direction) -> Option<Vec<Piece<'a>>> {
-        if words.len() > MAXIMUM_WORD_COUNT {
+        if words.len() > MAX_WORD_COUNT {
             return None;
         }
         let mut chunks: Vec<_> = words.iter().map(Chunk::from_word).collect();
@@ -117,7 +117,7 @@ fn translate_name<'a>(chunks: &[Chunk<'a>]) -> Option<Vec<Piece<'a>>> {
     }
     let non_name_tags =
         TagSet::from(Pronoun) | Particle | SemanticClass::Role | SemanticClass::Vehicle;
-    if chunks.len() > MAXIMUM_NAME_WORD_COUNT
+    if chunks.len() > MAX_NAME_WORD_COUNT
         || chunks
             .iter()
             .any(|chunk| chunk.tags.intersects(non_name_tags))

@@ -156,8 +156,7 @@ fn returns_no_text_when_nothing_is_translated() {
 fn every_headword_with_several_rows_has_a_preferred_one() {
     for direction in [ZhLo, LoZh] {
         for headword in get_translator()
-            .get_source(direction.source())
-            .vocabulary
+            .get_vocabulary(direction.source())
             .headwords()
         {
             assert!(

@@ -122,7 +122,7 @@ proptest! {
     }
 
     #[test]
-    fn knows_a_word_wherever_it_stands(text in generate_text(CHINESE_WORDS, &["5", "四十", "几"])) {
+    fn reports_no_unknown_word_for_lexicon_words_in_any_order(text in generate_text(CHINESE_WORDS, &["5", "四十", "几"])) {
         prop_assert_eq!(translate(ZhLo, &text).unknown_words, Vec::<String>::new());
     }
 
