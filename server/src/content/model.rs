@@ -180,3 +180,17 @@ impl SentenceTemplate {
         }
     }
 }
+
+/// The types of template slot other than the semantic classes.
+#[derive(Clone, Copy, EnumString)]
+#[strum(serialize_all = "lowercase")]
+pub enum GrammaticalSlot {
+    Noun,
+    Verb,
+    Adjective,
+    Number,
+    Quantity,
+    Price,
+    Time,
+    Name,
+}

@@ -6,7 +6,7 @@ use std::path::Path;
 use anyhow::{Context, Result, ensure};
 
 use super::fields::{UniqueKeys, parse_variant, parse_wordings};
-use super::model::{SemanticClass, SentenceTemplate};
+use super::model::{GrammaticalSlot, SemanticClass, SentenceTemplate};
 use super::table::{Columns, Row, list_files, read_table};
 use crate::text::normalize_text;
 
@@ -14,18 +14,6 @@ const COLUMNS: Columns = Columns {
     required: &["zh", "lao"],
     optional: &["direction"],
 };
-
-/// Slot types other than the semantic classes.
-const GRAMMATICAL_SLOT_TYPES: [&str; 8] = [
-    "noun",
-    "verb",
-    "adjective",
-    "number",
-    "quantity",
-    "price",
-    "time",
-    "name",
-];
 
 pub fn read_templates(directory: &Path) -> Result<Vec<SentenceTemplate>> {
     let mut templates = Vec::new();
@@ -88,6 +76,6 @@ fn parse_slots(wording: &str) -> Result<BTreeSet<&str>> {
 fn is_known_slot(slot: &str) -> bool {
     let (slot_type, number) = slot.split_once(':').unwrap_or((slot, "1"));
     number.parse::<u8>().is_ok()
-        && (GRAMMATICAL_SLOT_TYPES.contains(&slot_type)
+        && (slot_type.parse::<GrammaticalSlot>().is_ok()
             || slot_type.parse::<SemanticClass>().is_ok())
 }

@@ -29,15 +29,13 @@ impl Translator {
         let mut method = TranslationMethod::Phrasebook;
         let mut index = 0;
         while let Some(clause) = clauses.get(index) {
-            let (clause_pieces, clause_count) = self
-                .translate_as_phrase(direction, &clauses[index..])
-                .unwrap_or_else(|| {
-                    if !clause.words.is_empty() {
-                        method = TranslationMethod::Rules;
-                    }
-                    let is_continuation = index > 0 && !clauses[index - 1].ends_sentence();
-                    (self.assemble_clause(direction, clause, is_continuation), 1)
-                });
+            let phrase = self.translate_as_phrase(direction, &clauses[index..]);
+            if phrase.is_none() && !clause.words.is_empty() {
+                method = TranslationMethod::Rules;
+            }
+            let is_continuation = index > 0 && !clauses[index - 1].ends_sentence();
+            let (clause_pieces, clause_count) = phrase
+                .unwrap_or_else(|| (self.assemble_clause(direction, clause, is_continuation), 1));
             index += clause_count;
             pieces.extend(add_punctuation(
                 clause_pieces,
@@ -78,19 +76,18 @@ impl Translator {
     ) -> Vec<Piece<'a>> {
         let templates = &self.get_source(direction.source()).templates;
         let vocabulary = self.get_vocabulary(direction.target());
-        templates
-            .translate(clause.words, vocabulary)
-            .unwrap_or_else(|| {
-                let mut boundaries = Boundaries::default();
-                if is_continuation {
-                    boundaries.start.assign(Feature::Continuation);
-                }
-                if clause.is_question() {
-                    boundaries.end.assign(Feature::Question);
-                }
-                let chunks = clause.words.iter().map(Chunk::from_word).collect();
-                collect_pieces(&get_rules(direction).apply(chunks, boundaries))
-            })
+        if let Some(pieces) = templates.translate(clause.words, vocabulary) {
+            return pieces;
+        }
+        let mut boundaries = Boundaries::default();
+        if is_continuation {
+            boundaries.start.assign(Feature::Continuation);
+        }
+        if clause.is_question() {
+            boundaries.end.assign(Feature::Question);
+        }
+        let chunks = clause.words.iter().map(Chunk::from_word).collect();
+        collect_pieces(&get_rules(direction).apply(chunks, boundaries))
     }
 }
 

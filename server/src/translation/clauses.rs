@@ -90,22 +90,33 @@ fn follows_interjection(left: &[Word], right: &[Word]) -> bool {
 /// A space ends a Lao clause, but it also surrounds numbers and names, and some people type one
 /// after every word. It counts only between two unspaced runs of words that each state something.
 fn is_clause_space(left: &[Word], right: &[Word]) -> bool {
-    let (last, first) = (&left[left.len() - 1], &right[0]);
-    let is_before_subject = first.tags().intersects(Pronoun);
+    let first = &right[0];
+    first.follows_space && can_start_clause(right) && can_end_clause(left, first)
+}
+
+fn can_start_clause(words: &[Word]) -> bool {
+    let first = &words[0];
+    if !is_plain_word(first) || SPACED_CONJUNCTIONS.contains(&first.lemma()) {
+        return false;
+    }
+    first.tags().intersects(Interjection)
+        || (has_predicate(words) && words.first_chunk().is_some_and(is_contiguous))
+}
+
+fn can_end_clause(words: &[Word], next: &Word) -> bool {
+    let last = &words[words.len() - 1];
     // A writer who puts no space before a number does not put one before its unit either.
     let ends_with_amount = last.tags().intersects(Numeral)
         && !last.follows_space
         && !last.text.is_ascii()
-        && !first.tags().intersects(Classifier);
-    first.follows_space
-        && (is_plain_word(last) || ends_with_amount)
-        && is_plain_word(first)
-        && !expects_continuation(last)
-        && !SPACED_CONJUNCTIONS.contains(&first.lemma())
-        && (last.tags().intersects(Interjection)
-            || (has_predicate(left) && left.last_chunk().map_or(is_before_subject, is_contiguous)))
-        && (first.tags().intersects(Interjection)
-            || (has_predicate(right) && right.first_chunk().is_some_and(is_contiguous)))
+        && !next.tags().intersects(Classifier);
+    if !(is_plain_word(last) || ends_with_amount) || expects_continuation(last) {
+        return false;
+    }
+    // One word is a clause only before a new subject.
+    let is_before_subject = next.tags().intersects(Pronoun);
+    last.tags().intersects(Interjection)
+        || (has_predicate(words) && words.last_chunk().map_or(is_before_subject, is_contiguous))
 }
 
 /// Whether two adjacent words have no space between them, or one that a number or name explains.

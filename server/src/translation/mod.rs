@@ -31,6 +31,7 @@ use utoipa::ToSchema;
 use crate::content::{LanguageContent, Phrase};
 use crate::language::{Direction, Language};
 use crate::text::normalize_text;
+use crate::text::numbers::separate_listed_numbers;
 use alignment::align_stored_text;
 use english::EnglishIndex;
 use output::create_translation;
@@ -95,17 +96,13 @@ impl Translator {
 
     pub fn translate(&self, direction: Direction, text: &str) -> Translation {
         let text = normalize_text(&separate_listed_numbers(text));
-        let source = self.get_source(direction.source());
-        match source
-            .phrases
-            .find_text(&text)
-            .filter(|_| !text.trim().contains('\n'))
+        // A stored phrase would lose the line breaks.
+        if !text.trim().contains('\n')
+            && let Some(phrase_index) = self.find_phrase_index(direction.source(), &text)
         {
-            Some(phrase_index) => {
-                self.translate_phrase(&self.phrases[phrase_index], direction.target())
-            }
-            None => self.translate_clauses(direction, &text),
+            return self.translate_phrase(&self.phrases[phrase_index], direction.target());
         }
+        self.translate_clauses(direction, &text)
     }
 
     /// Returns the words and numbers of `text`, normalised and without punctuation.
@@ -129,7 +126,10 @@ impl Translator {
         let ranking = source
             .related_phrases
             .rank_phrases(&source.vocabulary, &normalize_text(text));
-        (own_index.into_iter().chain(ranking))
+        // The phrase that `text` is comes first, so that its duplicates are removed with it.
+        own_index
+            .into_iter()
+            .chain(ranking)
             .map(|index| &self.phrases[index])
             .unique_by(|phrase| &phrase.lao[0])
             .skip(usize::from(own_index.is_some()))
@@ -163,18 +163,4 @@ impl Translator {
     fn get_vocabulary(&self, language: Language) -> &Vocabulary {
         &self.get_source(language).vocabulary
     }
-}
-
-/// Normalisation turns the Chinese comma into a thousands separator, which would join the two
-/// numbers of 房号101，200元. Before 000 it is one.
-fn separate_listed_numbers(text: &str) -> String {
-    let mut sections = text.split('，');
-    let mut separated = sections.next().unwrap_or_default().to_owned();
-    for section in sections {
-        let starts_new_number = section.starts_with(|character: char| character.is_ascii_digit())
-            && !section.starts_with("000");
-        separated += if starts_new_number { ", " } else { "," };
-        separated += section;
-    }
-    separated
 }

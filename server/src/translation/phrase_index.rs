@@ -20,19 +20,16 @@ pub struct PhraseIndex {
 
 impl PhraseIndex {
     pub fn new(phrases: &[Phrase], vocabulary: &Vocabulary) -> Self {
-        let mut wordings: Vec<_> = (phrases.iter().enumerate())
-            .flat_map(|(index, phrase)| {
-                phrase
-                    .wordings(vocabulary.language)
-                    .iter()
-                    .enumerate()
-                    .map(move |wording| (wording, index))
-            })
-            .collect();
+        let mut wordings = Vec::new();
+        for (phrase_index, phrase) in phrases.iter().enumerate() {
+            for (rank, wording) in phrase.wordings(vocabulary.language).iter().enumerate() {
+                wordings.push((rank, phrase_index, wording));
+            }
+        }
         // A wording that two phrases share belongs to the one that lists it earlier.
-        wordings.sort_by_key(|((rank, _), _)| *rank);
+        wordings.sort_unstable();
         let mut index = Self::default();
-        for ((_, wording), phrase_index) in wordings {
+        for (_, phrase_index, wording) in wordings {
             index.insert(&normalize_text(wording), phrase_index, vocabulary);
         }
         index
@@ -48,11 +45,9 @@ impl PhraseIndex {
         let mut longest = None;
         for (index, clause) in clauses.iter().take(MAX_CLAUSE_COUNT).enumerate() {
             key += &create_clause_key(clause.words);
-            longest = self
-                .by_clause_keys
-                .get(&key)
-                .map(|&phrase_index| (phrase_index, index + 1))
-                .or(longest);
+            if let Some(&phrase_index) = self.by_clause_keys.get(&key) {
+                longest = Some((phrase_index, index + 1));
+            }
             key += CLAUSE_KEY_SEPARATOR;
         }
         longest

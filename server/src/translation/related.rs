@@ -42,9 +42,9 @@ impl RelatedPhraseIndex {
         for term in terms.values_mut() {
             term.weight *=
                 calculate_inverse_document_frequency(term.phrase_indices.len(), phrases.len());
-            term.phrase_indices
-                .iter()
-                .for_each(|&index| squared_norms[index] += term.weight.powi(2));
+            for &index in &term.phrase_indices {
+                squared_norms[index] += term.weight.powi(2);
+            }
         }
         Self {
             terms,
@@ -68,13 +68,10 @@ impl RelatedPhraseIndex {
                 *products.entry(index).or_default() += weight.powi(2);
             }
         }
-        (products.into_iter())
-            .map(|(index, product)| {
-                (
-                    index,
-                    product / (f32::sqrt(squared_text_norm) * self.norms[index]),
-                )
-            })
+        let text_norm = f32::sqrt(squared_text_norm);
+        products
+            .into_iter()
+            .map(|(index, product)| (index, product / (text_norm * self.norms[index])))
             .filter(|&(_, similarity)| similarity >= MIN_SIMILARITY)
             .sorted_by(|left, right| right.1.total_cmp(&left.1).then(left.0.cmp(&right.0)))
             .map(|(index, _)| index)
@@ -82,45 +79,44 @@ impl RelatedPhraseIndex {
     }
 }
 
-/// The inverse document frequency of a term that `count` of `phrase_count` phrases contain.
+/// `count` is the number of phrases that contain the term.
 fn calculate_inverse_document_frequency(count: usize, phrase_count: usize) -> f32 {
     (1.0 + phrase_count as f32 / count as f32).ln()
 }
 
 /// Returns the key and weight of each content word and compound part. The key is the word's
 /// translation, so that synonyms such as 厕所 and 洗手间 are one term.
-fn extract_terms<'a>(
-    vocabulary: &'a Vocabulary,
-    text: &'a str,
-) -> impl Iterator<Item = (&'a str, f32)> {
-    let noun_tags = TagSet::from(Noun) | Name;
-    let content_tags = noun_tags | Verb | Adjective | Time | Numeral | Interjection;
-    let headwords = segment_text(vocabulary, text)
-        .into_iter()
-        .filter_map(|word| match word.kind {
-            WordKind::Known(headword) if !is_number(headword, vocabulary) => Some(headword),
-            _ => None,
-        });
+fn extract_terms<'a>(vocabulary: &'a Vocabulary, text: &'a str) -> Vec<(&'a str, f32)> {
+    let mut headwords = Vec::new();
+    for word in segment_text(vocabulary, text) {
+        if let WordKind::Known(headword) = word.kind
+            && !is_number(headword, vocabulary)
+        {
+            headwords.extend(
+                find_compound_parts(vocabulary, headword)
+                    .into_iter()
+                    .flatten(),
+            );
+            headwords.push(headword);
+        }
+    }
     headwords
-        .flat_map(|headword| {
-            find_compound_parts(vocabulary, headword)
-                .into_iter()
-                .flatten()
-                .chain([headword])
-        })
+        .into_iter()
         .map(|headword| &headword.senses[0])
-        .filter(move |sense| sense.tags.intersects(content_tags))
-        .map(move |sense| {
-            (
-                sense.translation(),
-                if sense.tags.intersects(noun_tags) {
-                    NOUN_WEIGHT
-                } else {
-                    1.0
-                },
-            )
-        })
+        .filter_map(|sense| Some((sense.translation(), get_class_weight(sense.tags)?)))
         .unique_by(|&(key, _)| key)
+        .collect()
+}
+
+/// Returns `None` for a function word.
+fn get_class_weight(tags: TagSet) -> Option<f32> {
+    if tags.intersects(TagSet::from(Noun) | Name) {
+        Some(NOUN_WEIGHT)
+    } else if tags.intersects(TagSet::from(Verb) | Adjective | Time | Numeral | Interjection) {
+        Some(1.0)
+    } else {
+        None
+    }
 }
 
 fn is_number(headword: &Headword, vocabulary: &Vocabulary) -> bool {
@@ -137,8 +133,10 @@ fn find_compound_parts<'a>(
         Language::Zh => 3,
         Language::Lo => 7,
     };
-    let is_long = headword.text.chars().count() >= minimum_length;
-    is_long.then(|| vocabulary.find_splits(&headword.text).next())?
+    if headword.text.chars().count() < minimum_length {
+        return None;
+    }
+    vocabulary.find_splits(&headword.text).next()
 }
 
 #[cfg(test)]

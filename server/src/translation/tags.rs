@@ -134,7 +134,8 @@ impl FromStr for TagSet {
     type Err = ParseError;
 
     fn from_str(name: &str) -> Result<Self, ParseError> {
-        (name.parse::<PartOfSpeech>().map(Self::from))
+        name.parse::<PartOfSpeech>()
+            .map(Self::from)
             .or_else(|_| name.parse::<Category>().map(Self::from))
             .or_else(|_| name.parse::<SemanticClass>().map(Self::from))
             .or_else(|_| name.parse::<Feature>().map(Self::from))

@@ -30,6 +30,20 @@ pub fn parse_clock_time(text: &str) -> Option<ClockTime> {
     (time.hour <= 24 && time.minute < 60 && minute_digits.len() == 2).then_some(time)
 }
 
+/// Normalisation turns the Chinese comma into a thousands separator, which would join the two
+/// numbers of 房号101，200元. Before 000 it is one.
+pub fn separate_listed_numbers(text: &str) -> String {
+    let mut sections = text.split('，');
+    let mut separated = sections.next().unwrap_or_default().to_owned();
+    for section in sections {
+        let starts_new_number = section.starts_with(|character: char| character.is_ascii_digit())
+            && !section.starts_with("000");
+        separated += if starts_new_number { ", " } else { "," };
+        separated += section;
+    }
+    separated
+}
+
 /// Reads the digits and separators at the start of `text`.
 pub(super) fn parse_digits(text: &str, language: Language) -> Option<Numeral> {
     let run = take_separated_digits(text);

@@ -7,7 +7,7 @@ mod words;
 
 use crate::language::Language;
 
-pub use digits::parse_clock_time;
+pub use digits::{parse_clock_time, separate_listed_numbers};
 pub use speech::spell_out_numbers;
 pub use spelling::spell_number;
 

@@ -3,11 +3,11 @@
 use itertools::Itertools;
 use rustc_hash::FxHashMap;
 
-use crate::content::{PartOfSpeech, Phrase};
+use crate::content::{LexiconEntry, PartOfSpeech, Phrase};
 use crate::language::Language;
 use crate::text::create_match_key;
 use crate::translation::segmentation::{Word, WordKind};
-use crate::translation::vocabulary::Vocabulary;
+use crate::translation::vocabulary::{Sense, Vocabulary};
 
 const MAX_TERM_WORD_COUNT: usize = 5;
 /// The sense that a word has on menus and signs, where the lexicon lacks it or prefers another.
@@ -38,6 +38,14 @@ impl Term {
             Language::Lo => &self.lao,
         }
     }
+}
+
+/// One English equivalent of a lexicon entry.
+struct Gloss<'a> {
+    text: &'a str,
+    entry: &'a LexiconEntry,
+    rank: (usize, bool, bool),
+    cost: f32,
 }
 
 pub struct EnglishIndex {
@@ -93,34 +101,29 @@ impl EnglishIndex {
 fn rank_lexicon_terms(vocabulary: &Vocabulary) -> impl DoubleEndedIterator<Item = (String, Term)> {
     let mut glosses = Vec::new();
     for headword in vocabulary.headwords() {
-        for (sense_index, sense) in headword.senses.iter().enumerate() {
-            let entry = &sense.entry;
-            glosses.extend(
-                entry
-                    .en
-                    .split("; ")
-                    .enumerate()
-                    .map(|(gloss_index, gloss)| {
-                        (
-                            (gloss_index, sense_index > 0, !entry.is_preferred_lo_zh),
-                            headword.cost,
-                            gloss,
-                            entry,
-                        )
-                    }),
-            );
+        for (sense_index, Sense { entry, .. }) in headword.senses.iter().enumerate() {
+            for (gloss_index, text) in entry.en.split("; ").enumerate() {
+                glosses.push(Gloss {
+                    text,
+                    entry,
+                    rank: (gloss_index, sense_index > 0, !entry.is_preferred_lo_zh),
+                    cost: headword.cost,
+                });
+            }
         }
     }
-    glosses.sort_by(|left, right| left.0.cmp(&right.0).then(left.1.total_cmp(&right.1)));
-    glosses.into_iter().map(|(.., gloss, entry)| {
-        (
-            create_term_key(gloss),
-            Term {
-                zh: entry.zh.clone(),
-                lao: entry.lao.clone(),
-                part_of_speech: entry.part_of_speech,
-            },
-        )
+    glosses.sort_by(|left, right| {
+        left.rank
+            .cmp(&right.rank)
+            .then(left.cost.total_cmp(&right.cost))
+    });
+    glosses.into_iter().map(|Gloss { text, entry, .. }| {
+        let term = Term {
+            zh: entry.zh.clone(),
+            lao: entry.lao.clone(),
+            part_of_speech: entry.part_of_speech,
+        };
+        (create_term_key(text), term)
     })
 }
 

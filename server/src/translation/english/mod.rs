@@ -13,6 +13,7 @@ use crate::text::numbers::{format_numeral, parse_numerals};
 use crate::text::script::is_latin;
 
 pub use index::EnglishIndex;
+use index::Term;
 
 /// A translated word with the part of speech that decides its position.
 struct Item<'a> {
@@ -29,8 +30,13 @@ impl Translator {
         let words = self.split_english_words(&text, target);
         let mut items = Vec::new();
         let mut rest = words.as_slice();
-        while !rest.is_empty() {
-            let (item, word_count) = self.translate_first_term(rest, &text, target);
+        while let Some(word) = rest.first() {
+            let (item, word_count) = match self.english.find_longest_term(rest) {
+                Some((term, count)) => {
+                    (Item::from_term(term, &rest[..count], &text, target), count)
+                }
+                None => (Item::from_word(word), 1),
+            };
             items.push(item);
             rest = &rest[word_count..];
         }
@@ -62,41 +68,34 @@ impl Translator {
         }
         words
     }
+}
 
-    /// Translates the longest term that `words` start with, and returns its word count.
-    fn translate_first_term<'a>(
-        &'a self,
-        words: &'a [Word],
-        text: &'a str,
-        target: Language,
-    ) -> (Item<'a>, usize) {
-        let mut piece = Piece::from_word(&words[0]);
-        let Some((term, word_count)) = self.english.find_longest_term(words) else {
-            if piece.source.len() > 1 && piece.source.chars().all(is_latin) {
-                piece = Piece {
-                    kind: PieceKind::Unknown,
-                    follows_space: true,
-                    ..piece
-                };
-            }
-            return (
-                Item {
-                    piece,
-                    part_of_speech: None,
-                },
-                1,
-            );
+impl<'a> Item<'a> {
+    /// `words` spell `term` in `text`.
+    fn from_term(term: &'a Term, words: &[Word], text: &'a str, target: Language) -> Self {
+        let (first, last) = (&words[0], &words[words.len() - 1]);
+        let piece = Piece {
+            source: &text[first.offset..last.end_offset()],
+            follows_space: first.follows_space,
+            ..Piece::from_target(term.get_translation(target), PieceKind::Translated)
         };
-        piece.source = &text[words[0].offset..words[word_count - 1].end_offset()];
-        piece.target = term.get_translation(target);
-        piece.kind = PieceKind::Translated;
-        (
-            Item {
-                piece,
-                part_of_speech: Some(term.part_of_speech),
-            },
-            word_count,
-        )
+        Self {
+            piece,
+            part_of_speech: Some(term.part_of_speech),
+        }
+    }
+
+    /// `word` starts no term. One Latin letter is a label, and a longer Latin word is unknown.
+    fn from_word(word: &'a Word) -> Self {
+        let mut piece = Piece::from_word(word);
+        if word.text.len() > 1 && word.text.chars().all(is_latin) {
+            piece.kind = PieceKind::Unknown;
+            piece.follows_space = true;
+        }
+        Self {
+            piece,
+            part_of_speech: None,
+        }
     }
 }
 

@@ -144,7 +144,9 @@ impl Rule {
         rule_match: &Match,
         remaining_rules: &[&Rule],
     ) -> Vec<Chunk<'a>> {
-        let classifiers: Vec<_> = (rule_match.captures.iter())
+        let classifiers: Vec<_> = rule_match
+            .captures
+            .iter()
             .map(|range| {
                 chunks[range.clone()]
                     .first()

@@ -28,7 +28,8 @@ impl RuleParser {
     pub fn parse_rule(&self, line: &'static str) -> Result<Rule> {
         let (pattern_text, output_text) = line.split_once("=>").context("the rule has no `=>`")?;
         let mut pattern = self.parse_pattern(pattern_text)?;
-        let output: Vec<_> = (output_text.split_whitespace())
+        let output: Vec<_> = output_text
+            .split_whitespace()
             .map(|item| parse_output_item(item, pattern.captures.len()))
             .collect::<Result<_>>()?;
         for (index, elements) in pattern.captures.iter().enumerate() {
@@ -36,7 +37,8 @@ impl RuleParser {
                 .iter()
                 .filter(|item| item.source == ItemSource::Capture(index))
                 .count();
-            (pattern.elements[elements.clone()].iter_mut())
+            pattern.elements[elements.clone()]
+                .iter_mut()
                 .try_for_each(|element| restrict_capture(element, use_count))
                 .with_context(|| format!("capture ${}", index + 1))?;
         }

@@ -1,6 +1,7 @@
 //! Matches a clause against the sentence templates.
 
 mod slots;
+mod wording;
 
 use std::cmp::Reverse;
 use std::collections::HashMap;
@@ -15,69 +16,7 @@ use super::vocabulary::Vocabulary;
 use crate::content::SentenceTemplate;
 use crate::language::Direction;
 use crate::text::normalize_text;
-use slots::SlotType;
-
-struct Slot {
-    /// The text between the braces, such as `place:2`.
-    name: String,
-    slot_type: SlotType,
-    /// The fixed text after the slot.
-    suffix: String,
-}
-
-struct Wording {
-    /// The fixed text before the first slot.
-    prefix: String,
-    slots: Vec<Slot>,
-}
-
-impl Wording {
-    /// Returns `None` for an unknown slot type, which the content reader rejects.
-    fn parse(text: &str, convert_fixed_text: impl Fn(&str) -> String) -> Option<Self> {
-        let mut sections = text.split('{');
-        let prefix = convert_fixed_text(sections.next()?);
-        let slots = sections.map(|section| {
-            let (name, suffix) = section.split_once('}')?;
-            Some(Slot {
-                name: name.to_owned(),
-                slot_type: SlotType::parse(name)?,
-                suffix: convert_fixed_text(suffix),
-            })
-        });
-        Some(Self {
-            prefix,
-            slots: slots.collect::<Option<_>>()?,
-        })
-    }
-
-    fn count_fixed_bytes(&self) -> usize {
-        self.prefix.len()
-            + self
-                .slots
-                .iter()
-                .map(|slot| slot.suffix.len())
-                .sum::<usize>()
-    }
-
-    fn get_outer_characters(&self) -> (Option<char>, Option<char>) {
-        (
-            self.prefix.chars().next(),
-            self.slots
-                .last()
-                .and_then(|slot| slot.suffix.chars().next_back()),
-        )
-    }
-
-    /// A quick test that is true of every clause that matches.
-    fn has_fixed_text_in(&self, key: &str) -> bool {
-        let mut suffixes = self.slots.iter().map(|slot| slot.suffix.as_str());
-        key.starts_with(&self.prefix)
-            && suffixes
-                .next_back()
-                .is_some_and(|suffix| key.ends_with(suffix))
-            && suffixes.all(|suffix| key.contains(suffix))
-    }
-}
+use wording::{Slot, Wording};
 
 struct Template {
     /// Its fixed text is in the form of clause keys.
@@ -104,24 +43,18 @@ impl TemplateIndex {
             create_clause_key(&words)
         };
         let mut compiled = Vec::new();
-        for template in templates
-            .iter()
-            .filter(|template| template.direction.is_none_or(|only| only == direction))
-        {
-            compiled.extend(
-                template
-                    .wordings(direction.source())
-                    .iter()
-                    .filter_map(|wording| {
-                        Some(Template {
-                            source: Wording::parse(wording, create_key)?,
-                            target: Wording::parse(
-                                &template.wordings(direction.target())[0],
-                                str::to_owned,
-                            )?,
-                        })
-                    }),
-            );
+        for template in templates {
+            if template.direction.is_some_and(|only| only != direction) {
+                continue;
+            }
+            let target_text = &template.wordings(direction.target())[0];
+            for source_text in template.wordings(direction.source()) {
+                if let Some(source) = Wording::parse(source_text, create_key)
+                    && let Some(target) = Wording::parse(target_text, str::to_owned)
+                {
+                    compiled.push(Template { source, target });
+                }
+            }
         }
         compiled.sort_by_key(|Template { source, .. }| {
             let general_slot_count = source

@@ -3,7 +3,7 @@
 use crate::content::PartOfSpeech::{
     Adjective, Auxiliary, Conjunction, Name, Noun, Numeral, Particle, Pronoun, Time, Verb,
 };
-use crate::content::SemanticClass;
+use crate::content::{GrammaticalSlot, SemanticClass};
 use crate::language::Direction;
 use crate::translation::chunk::{Chunk, Piece, PieceKind, collect_pieces};
 use crate::translation::grammar::get_rules;
@@ -30,24 +30,37 @@ pub enum SlotType {
 impl SlotType {
     /// Parses a slot name such as `place` or `place:2`.
     pub fn parse(name: &str) -> Option<Self> {
+        let (type_name, _) = name.split_once(':').unwrap_or((name, ""));
+        match type_name.parse() {
+            Ok(slot) => Some(Self::from_grammatical_slot(slot)),
+            Err(_) => type_name.parse().ok().map(Self::from_class),
+        }
+    }
+
+    fn from_grammatical_slot(slot: GrammaticalSlot) -> Self {
+        match slot {
+            GrammaticalSlot::Noun => Self::Phrase(get_nominal_tags()),
+            GrammaticalSlot::Verb => Self::VerbPhrase,
+            GrammaticalSlot::Adjective => Self::Phrase(Adjective.into()),
+            GrammaticalSlot::Number => Self::Phrase(Numeral.into()),
+            GrammaticalSlot::Quantity => Self::Phrase(Category::Quantity.into()),
+            GrammaticalSlot::Price => Self::Phrase(TagSet::from(Numeral) | SemanticClass::Currency),
+            GrammaticalSlot::Time => Self::Phrase(Time.into()),
+            GrammaticalSlot::Name => Self::PersonalName,
+        }
+    }
+
+    fn from_class(class: SemanticClass) -> Self {
         use SemanticClass::{
-            Country, Currency, Drink, Food, Fruit, Kin, Organization, Person, Place, Role, Town,
+            Country, Drink, Duration, Food, Fruit, Kin, Organization, Person, Place, Role, Town,
         };
-        Some(match name.split(':').next()? {
-            "noun" => Self::Phrase(get_nominal_tags()),
-            "verb" => Self::VerbPhrase,
-            "adjective" => Self::Phrase(Adjective.into()),
-            "number" => Self::Phrase(Numeral.into()),
-            "quantity" => Self::Phrase(Category::Quantity.into()),
-            "price" => Self::Phrase(TagSet::from(Numeral) | Currency),
-            "duration" => Self::Duration,
-            "time" => Self::Phrase(Time.into()),
-            "name" => Self::PersonalName,
-            "place" => Self::Class(TagSet::from(Place) | Town | Country | Organization),
-            "food" => Self::Class(TagSet::from(Food) | Fruit | Drink),
-            "person" => Self::Class(TagSet::from(Person) | Kin | Role),
-            class => Self::Class(class.parse::<SemanticClass>().ok()?.into()),
-        })
+        match class {
+            Duration => Self::Duration,
+            Place => Self::Class(TagSet::from(Place) | Town | Country | Organization),
+            Food => Self::Class(TagSet::from(Food) | Fruit | Drink),
+            Person => Self::Class(TagSet::from(Person) | Kin | Role),
+            _ => Self::Class(class.into()),
+        }
     }
 
     /// Whether the slot takes words of any semantic class.
