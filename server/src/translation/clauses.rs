@@ -1,19 +1,10 @@
 //! Splits a text into clauses, the unit that phrases, templates and rules apply to.
 
-use super::segmentation::{Word, WordKind};
-use super::tags::TagSet;
-use crate::content::PartOfSpeech::{
-    Adjective, Adverb, Auxiliary, Classifier, Conjunction, Interjection, Numeral, Particle,
-    Preposition, Pronoun, Verb,
-};
+use super::pauses::find_pause;
+use super::segmentation::Word;
 
 /// Bounds the work of one rule on text without punctuation, so time stays linear in its length.
 const MAX_CLAUSE_WORD_COUNT: usize = 40;
-/// Lao puts spaces around these without ending the clause.
-const SPACED_CONJUNCTIONS: [&str; 3] = ["ແລະ", "ຫຼື", "ທີ່"];
-/// A clause boundary after one of these would turn the prohibition into an order.
-const PROHIBITIONS: [&str; 5] = ["ຢ່າ", "ຫ້າມ", "别", "不要", "禁止"];
-const FINAL_FUNCTION_WORDS: [&str; 3] = ["ໄດ້", "ຢູ່", "可以"];
 
 #[derive(Clone, Copy)]
 pub struct Clause<'a> {
@@ -70,80 +61,6 @@ pub fn split_clauses<'a>(mut words: &'a [Word<'a>]) -> Vec<Clause<'a>> {
     clauses
 }
 
-fn find_pause(words: &[Word]) -> Option<usize> {
-    (1..words.len()).find(|&index| {
-        let (left, right) = words.split_at(index);
-        follows_interjection(left, right) || is_clause_space(left, right)
-    })
-}
-
-fn follows_interjection(left: &[Word], right: &[Word]) -> bool {
-    let modifies_interjection = right[0]
-        .tags()
-        .intersects(TagSet::from(Particle) | Adverb | Preposition);
-    let is_separate = right[0].follows_space || right.len() > 1;
-    matches!(left, [word] if word.tags().intersects(Interjection))
-        && is_separate
-        && !modifies_interjection
-}
-
-/// A space ends a Lao clause, but it also surrounds numbers and names, and some people type one
-/// after every word. It counts only between two unspaced runs of words that each state something.
-fn is_clause_space(left: &[Word], right: &[Word]) -> bool {
-    let first = &right[0];
-    first.follows_space && can_start_clause(right) && can_end_clause(left, first)
-}
-
-fn can_start_clause(words: &[Word]) -> bool {
-    let first = &words[0];
-    if !is_plain_word(first) || SPACED_CONJUNCTIONS.contains(&first.lemma()) {
-        return false;
-    }
-    first.tags().intersects(Interjection)
-        || (has_predicate(words) && words.first_chunk().is_some_and(is_contiguous))
-}
-
-fn can_end_clause(words: &[Word], next: &Word) -> bool {
-    let last = &words[words.len() - 1];
-    // A writer who puts no space before a number does not put one before its unit either.
-    let ends_with_amount = last.tags().intersects(Numeral)
-        && !last.follows_space
-        && !last.text.is_ascii()
-        && !next.tags().intersects(Classifier);
-    if !(is_plain_word(last) || ends_with_amount) || expects_continuation(last) {
-        return false;
-    }
-    // One word is a clause only before a new subject.
-    let is_before_subject = next.tags().intersects(Pronoun);
-    last.tags().intersects(Interjection)
-        || (has_predicate(words) && words.last_chunk().map_or(is_before_subject, is_contiguous))
-}
-
-/// Whether two adjacent words have no space between them, or one that a number or name explains.
-fn is_contiguous([left, right]: &[Word; 2]) -> bool {
-    !right.follows_space || !is_plain_word(left) || !is_plain_word(right)
-}
-
-fn is_plain_word(word: &Word) -> bool {
-    matches!(word.kind, WordKind::Known(_)) && !word.tags().intersects(Numeral)
-}
-
-fn expects_continuation(word: &Word) -> bool {
-    let is_function_word = word
-        .tags()
-        .intersects(TagSet::from(Conjunction) | Preposition | Auxiliary);
-    PROHIBITIONS.contains(&word.lemma())
-        || (is_function_word && !FINAL_FUNCTION_WORDS.contains(&word.lemma()))
-}
-
-fn has_predicate(words: &[Word]) -> bool {
-    let predicate_tags =
-        TagSet::from(Verb) | Adjective | Auxiliary | Preposition | Particle | Numeral;
-    words
-        .iter()
-        .any(|word| word.tags().intersects(predicate_tags))
-}
-
 #[cfg(test)]
 mod tests {
     use super::*;
@@ -166,6 +83,24 @@ mod tests {
     #[test]
     fn splits_between_two_prices() {
         assert_eq!(split_lao("ຫ້ອງແອສອງແສນ ຫ້ອງພັດລົມແສນຫ້າ").len(), 2);
+    }
+
+    #[test]
+    fn splits_between_a_price_and_the_next_count() {
+        assert_eq!(
+            split_lao("ກິໂລລະຫ້າພັນ ສາມກິໂລໝື່ນໜຶ່ງ"),
+            ["ກິໂລລະຫ້າພັນ", "ສາມກິໂລໝື່ນໜຶ່ງ"]
+        );
+    }
+
+    #[test]
+    fn splits_after_a_form_of_address() {
+        assert_eq!(split_lao("ຫົວໜ້າ ຂ້ອຍຢາກພັກ"), ["ຫົວໜ້າ", "ຂ້ອຍຢາກພັກ"]);
+    }
+
+    #[test]
+    fn splits_after_a_final_particle() {
+        assert_eq!(split_lao("ຂາຍບໍ່ໄດ້ດອກ ຂາດທຶນ"), ["ຂາຍບໍ່ໄດ້ດອກ", "ຂາດທຶນ"]);
     }
 
     #[test]

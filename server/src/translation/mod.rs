@@ -7,6 +7,7 @@ mod clauses;
 mod english;
 mod grammar;
 mod output;
+mod pauses;
 mod phrase_index;
 mod related;
 mod romanization;

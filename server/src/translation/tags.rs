@@ -42,6 +42,8 @@ pub enum Feature {
     Merged,
     /// One Chinese character.
     Short,
+    /// A Lao word with the repetition mark.
+    Repeated,
     /// A number in digits.
     Digits,
     /// A number that can be a year.

@@ -4,7 +4,7 @@ use super::digits::{MAX_DIGIT_COUNT, parse_digits};
 use super::spelling::{LAO_FINAL_ONE, LAO_TWENTY, get_number_words};
 use super::{Notation, Number, Numeral};
 use crate::language::Language;
-use crate::text::script::is_han;
+use crate::text::script::{is_han, is_lao};
 
 /// Two digit words in a row are an estimate (两三天); more are a year or a telephone number.
 const MIN_SEQUENCE_LENGTH: usize = 3;
@@ -59,8 +59,14 @@ fn parse_integers(text: &str, language: Language) -> Vec<Numeral> {
         && accumulator.add(lexeme, language).is_some()
     {
         let is_digits = matches!(lexeme, Lexeme::Digits(_));
-        // In "50 ພັນ 2 ອັນ" the last digits start another number, unless a multiplier follows.
-        let is_incomplete = is_digits && (accumulator.terms.is_empty() || rest.starts_with(' '));
+        // In "50 ພັນ 2 ອັນ" and "ຫ້າພັນ ສອງອັນ" the last digit starts another number, unless a
+        // multiplier follows. A writer who spaces every word also puts a space after the digit.
+        let starts_next_phrase = matches!(lexeme, Lexeme::DigitWord(_))
+            && accumulator.find_omitted_multiplier(language).is_some()
+            && rest.starts_with(' ')
+            && remainder.starts_with(is_lao);
+        let is_incomplete = starts_next_phrase
+            || (is_digits && (accumulator.terms.is_empty() || rest.starts_with(' ')));
         if is_digits {
             notation = Notation::Mixed;
         }

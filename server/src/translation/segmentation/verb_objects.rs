@@ -55,6 +55,11 @@ fn join_separated_verb<'a, 'words>(
         .take_while(is_infix)
         .count();
     let object = following.get(infix_count).filter(|_| infix_count > 0)?;
+    // In 开一张发票, 张 is the classifier of the number, not a part of 开张.
+    let follows_number = following[infix_count - 1].tags().intersects(Numeral);
+    if follows_number && object.tags().intersects(Classifier) {
+        return None;
+    }
     let headword = vocabulary
         .get_headword(&[verb.text, object.text].concat())
         .filter(|headword| headword.has_preferred_sense(Verb))?;

@@ -3,6 +3,7 @@
 use std::ops::Range;
 
 use crate::content::{PartOfSpeech, SemanticClass};
+use crate::text::script::LAO_REPETITION_MARK;
 use crate::translation::tags::{Category, Feature, TagSet};
 use crate::translation::vocabulary::Headword;
 
@@ -46,6 +47,9 @@ impl<'a> Word<'a> {
         match &self.kind {
             WordKind::Known(headword) if self.is_one_character() => {
                 headword.senses[0].tags | Feature::Short
+            }
+            WordKind::Known(headword) if self.text.ends_with(LAO_REPETITION_MARK) => {
+                headword.senses[0].tags | Feature::Repeated
             }
             WordKind::Known(headword) => headword.senses[0].tags,
             WordKind::Number(translation) => create_number_tags(self.text, translation),
