@@ -1,12 +1,14 @@
 import type {Page} from '@playwright/test';
 import type {TFunction} from 'i18next';
 
+import starterUnit from '../../src/features/courses/generated/starterUnit.json';
 import {disconnectServer, openTab, pressButton} from '../support/app';
 import {
   downloadCourse,
   openCourse,
   overrideCatalogue,
 } from '../support/courses';
+import {DUE_WORD_RECORDS} from '../support/records';
 import type {Scene} from '../support/scene';
 
 const STARS_BY_LEVEL_ID = {
@@ -20,13 +22,18 @@ const STARS_BY_LEVEL_ID = {
   'worksite-safety-level-2': 3,
 };
 
-const RECORDS = {
-  ...Object.fromEntries(
-    Object.entries(STARS_BY_LEVEL_ID).map(([levelId, bestStars]) => [
+function createLevelRecords(starsByLevelId: [string, number][]) {
+  return Object.fromEntries(
+    starsByLevelId.map(([levelId, bestStars]) => [
       `levelResults/${levelId}`,
       {levelId, bestStars, lastScore: 90, attempts: 1},
     ]),
-  ),
+  );
+}
+
+const RECORDS = {
+  ...createLevelRecords(Object.entries(STARS_BY_LEVEL_ID)),
+  ...DUE_WORD_RECORDS,
   latestUnit: {
     courseId: 'travel',
     unitId: 'travel-market',
@@ -93,6 +100,17 @@ async function openDownloads(page: Page, t: TFunction) {
 export const COURSE_SCENES: Scene[] = [
   {name: 'learn-new', enterState: openCatalogue},
   {name: 'learn-continue', records: RECORDS, enterState: openCatalogue},
+  {
+    name: 'learn-course-complete',
+    records: {
+      ...RECORDS,
+      ...createLevelRecords(starterUnit.levelIds.map(levelId => [levelId, 3])),
+    },
+    async enterState(page, t) {
+      await openCatalogue(page, t);
+      await page.getByText(t('courses.start')).scrollIntoViewIfNeeded();
+    },
+  },
   {
     name: 'learn-loading',
     query: 'api=timeout',

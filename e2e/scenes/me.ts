@@ -3,6 +3,7 @@ import type {TFunction} from 'i18next';
 import moment from 'moment';
 
 import {openTab, pressButton} from '../support/app';
+import {DUE_WORD_RECORDS} from '../support/records';
 import type {Scene} from '../support/scene';
 
 const VIENTIANE_UTC_OFFSET_HOURS = 7;
@@ -30,6 +31,7 @@ const PRICE_QUESTION = {
 
 const RECORDS = {
   ...STUDY_DAYS,
+  ...DUE_WORD_RECORDS,
   goal: {dailyMinutes: 10, reminderTime: '20:00'},
   'translations/1': {...PRICE_QUESTION, id: '1', mode: 'text', favourite: true},
   'translations/2': {
@@ -117,6 +119,17 @@ export const ME_SCENES: Scene[] = [
     name: 'progress-streak',
     records: RECORDS,
     enterState: openMenuItem('progress.title'),
+  },
+  {
+    name: 'progress-weak-words',
+    records: RECORDS,
+    async enterState(page, t) {
+      await openMenuItem('progress.title')(page, t);
+      await page
+        .getByRole('button', {name: t('audio.play')})
+        .last()
+        .scrollIntoViewIfNeeded();
+    },
   },
   {
     name: 'goal-reminder',

@@ -4,6 +4,7 @@ export {SentenceTexts} from './components/SentenceTexts';
 export {StarRow} from './components/StarRow';
 export {TeachingPointCard} from './components/TeachingPointCard';
 export {type LoadedUnit, UnitLoader} from './components/UnitLoader';
+export {WordPicture} from './components/WordPicture';
 export {getCatalogueStore} from './logic/catalogueStore';
 export {selectWords} from './logic/courseContent';
 export {getLatestUnitStore} from './logic/latestUnitStore';

@@ -1,6 +1,7 @@
 export {GoalCard} from './components/GoalCard';
 export {GoalMenuRow} from './components/GoalMenuRow';
 export {MinutesChart} from './components/MinutesChart';
+export {ReminderOffer} from './components/ReminderOffer';
 export {StreakBadge} from './components/StreakBadge';
 export {StreakCard} from './components/StreakCard';
 export {StudyCalendar} from './components/StudyCalendar';

@@ -17,7 +17,7 @@ export const courses = {
   cleared: {
     zh: '{{title}} · 已学完',
     en: '{{title}} · Complete',
-    lo: '{{title}} · ຮຽນຈົບແລ້ວ',
+    lo: '{{title}} · ຈົບແລ້ວ',
   },
   consonant_high: {zh: '高辅音', en: 'High consonant', lo: 'ອັກສອນສູງ'},
   consonant_low: {zh: '低辅音', en: 'Low consonant', lo: 'ອັກສອນຕ່ຳ'},

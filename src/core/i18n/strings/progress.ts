@@ -38,6 +38,8 @@ export const progress = {
     lo: 'ມື້ນີ້ບັນລຸເປົ້າໝາຍແລ້ວ!',
   },
   increase: {zh: '增加{{name}}', en: 'Increase {{name}}', lo: 'ເພີ່ມ{{name}}'},
+  legendMet: {zh: '完成目标', en: 'Goal met', lo: 'ຮອດເປົ້າໝາຍ'},
+  legendStudied: {zh: '学过', en: 'Studied', lo: 'ໄດ້ຮຽນ'},
   minutes: {
     zh: '{{minutes}} 分钟',
     en: '{{minutes}} min',
@@ -45,12 +47,12 @@ export const progress = {
   },
   minutesLeft_one: {
     zh: '还差 {{count}} 分钟',
-    en: '{{count}} more minute today',
+    en: '{{count}} min left today',
     lo: 'ເຫຼືອອີກ {{count}} ນາທີ',
   },
   minutesLeft_other: {
     zh: '还差 {{count}} 分钟',
-    en: '{{count}} more minutes today',
+    en: '{{count}} min left today',
     lo: 'ເຫຼືອອີກ {{count}} ນາທີ',
   },
   minutesPerDay: {zh: '每天学多久', en: 'Minutes a day', lo: 'ເວລາຮຽນຕໍ່ມື້'},
@@ -84,6 +86,11 @@ export const progress = {
     lo: 'ຈະເຕືອນສະເພາະມື້ທີ່ຍັງບໍ່ຮອດເປົ້າໝາຍ.',
   },
   reminderOff: {zh: '关闭', en: 'Off', lo: 'ປິດ'},
+  reminderOffer: {
+    zh: '每天提醒我学习',
+    en: 'Remind me each day',
+    lo: 'ເຕືອນຂ້ອຍທຸກມື້',
+  },
   reminderRefused: {
     zh: '目标已保存。要收到提醒，请在系统设置里允许通知。',
     en: 'Your goal is saved. To get reminders, allow notifications in Settings.',

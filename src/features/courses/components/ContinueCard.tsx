@@ -33,7 +33,12 @@ function UnitCard({unit}: {unit: UnitSummary}): ReactElement {
       action={{
         icon: 'play-arrow',
         label: t(hasStudied ? 'courses.continue' : 'courses.start'),
-        onPress: () => navigation.navigate('Course', {courseId, unitId}),
+        // A new learner starts at the top, with the description and the download card.
+        onPress: () =>
+          navigation.navigate(
+            'Course',
+            hasStudied ? {courseId, unitId} : {courseId},
+          ),
       }}
     />
   );

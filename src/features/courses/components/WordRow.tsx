@@ -2,31 +2,13 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {PlayButton, type Utterance, VoiceTag} from '@features/audio';
-import {
-  FlatPressable,
-  IllustrationTile,
-  isIllustrationName,
-  Text,
-} from '@ui/components';
+import {FlatPressable, Text} from '@ui/components';
 import {spacing, useIsSingleColumn} from '@ui/theme';
 import type {Word} from '@core/api';
 import {useUiLanguage} from '@core/i18n';
 
 import {SymbolTile} from './SymbolTile';
-
-const PICTURE_SIZE = 52;
-
-function WordPicture({word}: {word: Word}): ReactElement {
-  const {teaches, illustration, zh} = word;
-  if (teaches && teaches.kind !== 'tone') {
-    return <SymbolTile symbol={teaches.symbol} size={PICTURE_SIZE} />;
-  }
-  return isIllustrationName(illustration) ? (
-    <IllustrationTile name={illustration} size={PICTURE_SIZE} />
-  ) : (
-    <SymbolTile symbol={zh.charAt(0)} size={PICTURE_SIZE} />
-  );
-}
+import {PICTURE_SIZE, WordPicture} from './WordPicture';
 
 interface WordRowProps {
   word: Word;
@@ -43,10 +25,17 @@ export function WordRow({
 }: WordRowProps): ReactElement {
   const isSingleColumn = useIsSingleColumn();
   const isEnglishShown = useUiLanguage() === 'en';
+  const {teaches} = word;
+  const picture =
+    teaches && teaches.kind !== 'tone' ? (
+      <SymbolTile symbol={teaches.symbol} size={PICTURE_SIZE} />
+    ) : (
+      <WordPicture word={word} />
+    );
   return (
     <View style={styles.row} testID="word-row">
       <FlatPressable onPress={onPress} style={[styles.row, styles.link]}>
-        {!isSingleColumn && <WordPicture word={word} />}
+        {!isSingleColumn && picture}
         <View style={styles.texts}>
           <View style={styles.headword}>
             <Text variant="subheading" size={19}>

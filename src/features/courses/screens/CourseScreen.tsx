@@ -62,15 +62,12 @@ export function CourseScreen({route}: RootScreenProps<'Course'>): ReactElement {
         contentContainerStyle={[listContentStyle, styles.content]}
       >
         <CourseOverview course={course} onRetry={reloadCourse} />
-        {units.map((unit, index) => (
+        {units.map(unit => (
           <UnitSection
             key={unit.id}
             unit={unit}
             videos={videos.filter(video => video.unitId === unit.id)}
-            // The first unit is visible without scrolling past the download card.
-            onLayout={
-              unit.id === unitId && index > 0 ? scrollToUnit : undefined
-            }
+            onLayout={unit.id === unitId ? scrollToUnit : undefined}
           />
         ))}
         {credits.length > 0 && (

@@ -80,7 +80,7 @@ it('starts a new day at midnight while the app is open', async () => {
 
   await advanceTime(DAY_MS);
 
-  expect(screen.getByText('10 more minutes today')).toBeOnTheScreen();
+  expect(screen.getByText('10 min left today')).toBeOnTheScreen();
   expect(screen.getByText('1-day streak')).toBeOnTheScreen();
 });
 

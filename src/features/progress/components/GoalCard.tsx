@@ -74,7 +74,7 @@ const useStyles = createStyleHook(({colors}) => ({
     paddingVertical: 2,
     pointerEvents: 'none',
     position: 'absolute',
-    right: -spacing.xs,
-    top: -10,
+    right: -6,
+    top: -14,
   },
 }));

@@ -6,7 +6,7 @@ import {useTheme} from '@ui/theme';
 
 import {useTodayProgress} from '../logic/useToday';
 
-const RING_SIZE = 64;
+const RING_SIZE = 58;
 
 export function useGoalCaption(): string {
   const {t} = useTranslation();

@@ -1,7 +1,7 @@
 import moment from 'moment';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, type ViewStyle} from 'react-native';
 
 import {Card, RoundButton, Text} from '@ui/components';
 import {BORDER_WIDTH, createStyleHook, radius, spacing} from '@ui/theme';
@@ -40,6 +40,24 @@ function CalendarDay({
         color={isMet ? 'onPrimary' : 'text'}
       >
         {day}
+      </Text>
+    </View>
+  );
+}
+
+function LegendItem({
+  label,
+  swatchStyle,
+}: {
+  label: string;
+  swatchStyle: ViewStyle;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.legendItem}>
+      <View style={[styles.swatch, swatchStyle]} />
+      <Text variant="caption" color="textMuted">
+        {label}
       </Text>
     </View>
   );
@@ -98,6 +116,16 @@ export function StudyCalendar(): ReactElement {
           </View>
         ))}
       </View>
+      <View aria-hidden style={styles.legend}>
+        <LegendItem
+          label={t('progress.legendMet')}
+          swatchStyle={styles.metDay}
+        />
+        <LegendItem
+          label={t('progress.legendStudied')}
+          swatchStyle={styles.studiedDay}
+        />
+      </View>
     </Card>
   );
 }
@@ -115,6 +143,15 @@ const useStyles = createStyleHook(({colors}) => ({
     minHeight: 36,
     minWidth: 36,
   },
+  legend: {
+    columnGap: spacing.lg,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
+  legendItem: {alignItems: 'center', flexDirection: 'row', gap: 6},
+  swatch: {borderRadius: radius.pill, height: 16, width: 16},
   studiedDay: {backgroundColor: colors.accentSoft},
   metDay: {backgroundColor: colors.primary},
   today: {borderColor: colors.accentShadow, borderWidth: BORDER_WIDTH},

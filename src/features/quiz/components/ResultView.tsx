@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {useStreak, useTodayProgress} from '@features/progress';
+import {ReminderOffer, useStreak, useTodayProgress} from '@features/progress';
 import {
   Button,
   MetricTiles,
@@ -103,6 +103,7 @@ export function ResultView({
           {label: t('progress.currentStreak'), value: String(streak.current)},
         ]}
       />
+      <ReminderOffer />
       {weakWords.length > 0 ? (
         <WeakWordList weakWords={weakWords} />
       ) : (

@@ -21,7 +21,7 @@ export function WeakWordList({
       <SectionTitle>{t('progress.weakWords')}</SectionTitle>
       <CardList>
         {weakWords.map(({word, pronScore}) => (
-          <PromptRow key={word.id} text={word} illustration={word.illustration}>
+          <PromptRow key={word.id} text={word} pictureWord={word}>
             <View style={styles.content} testID="weak-word">
               <View style={styles.gloss}>
                 <Gloss text={word} />

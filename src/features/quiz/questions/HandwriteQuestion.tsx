@@ -55,7 +55,7 @@ export function HandwriteQuestion({
       }
     >
       <Card style={styles.prompt}>
-        <PromptRow text={word} illustration={word.illustration}>
+        <PromptRow text={word} pictureWord={word}>
           <Gloss text={word} />
         </PromptRow>
       </Card>

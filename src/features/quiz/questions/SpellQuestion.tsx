@@ -94,7 +94,7 @@ export function SpellQuestion({
       }
     >
       <Card style={styles.prompt}>
-        <PromptRow text={word} illustration={word.illustration}>
+        <PromptRow text={word} pictureWord={word}>
           <Text
             variant={isSingleColumn ? 'subheading' : 'heading'}
             testID="spell-prompt"
