@@ -9,6 +9,7 @@ use super::fields::{UniqueKeys, create_id, parse_lao_text, parse_text, parse_var
 use super::model::{Classifier, LexiconEntry, PartOfSpeech, SemanticClass};
 use super::table::{Columns, Row, list_files, read_table};
 use crate::language::Direction;
+use crate::text::normalize_text;
 
 const COLUMNS: Columns = Columns {
     required: &["zh", "lao", "en", "pos"],
@@ -56,7 +57,8 @@ fn register_entry(keys: &mut UniqueKeys, entry: &LexiconEntry, location: &str) -
 }
 
 fn parse_entry(row: &Row) -> Result<LexiconEntry> {
-    let zh = parse_text(row.get_required("zh")?)?;
+    // Input is normalised before the lookup, so any other form of a headword would never match.
+    let zh = parse_text(&normalize_text(row.get_required("zh")?))?;
     let lao = parse_lao_text(row.get_required("lao")?)?;
     let part_of_speech = parse_variant("pos", row.get_required("pos")?)?;
     let preference = row
@@ -90,7 +92,7 @@ fn parse_semantic_class(row: &Row, part_of_speech: PartOfSpeech) -> Result<Optio
 fn parse_classifier(value: &str) -> Result<Classifier> {
     match value.split_once('/') {
         Some((lao, zh)) if !lao.is_empty() && !zh.is_empty() => Ok(Classifier {
-            lao: parse_text(lao)?,
+            lao: parse_lao_text(lao)?,
             zh: parse_text(zh)?,
         }),
         _ => bail!("`classifier` is `{value}`; expected LAO/CHINESE, such as ໜ່ວຍ/个"),

@@ -115,7 +115,21 @@ fn lao_typing_variants_change_nothing() {
     assert_same_lexicon(
         &LEXICON_TEXT
             .replace('ໝ', "ຫມ")
+            .replace('ໜ', "ຫນ")
             .replace('ຳ', "\u{0ecd}າ\u{200b}"),
+    );
+}
+
+#[test]
+fn traditional_characters_in_a_headword_change_nothing() {
+    assert_same_lexicon(&LEXICON_TEXT.replace('谢', "謝"));
+}
+
+#[test]
+fn a_classifier_with_swapped_languages_is_rejected() {
+    assert_lexicon_rows_rejected(
+        "茶\tຊາ\ttea\tn\tdrink\t杯/ຈອກ",
+        "z.tsv:2: `杯` holds no Lao letter",
     );
 }
 
