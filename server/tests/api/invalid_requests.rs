@@ -1,4 +1,5 @@
 use reqwest::header::{ALLOW, CONTENT_TYPE};
+use reqwest::multipart::{Form, Part};
 use reqwest::{Method, Response};
 
 use crate::support::{TestApp, assert_error};
@@ -63,6 +64,19 @@ async fn json_over_16_kibibytes_is_too_large() {
         let message = assert_error(response, 413, "payload_too_large").await;
         assert_eq!(message, "the body has 16385 bytes; the maximum is 16384");
     }
+}
+
+#[tokio::test]
+async fn an_image_is_too_large_only_over_8_mebibytes() {
+    let app = TestApp::start().await;
+    let post_image = async |byte_count| {
+        let form = Form::new().part("image", Part::bytes(vec![0; byte_count]));
+        app.post_multipart("/photo", form.text("direction", "zh-lo"))
+            .await
+    };
+
+    assert_error(post_image(8 << 20).await, 422, "invalid_image").await;
+    assert_error(post_image((8 << 20) + 1).await, 413, "payload_too_large").await;
 }
 
 #[tokio::test]

@@ -13,6 +13,7 @@ mod dictation;
 mod exports;
 mod health;
 mod invalid_requests;
+mod job_queue;
 mod lifecycle;
 mod memory_limit;
 mod photo;
