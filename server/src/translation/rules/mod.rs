@@ -112,7 +112,11 @@ fn apply_rules<'a>(
         let mut search_index = 0;
         while let Some(rule_match) = rule.pattern.find(&chunks, search_index) {
             let range = rule_match.get_captured_range();
-            let output = rule.create_output(&mut chunks, &rule_match, &rules[rule_index..]);
+            // A rule that captures the whole clause at once would recurse without end.
+            let clause_range = 1..chunks.len() - 1;
+            let skipped_count = usize::from(rule_match.captures.contains(&clause_range));
+            let remaining_rules = &rules[rule_index + skipped_count..];
+            let output = rule.create_output(&mut chunks, &rule_match, remaining_rules);
             // A merged chunk can start the next match, as in a chain of nouns.
             let has_merged = rule.head_index.is_some() && range.len() > 1;
             search_index = if has_merged {
@@ -196,5 +200,22 @@ impl OutputItem {
         }
         self.tags.iter().for_each(|&tag| chunk.add_tag(tag));
         chunk
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn merges_a_capture_that_is_the_whole_clause() {
+        let rule = RuleParser::default()
+            .parse_rule("[closed closed] => @1")
+            .unwrap();
+        let words = vec![Chunk::from_literal("ປາ"); 2];
+
+        let chunks = RuleSet::new(vec![rule]).apply(words, Boundaries::default());
+
+        assert_eq!(chunks.len(), 1);
     }
 }

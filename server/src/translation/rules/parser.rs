@@ -45,6 +45,14 @@ impl RuleParser {
         let head_index = output_text
             .split_whitespace()
             .position(|item| item.starts_with('@'));
+        if let Some(ItemSource::Capture(index)) = head_index.map(|index| output[index].source) {
+            let elements = &pattern.elements[pattern.captures[index].clone()];
+            ensure!(
+                elements.iter().any(Element::is_required),
+                "the head @{} can match no chunk",
+                index + 1
+            );
+        }
         Ok(Rule {
             pattern,
             output,
@@ -75,7 +83,7 @@ impl RuleParser {
             .iter()
             .cloned()
             .flatten()
-            .any(|index| *elements[index].count.start() > 0);
+            .any(|index| elements[index].is_required());
         ensure!(
             has_required_capture,
             "the pattern can match without capturing a chunk"
@@ -205,6 +213,14 @@ mod tests {
     #[test]
     fn rejects_a_reference_to_context() {
         assert_eq!(get_error("(neg) v => $2"), "`$2` names no capture");
+    }
+
+    #[test]
+    fn rejects_a_head_that_can_be_empty() {
+        assert_eq!(
+            get_error("adj? n => $2 @1"),
+            "the head @1 can match no chunk"
+        );
     }
 
     #[test]

@@ -13,6 +13,12 @@ pub struct Element {
     pub excluded_tags: TagSet,
 }
 
+impl Element {
+    pub fn is_required(&self) -> bool {
+        *self.count.start() > 0
+    }
+}
+
 pub struct Pattern {
     pub elements: Vec<Element>,
     /// The element indices of each part that the rule replaces. Other elements are context.
@@ -116,6 +122,6 @@ impl Pattern {
 fn get_required_conditions(elements: &[Element]) -> impl Iterator<Item = &Condition> {
     elements
         .iter()
-        .filter(|element| *element.count.start() > 0)
+        .filter(|element| element.is_required())
         .map(|element| &element.condition)
 }
