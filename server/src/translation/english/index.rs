@@ -77,6 +77,9 @@ impl EnglishIndex {
 
     /// Returns the longest term that `words` start with, and its word count.
     pub fn find_longest_term(&self, words: &[Word]) -> Option<(&Term, usize)> {
+        if let Some(term) = self.find_abbreviation(words) {
+            return Some((term, 2));
+        }
         let latin_words = words
             .iter()
             .take(MAX_TERM_WORD_COUNT)
@@ -85,6 +88,18 @@ impl EnglishIndex {
             let key = create_term_key(&words[..word_count].iter().map(|word| word.text).join(" "));
             Some((self.find_inflected_term(&key)?, word_count))
         })
+    }
+
+    /// Finds a word and its full stop before a number: the "No." of "No. 5" is not a prohibition.
+    fn find_abbreviation(&self, words: &[Word]) -> Option<&Term> {
+        match words {
+            [word, stop, number, ..]
+                if stop.text == "." && matches!(number.kind, WordKind::Number(_)) =>
+            {
+                self.terms.get(&(create_term_key(word.text) + stop.text))
+            }
+            _ => None,
+        }
     }
 
     fn find_inflected_term(&self, key: &str) -> Option<&Term> {

@@ -31,12 +31,14 @@ impl Translator {
         let mut items = Vec::new();
         let mut rest = words.as_slice();
         while let Some(word) = rest.first() {
-            let (item, word_count) = match self.english.find_longest_term(rest) {
-                Some((term, count)) => {
-                    (Item::from_term(term, &rest[..count], &text, target), count)
-                }
-                None => (Item::from_word(word), 1),
-            };
+            let term = self.english.find_longest_term(rest);
+            let (item, word_count) =
+                match term.filter(|_| !starts_with_label(rest, items.is_empty())) {
+                    Some((term, count)) => {
+                        (Item::from_term(term, &rest[..count], &text, target), count)
+                    }
+                    None => (Item::from_word(word), 1),
+                };
             items.push(item);
             rest = &rest[word_count..];
         }
@@ -97,6 +99,14 @@ impl<'a> Item<'a> {
             part_of_speech: None,
         }
     }
+}
+
+/// Whether `words` start with the A of "Gate A" or "Vitamin A tablets", which is not an article.
+fn starts_with_label(words: &[Word], starts_text: bool) -> bool {
+    let next_initial = words.get(1).and_then(|word| word.text.chars().next());
+    let is_article = next_initial
+        .is_some_and(|initial| is_latin(initial) && (starts_text || initial.is_uppercase()));
+    words[0].text == "A" && !is_article
 }
 
 fn move_day_parts_before_hours(items: &mut [Item]) {

@@ -54,3 +54,18 @@ fn marks_an_unknown_word() {
 fn returns_no_text_when_no_word_is_known() {
     assert_eq!(translate("The Zorblax", Zh).target, "");
 }
+
+#[test]
+fn keeps_the_letter_a_as_a_label() {
+    assert_eq!(translate("Gate A", Zh).target, "登机口A");
+}
+
+#[test]
+fn omits_the_article_a_in_capitals() {
+    assert_eq!(translate("BUY A TICKET", Zh).target, "买票");
+}
+
+#[test]
+fn reads_no_before_a_number_as_an_abbreviation() {
+    assert_eq!(translate("Room No. 5", Zh).target, "房间编号5");
+}
