@@ -5,8 +5,8 @@ use std::sync::Arc;
 use super::phrase_index::PhraseIndex;
 use super::related::RelatedPhraseIndex;
 use super::segmentation::{
-    Word, convert_chinese_measures, merge_name_syllables, merge_unknown_chinese_words,
-    regroup_verb_objects, segment_text,
+    Word, complete_ranges, convert_chinese_measures, merge_name_syllables,
+    merge_unknown_chinese_words, regroup_verb_objects, segment_text,
 };
 use super::templates::TemplateIndex;
 use super::vocabulary::Vocabulary;
@@ -56,9 +56,8 @@ impl SourceModel {
 
     /// Like `split_words`, but regroups the words that are translated together or apart.
     pub fn split_translation_units<'a>(&'a self, text: &'a str) -> Vec<Word<'a>> {
-        regroup_verb_objects(
-            &self.vocabulary,
-            &convert_chinese_measures(self.split_words(text), text),
-        )
+        let mut words = convert_chinese_measures(self.split_words(text), text);
+        complete_ranges(&mut words, self.vocabulary.language);
+        regroup_verb_objects(&self.vocabulary, &words)
     }
 }

@@ -31,22 +31,37 @@ pub fn parse_clock_time(text: &str) -> Option<ClockTime> {
 }
 
 /// Normalisation turns the Chinese comma into a thousands separator, which would join the two
-/// numbers of 房号101，200元. Before 000 it is one.
+/// numbers of 房号101，200元. In an amount that ends with 000 it is one.
 pub fn separate_listed_numbers(text: &str) -> String {
-    let mut sections = text.split('，');
-    let mut separated = sections.next().unwrap_or_default().to_owned();
-    for section in sections {
-        let starts_new_number = section.starts_with(|character: char| character.is_ascii_digit())
-            && !section.starts_with("000");
-        separated += if starts_new_number { ", " } else { "," };
+    let mut separated = String::new();
+    let mut rest = text;
+    while let Some((section, remainder)) = rest.split_once('，') {
+        let starts_new_number =
+            remainder.starts_with(is_digit) && !continues_round_amount(remainder);
         separated += section;
+        separated += if starts_new_number { ", " } else { "," };
+        rest = remainder;
     }
-    separated
+    separated + rest
+}
+
+/// Whether groups of three digits, separated by Chinese commas, lead to 000.
+fn continues_round_amount(text: &str) -> bool {
+    let is_group =
+        |section: &&str| section.chars().count() == GROUP_SIZE && section.chars().all(is_digit);
+    let is_zero_group = |section: &str| section.starts_with("000") || section.starts_with("０００");
+    text.split('，')
+        .take_while_inclusive(is_group)
+        .any(is_zero_group)
+}
+
+fn is_digit(character: char) -> bool {
+    matches!(character, '0'..='9' | '０'..='９')
 }
 
 /// Reads the digits and separators at the start of `text`.
 pub(super) fn parse_digits(text: &str, language: Language) -> Option<Numeral> {
-    let run = take_separated_digits(text);
+    let run = take_digit_groups(text, &SEPARATORS);
     if run.is_empty() {
         return None;
     }
@@ -75,10 +90,11 @@ pub(super) fn take_digits(text: &str) -> &str {
     &text[..text.bytes().take_while(u8::is_ascii_digit).count()]
 }
 
-fn take_separated_digits(text: &str) -> &str {
+/// Returns the digits that start `text`, with the single ASCII `separators` between them.
+pub(super) fn take_digit_groups<'a>(text: &'a str, separators: &[char]) -> &'a str {
     let mut end = take_digits(text).len();
     while end > 0
-        && let Some(group) = text[end..].strip_prefix(SEPARATORS).map(take_digits)
+        && let Some(group) = text[end..].strip_prefix(separators).map(take_digits)
         && !group.is_empty()
     {
         end += 1 + group.len();

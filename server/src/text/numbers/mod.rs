@@ -28,6 +28,21 @@ impl Number {
         Self { mantissa, scale: 0 }
     }
 
+    /// Returns the product without trailing decimal zeros, or `None` on overflow.
+    pub fn checked_mul(self, factor: Self) -> Option<Self> {
+        let mut mantissa = self.mantissa.checked_mul(factor.mantissa)?;
+        let mut scale = self.scale + factor.scale;
+        while scale > 0 && mantissa.is_multiple_of(10) {
+            mantissa /= 10;
+            scale -= 1;
+        }
+        10_u64.checked_pow(scale).map(|_| Self { mantissa, scale })
+    }
+
+    pub fn to_f64(self) -> f64 {
+        self.mantissa as f64 / 10_u64.pow(self.scale) as f64
+    }
+
     fn get_integer_part(self) -> u64 {
         self.mantissa / 10_u64.pow(self.scale)
     }
@@ -69,8 +84,12 @@ pub fn parse_numerals(text: &str, language: Language) -> Vec<Numeral> {
 
 /// Writes `numeral` so that a reader of `target` gets the same value.
 pub fn format_numeral(numeral: Numeral, target: Language) -> String {
-    let value = numeral.value;
-    match numeral.notation {
+    format_number(numeral.value, numeral.notation, target)
+}
+
+/// `notation` is that of the source text.
+pub fn format_number(value: Number, notation: Notation, target: Language) -> String {
+    match notation {
         Notation::Sequence { digit_count } => format!("{:0digit_count$}", value.mantissa),
         // A Lao reader takes three digits after a comma for thousands.
         _ if target == Language::Lo && value.scale as usize == digits::GROUP_SIZE => {

@@ -1,7 +1,7 @@
 //! Replaces digits with the words that a speaker says.
 
 use super::Number;
-use super::digits::{ClockTime, parse_clock_time, parse_digits, take_digits};
+use super::digits::{ClockTime, parse_clock_time, parse_digits, take_digit_groups, take_digits};
 use super::spelling::{spell_digits, spell_integer, spell_number};
 use crate::language::Language;
 use crate::text::script::is_han;
@@ -52,21 +52,23 @@ fn spell_first_number<'a>(preceding: &str, text: &'a str, language: Language) ->
     }
 }
 
-/// Returns the telephone number or Chinese year that starts `text`; both are read digit by digit.
+/// Returns the telephone number, hyphenated date or Chinese year that starts `text`. Each is read
+/// digit by digit.
 fn find_code<'a>(preceding: &str, text: &'a str, language: Language) -> Option<&'a str> {
     let digits = take_digits(text);
-    let mut end = digits.len();
-    let has_dialing_prefix = preceding.ends_with('+') || (digits.starts_with('0') && end > 2);
-    while has_dialing_prefix
-        && let Some(group) = text[end..].strip_prefix([' ', '-']).map(take_digits)
-        && !group.is_empty()
-    {
-        end += 1 + group.len();
+    if preceding.ends_with('+') || (digits.starts_with('0') && digits.len() > 2) {
+        return Some(take_digit_groups(text, &[' ', '-']));
     }
+    // One hyphen makes a range.
+    let hyphenated = take_digit_groups(text, &['-']);
+    if hyphenated.matches('-').count() > 1 {
+        return Some(hyphenated);
+    }
+    let end = digits.len();
     let is_long = end >= MIN_TELEPHONE_DIGIT_COUNT && !digits.ends_with("000");
     let is_year =
         language == Language::Zh && end == YEAR_DIGIT_COUNT && text[end..].starts_with('年');
-    (has_dialing_prefix || is_long || is_year).then_some(&text[..end])
+    (is_long || is_year).then_some(digits)
 }
 
 fn spell_amount<'a>(
@@ -127,6 +129,11 @@ mod tests {
     fn spells_a_telephone_number_digit_by_digit() {
         assert_eq!(spell_out_numbers("020 55 12", Lo), "ສູນສອງສູນຫ້າຫ້າໜຶ່ງສອງ");
         assert_eq!(spell_out_numbers("13812345", Zh), "一三八一二三四五");
+    }
+
+    #[test]
+    fn reads_no_range_in_a_hyphenated_telephone_number() {
+        assert_eq!(spell_out_numbers("138-12-34", Zh), "一三八一二三四");
     }
 
     #[test]

@@ -45,6 +45,32 @@ fn reads_digits_with_a_multiplier() {
 }
 
 #[test]
+fn reads_a_decimal_in_words_with_a_multiplier() {
+    assert_values(Zh, &[("三点五万", 35_000), ("一点五亿", 150_000_000)]);
+    assert_values(Lo, &[("ໜຶ່ງຈຸດຫ້າລ້ານ", 1_500_000)]);
+}
+
+#[test]
+fn reads_half_of_a_lao_million() {
+    assert_values(Lo, &[("ລ້ານເຄິ່ງ", 1_500_000), ("2 ລ້ານເຄິ່ງ", 2_500_000)]);
+}
+
+#[test]
+fn excludes_the_half_kilogram_that_follows_a_price() {
+    assert_values(Lo, &[("ຫ້າສິບພັນເຄິ່ງກິໂລ", 50_000)]);
+}
+
+#[test]
+fn separates_listed_numbers_in_full_width_digits() {
+    assert_eq!(separate_listed_numbers("１０１，２００"), "１０１, ２００");
+}
+
+#[test]
+fn keeps_every_chinese_comma_of_a_round_amount() {
+    assert_eq!(separate_listed_numbers("12，500，000元"), "12,500,000元");
+}
+
+#[test]
 fn reads_a_lao_one_after_its_multiplier() {
     assert_values(Lo, &[("ແສນໜຶ່ງ", 100_000)]);
 }
@@ -120,9 +146,8 @@ proptest! {
     #[test]
     fn reads_back_every_formatted_decimal(mantissa in 0..10_000_000_000_u64, scale in 0..5_u32) {
         let value = Number { mantissa, scale };
-        let numeral = Numeral { value, notation: Notation::Separated, byte_count: 0 };
         for language in [Zh, Lo] {
-            prop_assert_eq!(parse_longest(&format_numeral(numeral, language), language).value, value);
+            prop_assert_eq!(parse_longest(&format_number(value, Notation::Separated, language), language).value, value);
         }
     }
 

@@ -8,6 +8,11 @@ use crate::text::script::{is_han, is_lao};
 
 /// Two digit words in a row are an estimate (两三天); more are a year or a telephone number.
 const MIN_SEQUENCE_LENGTH: usize = 3;
+const LAO_HALF: &str = "ເຄິ່ງ";
+/// After a smaller multiplier, ເຄິ່ງ starts the quantity that the price is for.
+const MIN_HALVED_MULTIPLIER: u64 = 1_000_000;
+/// A smaller multiplier is part of the decimals: ສາມຈຸດຫ້າສິບ is 3.50.
+const MIN_DECIMAL_MULTIPLIER: u64 = 1_000;
 const DIGIT_VARIANTS: [(&str, u64); 4] = [("两", 2), ("〇", 0), ("幺", 1), ("ນຶ່ງ", 1)];
 /// The characters that show 点 to be a decimal point, not an hour, when they follow the number.
 const UNIT_INITIALS: &str = "万亿公毫厘克米升吨度倍元美片粒小";
@@ -21,6 +26,7 @@ enum Lexeme {
     Multiplier(u64),
     Twenty,
     FinalOne,
+    Half,
 }
 
 /// A part of a number, such as 五百 in 三千五百.
@@ -93,6 +99,7 @@ impl Accumulator {
                 self.coefficient = Some(Number::from_integer(2));
                 return self.multiply(10, language);
             }
+            Lexeme::Half => return self.add_half(),
             Lexeme::FinalOne if self.terms.is_empty() => return None,
             Lexeme::FinalOne => {
                 self.has_units_marker = true;
@@ -104,6 +111,17 @@ impl Accumulator {
             Lexeme::Digits(number) => self.coefficient = Some(number),
         }
         Some(())
+    }
+
+    /// Adds half of the last multiplier, which ends the number: ສອງລ້ານເຄິ່ງ is 2,500,000.
+    fn add_half(&mut self) -> Option<()> {
+        let multiplier = self.terms.last()?.multiplier;
+        (multiplier >= MIN_HALVED_MULTIPLIER).then(|| {
+            self.terms.push(Term {
+                value: multiplier / 2,
+                multiplier: 1,
+            });
+        })
     }
 
     /// Multiplies the coefficient and all smaller terms: the 万 of 三千五百万 applies to 3,500.
@@ -171,18 +189,25 @@ fn sum_terms(terms: &[Term]) -> Option<u64> {
         .try_fold(0_u64, |sum, term| sum.checked_add(term.value))
 }
 
-/// Extends `integer`, which starts `text`, with a decimal point and digits in words.
+/// Extends `integer`, which starts `text`, with a decimal point, digit words and a multiplier.
 fn parse_decimal(text: &str, integer: Numeral, language: Language) -> Option<Numeral> {
     let fraction = text[integer.byte_count..].strip_prefix(get_number_words(language).point)?;
     let (digits, rest) = read_digit_words(fraction, language);
     if digits.is_empty() || starts_with_han_except(rest, UNIT_INITIALS) {
         return None;
     }
+    let decimal = Number {
+        mantissa: format!("{}{digits}", integer.value.mantissa).parse().ok()?,
+        scale: digits.len() as u32,
+    };
+    let (value, rest) = match read_multiplier(rest, language) {
+        Some((multiplier, rest)) if multiplier >= MIN_DECIMAL_MULTIPLIER => {
+            (decimal.checked_mul(Number::from_integer(multiplier))?, rest)
+        }
+        _ => (decimal, rest),
+    };
     Some(Numeral {
-        value: Number {
-            mantissa: format!("{}{digits}", integer.value.mantissa).parse().ok()?,
-            scale: digits.len() as u32,
-        },
+        value,
         notation: Notation::Words,
         byte_count: text.len() - rest.len(),
     })
@@ -222,6 +247,7 @@ fn read_lexeme(text: &str, language: Language) -> Option<(Lexeme, &str)> {
         let irregular_words = [
             (LAO_TWENTY, Lexeme::Twenty),
             (LAO_FINAL_ONE, Lexeme::FinalOne),
+            (LAO_HALF, Lexeme::Half),
         ];
         read_word(text, irregular_words).filter(|_| language == Language::Lo)
     }

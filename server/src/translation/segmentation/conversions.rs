@@ -1,18 +1,26 @@
 //! Converts the Chinese measures that a literal translation would falsify.
 
+use itertools::Itertools;
+
+use super::ranges::find_range;
 use super::{Word, WordKind};
 use crate::language::Language;
-use crate::text::numbers::{Notation, Number, Numeral, format_numeral, parse_numerals};
+use crate::text::numbers::{Notation, Number, format_number, parse_numerals};
 
-/// Replaces each number and the 斤 or 折 after it with one word that has the Lao amount.
+const KILOGRAMS_PER_JIN: Number = Number {
+    mantissa: 5,
+    scale: 1,
+};
+
+/// Replaces each amount and the 斤 or 折 after it with one word that has the Lao amount.
 pub fn convert_chinese_measures<'a>(words: Vec<Word<'a>>, text: &'a str) -> Vec<Word<'a>> {
     let mut converted: Vec<Word> = Vec::with_capacity(words.len());
     for word in words {
-        if let Some(number) = converted.last_mut()
-            && let Some(amount) = convert_measure(number, word.text, text)
-        {
-            number.text = &text[number.offset..word.end_offset()];
-            number.kind = WordKind::Measure(amount);
+        if let Some((start_index, measure)) = convert_measure(&converted, word.text, text) {
+            converted.truncate(start_index + 1);
+            let first = &mut converted[start_index];
+            first.text = &text[first.offset..word.end_offset()];
+            first.kind = WordKind::Measure(measure);
         } else {
             converted.push(word);
         }
@@ -20,46 +28,86 @@ pub fn convert_chinese_measures<'a>(words: Vec<Word<'a>>, text: &'a str) -> Vec<
     converted
 }
 
-fn convert_measure(number: &Word, unit: &str, text: &str) -> Option<String> {
-    let parse_number = || {
-        let mut numerals = parse_numerals(&text[number.offset..], Language::Zh).into_iter();
-        numerals.find(|numeral| numeral.byte_count == number.text.trim_end_matches('斤').len())
-    };
+/// Returns the index at which the amount before `unit` starts, and the Lao measure.
+fn convert_measure(preceding: &[Word], unit: &str, text: &str) -> Option<(usize, String)> {
+    let last = preceding.last()?;
     match unit {
-        // One 斤 stays a word of its own, because it is also a rate: 多少钱一斤.
-        "斤" if !matches!(number.text, "一" | "1") => {
-            let Number { mantissa, scale } = parse_number()?.value;
-            Some(format!(
-                "{} ກິໂລ",
-                format_decimal(mantissa.checked_mul(5)?, scale + 1)
-            ))
+        "斤" => {
+            let (start_index, jin_counts) = read_amount(preceding, text)?;
+            // One 斤 stays a word of its own, because it is also a rate: 多少钱一斤.
+            if jin_counts == [Number::from_integer(1)] {
+                return None;
+            }
+            Some((start_index, format_weight(&jin_counts)?))
         }
         // The half of 两斤半 is half a 斤, not half a kilogram.
-        "半" if number.text.ends_with('斤') => {
-            let jin_count = parse_number()?.value.mantissa;
-            let grams = jin_count.checked_mul(500)?.checked_add(250)?;
-            Some(format!("{} ກິໂລ", format_decimal(grams, 3)))
+        "半" => {
+            let digits = last.text.strip_suffix('斤')?;
+            let whole =
+                parse_number(text, last.offset, digits.len()).filter(|whole| whole.scale == 0)?;
+            let mantissa = whole.mantissa.checked_mul(10)?.checked_add(5)?;
+            Some((
+                preceding.len() - 1,
+                format_weight(&[Number { mantissa, scale: 1 }])?,
+            ))
         }
-        // 八折 and 85折 name the tenths or hundredths that are paid; Lao names the discount.
         "折" => {
-            let digits = parse_number()?.value.mantissa;
-            let paid_percentage = if digits < 10 { digits * 10 } else { digits };
-            Some(format!("ຫຼຸດ {}%", 100_u64.checked_sub(paid_percentage)?))
+            let (start_index, paid_shares) = read_amount(preceding, text)?;
+            let discounts: Option<Vec<_>> = paid_shares
+                .into_iter()
+                .rev()
+                .map(calculate_discount)
+                .collect();
+            Some((start_index, format!("ຫຼຸດ {}%", format_amount(&discounts?))))
         }
         _ => None,
     }
 }
 
-fn format_decimal(mantissa: u64, scale: u32) -> String {
-    if scale > 0 && mantissa.is_multiple_of(10) {
-        return format_decimal(mantissa / 10, scale - 1);
+/// Returns the start index and the value, or both bounds, of the amount that `words` end with.
+fn read_amount(words: &[Word], text: &str) -> Option<(usize, Vec<Number>)> {
+    if let Some(range) = find_range(words, Language::Zh) {
+        return Some((range.start_index, vec![range.lower, range.upper]));
     }
-    let numeral = Numeral {
-        value: Number { mantissa, scale },
-        notation: Notation::Separated,
-        byte_count: 0,
-    };
-    format_numeral(numeral, Language::Lo)
+    let last = words.last()?;
+    Some((
+        words.len() - 1,
+        vec![parse_number(text, last.offset, last.text.len())?],
+    ))
+}
+
+/// Takes the whole `text`, because 八五 is a number only before 折.
+fn parse_number(text: &str, offset: usize, byte_count: usize) -> Option<Number> {
+    parse_numerals(&text[offset..], Language::Zh)
+        .into_iter()
+        .find(|numeral| numeral.byte_count == byte_count)
+        .map(|numeral| numeral.value)
+}
+
+/// 八折 and 85折 name the tenths or hundredths that are paid; Lao names the percentage taken off.
+fn calculate_discount(paid_share: Number) -> Option<Number> {
+    let factor = if paid_share.to_f64() <= 10.0 { 10 } else { 1 };
+    let Number { mantissa, scale } = paid_share.checked_mul(Number::from_integer(factor))?;
+    let full_price = 10_u64.checked_pow(scale + 2)?;
+    Some(Number {
+        mantissa: full_price.checked_sub(mantissa)?,
+        scale,
+    })
+}
+
+fn format_weight(jin_counts: &[Number]) -> Option<String> {
+    let kilograms: Option<Vec<_>> = jin_counts
+        .iter()
+        .map(|count| count.checked_mul(KILOGRAMS_PER_JIN))
+        .collect();
+    Some(format!("{} ກິໂລ", format_amount(&kilograms?)))
+}
+
+fn format_amount(values: &[Number]) -> String {
+    values
+        .iter()
+        .map(|&value| format_number(value, Notation::Separated, Language::Lo))
+        .join("-")
 }
 
 #[cfg(test)]
@@ -82,5 +130,24 @@ mod tests {
         assert_lao("鱼打八折", "ປາຫຼຸດ 20%");
         assert_lao("鱼打八五折", "ປາຫຼຸດ 15%");
         assert_lao("鱼8.5折", "ປາຫຼຸດ 15%");
+    }
+
+    #[test]
+    fn reads_ten_or_less_as_tenths_of_the_price() {
+        assert_lao("鱼10折", "ປາຫຼຸດ 0%");
+        assert_lao("鱼0.5折", "ປາຫຼຸດ 95%");
+    }
+
+    #[test]
+    fn converts_both_bounds_of_a_range() {
+        assert_lao("他买3-5斤鱼", "ລາວຊື້ປາ 1,5-2,5 ກິໂລ");
+        assert_lao("鱼打五到七折", "ປາຫຼຸດ 30-50%");
+    }
+
+    #[test]
+    fn converts_both_bounds_of_an_estimate() {
+        assert_lao("他买两三斤鱼", "ລາວຊື້ປາ 1-1,5 ກິໂລ");
+        assert_lao("他买三四百斤鱼", "ລາວຊື້ປາ 150-200 ກິໂລ");
+        assert_lao("他买十五六斤鱼", "ລາວຊື້ປາ 7,5-8 ກິໂລ");
     }
 }
