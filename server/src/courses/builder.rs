@@ -99,14 +99,17 @@ async fn build_courses(
     let artwork = load_prerequisites(state).await?;
     let mut failures = Vec::new();
     for source in &content.courses {
-        let builder = ReleaseBuilder {
-            source,
-            narrator: Narrator::load(state, &content.translator, source).await?,
-            artwork: &artwork,
-            teacher_videos,
-            media: MediaStore::new(&state.config.media_directory),
+        let build = async {
+            let builder = ReleaseBuilder {
+                source,
+                narrator: Narrator::load(state, &content.translator, source).await?,
+                artwork: &artwork,
+                teacher_videos,
+                media: MediaStore::new(&state.config.media_directory),
+            };
+            builder.publish_if_changed(lock).await
         };
-        if let Err(error) = builder.publish_if_changed(lock).await {
+        if let Err(error) = build.await {
             failures.push(format!("{}: {error:#}", source.course.id));
         }
     }

@@ -1,9 +1,11 @@
 use std::fs;
 use std::time::{Duration, SystemTime};
 
+use champa_server::audio::recordings::RecordingId;
 use champa_server::courses::cleanup::delete_superseded_media;
 use champa_server::db::releases::MediaLock;
 use champa_server::engine_health::EngineStatus;
+use champa_server::language::Language;
 use champa_server::server::Server;
 use serde_json::{Value, json};
 
@@ -147,6 +149,29 @@ async fn a_failed_build_keeps_the_published_version() {
     .await;
 
     assert_eq!(app.get_manifest().await, expected);
+}
+
+#[tokio::test]
+async fn an_unreadable_recording_does_not_stop_a_later_course() {
+    let unshared_example = "ຂ້ອຍ ຊື້ ໄກ່";
+    let environment = TestApp::builder()
+        .with_course()
+        .with_content_file("courses/first/course.toml", COURSE_TEXT)
+        .with_content_file(
+            "courses/first/1-market.toml",
+            &UNIT_TEXT.replace("ຊື້ ໄກ່", unshared_example),
+        );
+    // The file with the recording's credit is absent.
+    let directory = environment.config.media_directory.join("recordings");
+    let id = RecordingId::new(Language::Lo, unshared_example);
+    fs::create_dir_all(&directory).unwrap();
+    fs::write(directory.join(format!("{id}.m4a")), "audio").unwrap();
+
+    let app = environment.start().await;
+
+    let status = wait_for_course_builder(&app.state).await;
+    assert_eq!(status, EngineStatus::Unavailable);
+    assert_eq!(app.get_manifest().await["version"], 1);
 }
 
 #[tokio::test]
