@@ -8,7 +8,7 @@ use itertools::Itertools;
 
 #[derive(Debug, Default, Clone, Copy)]
 pub struct ErrorCount {
-    pub error_count: usize,
+    error_count: usize,
     pub character_count: usize,
 }
 
@@ -34,7 +34,8 @@ impl ErrorCount {
     }
 }
 
-fn list_characters(text: &str) -> Vec<char> {
+/// Returns the normalised characters of `text`, without whitespace.
+pub fn list_characters(text: &str) -> Vec<char> {
     normalize_text(text)
         .chars()
         .filter(|character| !character.is_whitespace())

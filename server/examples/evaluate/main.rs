@@ -55,7 +55,7 @@ async fn main() -> Result<()> {
         match subject {
             Subject::Photo => photo::run_evaluation(&dataset, &config).await?,
             Subject::Pronunciation => pronunciation::run_evaluation(&dataset)?,
-            Subject::Translation => translation::evaluate_translation(&dataset, &config)?,
+            Subject::Translation => translation::run_evaluation(&dataset, &config)?,
             Subject::Speech => speech::evaluate_speech(&dataset, &config).await?,
         }
     }

@@ -4,11 +4,12 @@ use anyhow::Result;
 use champa_server::config::Config;
 use champa_server::content::read_language_content;
 use champa_server::language::{Direction, Language};
-use champa_server::text::{create_match_key, normalize_text};
+use champa_server::text::create_match_key;
 use champa_server::translation::Translator;
 use itertools::Itertools;
 use serde::Deserialize;
 
+use crate::character_errors::list_characters;
 use crate::dataset::Dataset;
 
 const MAXIMUM_NGRAM_ORDER: usize = 6;
@@ -31,7 +32,7 @@ impl Pair {
     }
 }
 
-pub fn evaluate_translation(dataset: &Dataset, config: &Config) -> Result<()> {
+pub fn run_evaluation(dataset: &Dataset, config: &Config) -> Result<()> {
     let translator = Translator::new(&read_language_content(&config.content_directory)?);
     for file_name in ["everyday.tsv", "news.tsv"] {
         let pairs = dataset.read_rows(file_name)?;
@@ -55,7 +56,7 @@ fn score_sentences(translator: &Translator, direction: Direction, pairs: &[Pair]
     for pair in pairs {
         let translation = translator.translate(direction, pair.text(direction.source()));
         covered_count += usize::from(translation.unknown_words.is_empty());
-        outputs.push([&translation.target, pair.text(direction.target())].map(extract_characters));
+        outputs.push([&translation.target, pair.text(direction.target())].map(list_characters));
     }
     format!(
         "chrF {:.1}, no unknown word in {covered_count} of {} sentences",
@@ -74,13 +75,6 @@ fn score_words(translator: &Translator, pairs: &[Pair]) -> String {
         correct_pairs.count(),
         pairs.len()
     )
-}
-
-fn extract_characters(text: &str) -> Vec<char> {
-    normalize_text(text)
-        .chars()
-        .filter(|character| !character.is_whitespace())
-        .collect()
 }
 
 /// Returns the corpus-level chrF, from 0 to 100, of `[hypothesis, reference]` pairs.
