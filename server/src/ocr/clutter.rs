@@ -10,7 +10,7 @@ use itertools::Itertools;
 use super::ink::is_ink;
 use super::ranges::find_runs;
 use super::rectification::{HORIZONTAL_MARGIN, LINE_HEIGHT, LINE_ROWS, STRIP_HEIGHT};
-use super::statistics::calculate_mean;
+use crate::statistics::calculate_mean;
 
 /// Includes the blurred edge of a glyph in its connected component.
 const COMPONENT_THRESHOLD: u8 = 80;

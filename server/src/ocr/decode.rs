@@ -4,7 +4,7 @@ use std::io::Cursor;
 
 use image::{DynamicImage, ImageDecoder, ImageError, ImageReader, RgbImage, Rgba, RgbaImage};
 
-pub const MAX_PIXEL_COUNT: u64 = 25_000_000;
+const MAX_PIXEL_COUNT: u64 = 25_000_000;
 /// Larger photos are reduced to this long side, which still resolves the text of a dense page.
 const MAX_WORKING_SIDE: u32 = 2400;
 

@@ -14,7 +14,7 @@ use super::geometry::{TextBox, Vec2, rotate_vector};
 use super::model::{ImageModel, Normalization};
 use super::noise::remove_fragments;
 use super::rectification::resize_image;
-use super::statistics::{calculate_mean, calculate_median};
+use crate::statistics::{calculate_mean, calculate_median};
 
 pub const MODEL_FILE: &str = "ch_PP-OCRv4_det_infer.onnx";
 const NORMALIZATION: Normalization = Normalization {

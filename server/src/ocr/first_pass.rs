@@ -59,7 +59,7 @@ impl SplitLine {
 }
 
 /// Reads `segment` without the rest of its line, whose Lao makes PP-OCR skip characters.
-pub fn read_alone(
+pub fn read_isolated_segment(
     image: &LineImage,
     segment: &Segment,
     recognizer: &Recognizer,
@@ -88,7 +88,7 @@ pub fn verify_numbers(
     let mut numbers_by_word = vec![Vec::new(); words.len()];
     // Numbers are usually the narrowest words, so the wide Lao phrases seldom need to be read.
     for index in (0..words.len()).sorted_by_key(|&index| words[index].columns().len()) {
-        let word = read_alone(&line.image, &words[index], recognizer)?;
+        let word = read_isolated_segment(&line.image, &words[index], recognizer)?;
         numbers_by_word[index] = find_confident_numbers(&word.symbols);
         if numbers_by_word.concat() == find_numbers(text) {
             break;
@@ -110,7 +110,7 @@ fn read_words(image: &LineImage, recognizer: &Recognizer) -> Result<Vec<Segment>
         has_doubtful_number(&word.symbols) || has_several_words && has_doubtful_han(word)
     };
     for word in words.iter_mut().filter(|word| needs_rereading(word)) {
-        let reread = read_alone(image, word, recognizer)?;
+        let reread = read_isolated_segment(image, word, recognizer)?;
         let count_letters = |word: &Segment| count_symbols(&word.symbols, char::is_alphanumeric);
         if reread.is_plausible() && count_letters(&reread) >= count_letters(word) {
             *word = reread;

@@ -6,7 +6,7 @@ use image::{GrayImage, RgbImage};
 use itertools::Itertools;
 
 use super::rectification::{LINE_HEIGHT, LINE_ROWS, STRIP_HEIGHT};
-use super::statistics::{calculate_mean, calculate_median, calculate_quantile, find_best};
+use crate::statistics::{calculate_mean, calculate_median, calculate_quantile, find_best};
 
 /// In an ink image, 0 is background and 255 is text. A pixel from this value on belongs to a glyph.
 pub const INK_THRESHOLD: u8 = 128;

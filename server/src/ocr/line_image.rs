@@ -13,7 +13,7 @@ use super::rectification::{
     HORIZONTAL_MARGIN, LINE_HEIGHT, LINE_ROWS, STRIP_HEIGHT, crop_strip, resize_image,
 };
 use super::skew::{estimate_skew, estimate_slant};
-use super::statistics::{calculate_correlation, calculate_median, calculate_quantile};
+use crate::statistics::{calculate_correlation, calculate_median, calculate_quantile};
 
 /// A line whose ends differ by more strip pixels than this is cut out again.
 const MAX_SKEW_OFFSET: f32 = 2.0;

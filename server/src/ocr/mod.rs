@@ -29,7 +29,6 @@ mod symbol;
 mod tesseract;
 mod translation;
 
-use crate::statistics;
 pub use decode::{DecodeError, validate_photo};
 pub use engine::OcrEngine;
 pub use geometry::TextBox;

@@ -6,7 +6,7 @@ use itertools::Itertools;
 
 use super::arbitration::ScoredText;
 use super::cleanup::clean_text;
-use super::first_pass::{SplitLine, read_alone, verify_numbers};
+use super::first_pass::{SplitLine, read_isolated_segment, verify_numbers};
 use super::geometry::TextBox;
 use super::lao::{LaoLanguageModel, correct_readings};
 use super::line_image::Rendering;
@@ -103,7 +103,7 @@ impl SegmentReading<'_> {
             && self.width() >= MIN_THAI_WIDTH * self.line.image.body_height()
     }
 
-    fn looks_like_text(&self) -> bool {
+    fn has_enough_strokes(&self) -> bool {
         self.line.image.count_strokes(self.segment.columns()) >= MIN_UNREADABLE_STROKE_COUNT
     }
 }
@@ -154,16 +154,16 @@ impl LineReader<'_> {
         let texts = map_in_parallel(&readings.chunks(rendering_count).collect_vec(), |group| {
             ScoredText::from_lao(correct_readings(group, self.language_model))
         });
-        offer_texts(segments, texts);
+        update_best_readings(segments, texts);
         Ok(())
     }
 
     fn read_with_pp_ocr(&self, segments: Vec<&mut SegmentReading>) -> Result<()> {
         let results = map_in_parallel(&segments, |SegmentReading { line, segment, .. }| {
-            read_alone(&line.image, segment, self.recognizer)
+            read_isolated_segment(&line.image, segment, self.recognizer)
                 .map(|word| ScoredText::from_pp_ocr(&word))
         });
-        offer_texts(segments, results.into_iter().try_collect()?);
+        update_best_readings(segments, results.into_iter().try_collect()?);
         Ok(())
     }
 
@@ -181,7 +181,7 @@ impl LineReader<'_> {
     fn read_as_thai(&self, segments: Vec<&mut SegmentReading>) -> Result<()> {
         let images = map_in_parallel(&segments, |segment| segment.render(THAI_RENDERING));
         let readings = self.tesseract.recognize_lines(THAI_MODEL_FILE, &images)?;
-        offer_texts(
+        update_best_readings(
             segments,
             readings
                 .iter()
@@ -212,7 +212,7 @@ fn select_segments<'a, 'line>(
         .collect()
 }
 
-fn offer_texts(segments: Vec<&mut SegmentReading>, texts: Vec<ScoredText>) {
+fn update_best_readings(segments: Vec<&mut SegmentReading>, texts: Vec<ScoredText>) {
     for (segment, text) in segments.into_iter().zip(texts) {
         segment.best.replace_if_better(text);
     }
@@ -229,7 +229,7 @@ fn assemble_line(line: &SplitLine, segments: &[SegmentReading]) -> LineReading {
         if reading.best.is_text() {
             text.push_str(&reading.best.text);
             score += reading.best.score * reading.width() / total_width;
-        } else if reading.looks_like_text() {
+        } else if reading.has_enough_strokes() {
             text.push(UNREADABLE_MARK);
         }
     }

@@ -3,8 +3,8 @@
 use std::ops::Range;
 
 use super::rectification::LINE_HEIGHT;
-use super::statistics::calculate_mean;
 use super::symbol::{Symbol, calculate_confidence};
+use crate::statistics::calculate_mean;
 use crate::text::script::is_han;
 
 /// How far from a symbol's position its glyph can extend, in strip pixels.

@@ -4,7 +4,7 @@ use image::GrayImage;
 use itertools::Itertools;
 
 use super::ink::{INK_THRESHOLD, MIDDLE_ROWS};
-use super::statistics::find_best;
+use crate::statistics::find_best;
 
 const MAX_SKEW: f32 = 0.2;
 /// The largest vertical offset between the two ends of a line, in strip pixels.

@@ -10,8 +10,8 @@ use super::cleanup::is_chinese_character;
 use super::numbers::is_number_character;
 use super::ranges::find_runs;
 use super::segment::{Segment, get_radius};
-use super::statistics::{calculate_median, find_best};
 use super::symbol::{Symbol, calculate_confidence, count_symbols};
+use crate::statistics::{calculate_median, find_best};
 use crate::text::script::is_han;
 
 /// In body heights. Within this range, the line's letter spacing decides what is a space.

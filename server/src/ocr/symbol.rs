@@ -1,6 +1,6 @@
 //! The output unit of both recognisers.
 
-use super::statistics::calculate_mean;
+use crate::statistics::calculate_mean;
 
 #[derive(Debug, Clone, Copy, PartialEq)]
 pub struct Symbol {

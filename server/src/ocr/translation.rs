@@ -87,7 +87,8 @@ fn split_translation_units(text: &str) -> Vec<ScriptRun> {
 fn choose_languages(text: &str, reader_language: Language) -> (SourceLanguage, Language) {
     // The currency of a price says nothing about the language of its dish.
     let (dish, price) = split_price(text);
-    let runs = split_script_runs(if dish.is_empty() { price } else { dish });
+    let has_dish = find_main_script(dish).is_some() || dish.contains(UNREADABLE_MARK);
+    let runs = split_script_runs(if has_dish { dish } else { price });
     let has_script = |script| runs.iter().any(|run| run.script == script);
     let is_unreadable = runs.is_empty() && text.contains(UNREADABLE_MARK);
     let is_only_thai = has_script(Script::Thai) && !has_script(Script::Latin);
@@ -136,7 +137,7 @@ mod tests {
     use super::*;
     use crate::translation::test_support::get_translator;
 
-    fn translate(text: &str, reader_language: Language) -> (SourceLanguage, String) {
+    fn translate_text(text: &str, reader_language: Language) -> (SourceLanguage, String) {
         let block = translate_block(get_translator(), text, reader_language);
         (block.source_language, block.target_text)
     }
@@ -144,7 +145,7 @@ mod tests {
     #[test]
     fn translates_lao_into_chinese_for_any_reader() {
         assert_eq!(
-            translate("ກາເຟ", Language::Lo),
+            translate_text("ກາເຟ", Language::Lo),
             (SourceLanguage::Lo, "咖啡".into())
         );
     }
@@ -152,7 +153,7 @@ mod tests {
     #[test]
     fn translates_chinese_into_lao_for_any_reader() {
         assert_eq!(
-            translate("咖啡", Language::Zh),
+            translate_text("咖啡", Language::Zh),
             (SourceLanguage::Zh, "ກາເຟ".into())
         );
     }
@@ -160,11 +161,11 @@ mod tests {
     #[test]
     fn translates_english_into_the_reader_language() {
         assert_eq!(
-            translate("Coffee", Language::Zh),
+            translate_text("Coffee", Language::Zh),
             (SourceLanguage::En, "咖啡".into())
         );
         assert_eq!(
-            translate("Coffee", Language::Lo),
+            translate_text("Coffee", Language::Lo),
             (SourceLanguage::En, "ກາເຟ".into())
         );
     }
@@ -172,7 +173,7 @@ mod tests {
     #[test]
     fn names_the_item_of_a_trilingual_line_once() {
         assert_eq!(
-            translate("ກາເຟ 咖啡 Coffee", Language::Lo),
+            translate_text("ກາເຟ 咖啡 Coffee", Language::Lo),
             (SourceLanguage::Zh, "ກາເຟ".into())
         );
     }
@@ -180,15 +181,29 @@ mod tests {
     #[test]
     fn keeps_a_space_between_a_dish_and_its_price() {
         assert_eq!(
-            translate("ກາເຟ 15.000 ກີບ", Language::Zh).1,
+            translate_text("ກາເຟ 15.000 ກີບ", Language::Zh).1,
             "咖啡 15,000基普"
         );
-        assert_eq!(translate("ກາເຟ 15.000", Language::Zh).1, "咖啡 15,000");
+        assert_eq!(translate_text("ກາເຟ 15.000", Language::Zh).1, "咖啡 15,000");
+    }
+
+    #[test]
+    fn gives_a_price_without_a_dish_the_language_of_its_currency() {
+        for text in ["18元", "¥18元", "0.5元"] {
+            assert_eq!(
+                translate_text(text, Language::Zh).0,
+                SourceLanguage::Zh,
+                "{text}"
+            );
+        }
     }
 
     #[test]
     fn keeps_a_number_as_it_is() {
-        assert_eq!(translate("020 5555 1234", Language::Zh).1, "020 5555 1234");
+        assert_eq!(
+            translate_text("020 5555 1234", Language::Zh).1,
+            "020 5555 1234"
+        );
     }
 
     #[test]
@@ -196,7 +211,7 @@ mod tests {
         for text in ["ยินดีต้อนรับ", "ข้าวผัด 25.000 ກີບ", "Ausgang", "…", "… 25.000 ກີບ"]
         {
             assert_eq!(
-                translate(text, Language::Zh),
+                translate_text(text, Language::Zh),
                 (SourceLanguage::Unsupported, String::new()),
                 "{text}"
             );

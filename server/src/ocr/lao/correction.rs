@@ -5,8 +5,8 @@ use itertools::Itertools;
 use super::confusions::{Candidate, list_candidates};
 use super::language_model::{Context, LaoLanguageModel, WORD_BOUNDARY};
 use super::voting::align_readings;
-use crate::ocr::statistics::calculate_mean;
 use crate::ocr::symbol::Symbol;
+use crate::statistics::calculate_mean;
 use crate::text::normalize_text;
 use crate::text::script::{is_lao, is_lao_tone_mark};
 

@@ -3,7 +3,7 @@
 use super::region::Region;
 use crate::ocr::TextBlock;
 use crate::ocr::geometry::{TextBox, Vec2, rotate_vector};
-use crate::ocr::statistics::calculate_median;
+use crate::statistics::calculate_median;
 
 /// A line whose angle differs by this much from the fit, in radians, has half the weight.
 const OUTLIER_ANGLE: f32 = 0.02;

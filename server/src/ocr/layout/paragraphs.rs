@@ -7,7 +7,7 @@ use super::region::{Region, measure_overlap};
 use crate::ocr::cleanup::is_chinese_character;
 use crate::ocr::geometry::find_extent;
 use crate::ocr::script_runs::find_main_script;
-use crate::ocr::statistics::{calculate_mean, calculate_median};
+use crate::statistics::{calculate_mean, calculate_median};
 use crate::text::script::{is_han, is_lao};
 
 // Distances are in line heights.

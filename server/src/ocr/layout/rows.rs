@@ -2,7 +2,7 @@
 
 use super::price::{ends_with_price, is_price};
 use super::region::{Region, measure_overlap};
-use crate::ocr::statistics::find_best;
+use crate::statistics::find_best;
 use crate::text::script::is_han;
 
 // Distances are in line heights.
