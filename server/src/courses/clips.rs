@@ -8,6 +8,9 @@ use super::narrator::{Narrator, SpeechRequest};
 use super::word::Narration;
 use crate::audio::encode_m4a_batch;
 
+/// Bounds memory: a batch holds about 10 MB of samples.
+const BATCH_SIZE: usize = 48;
+
 /// Fills the audio fields of `manifest` and writes the clips that do not exist yet.
 pub async fn attach_clips(
     manifest: &mut CourseManifest,
@@ -27,10 +30,12 @@ pub async fn attach_clips(
             requests.push(request);
         }
     }
-    let speech = narrator.render_speech(&requests).await?;
-    let clips: Vec<_> = requests.iter().map(|request| &speech[request]).collect();
-    for (url, m4a) in urls.iter().zip(encode_m4a_batch(&clips).await?) {
-        media.write_file(url, m4a).await?;
+    for (urls, requests) in urls.chunks(BATCH_SIZE).zip(requests.chunks(BATCH_SIZE)) {
+        let speech = narrator.render_speech(requests).await?;
+        let clips: Vec<_> = requests.iter().map(|request| &speech[request]).collect();
+        for (url, m4a) in urls.iter().zip(encode_m4a_batch(&clips).await?) {
+            media.write_file(url, m4a).await?;
+        }
     }
     Ok(())
 }

@@ -136,7 +136,7 @@ async fn transcode_video(path: &Path, bit_rate: u32) -> Result<EncodedVideo> {
         ])
         .args(["-crf", "24", "-maxrate", &bit_rate.to_string()])
         .args(["-bufsize", &(2 * bit_rate).to_string()]);
-    EncodedVideo::encode(command, &[]).await
+    EncodedVideo::encode(command).await
 }
 
 fn read_captions(path: &Path, duration: Duration) -> Result<Vec<Caption>> {

@@ -36,14 +36,14 @@ pub struct EncodedVideo {
 
 impl EncodedVideo {
     /// Runs an ffmpeg `command` that already has its inputs, filters and rate control.
-    pub async fn encode(mut command: Command, standard_input: &[u8]) -> Result<Self> {
+    pub async fn encode(mut command: Command) -> Result<Self> {
         let directory = tempfile::tempdir()?;
         let path = directory.path().join("video.mp4");
         command
             .args(OUTPUT_OPTIONS.as_flattened())
             .args(["-b:a", &AUDIO_BITS_PER_SECOND.to_string()])
             .arg(&path);
-        run_process(&mut command, standard_input, ENCODE_TIMEOUT).await?;
+        run_process(&mut command, &[], ENCODE_TIMEOUT).await?;
         Ok(Self {
             poster_jpeg: extract_poster(&path).await?,
             mp4: tokio::fs::read(path).await?,

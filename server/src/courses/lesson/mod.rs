@@ -7,9 +7,10 @@ mod slides;
 mod timeline;
 mod word_slide;
 
+use std::collections::HashMap;
 use std::fmt::Write;
-use std::fs;
-use std::path::{Path, PathBuf};
+use std::fs::{self, File};
+use std::path::Path;
 
 use anyhow::Result;
 use itertools::Itertools;
@@ -20,7 +21,7 @@ use self::slides::render_slide;
 use self::timeline::{FRAMES_PER_SECOND, Timeline};
 use super::manifest::{CourseManifest, Unit, VideoFile};
 use super::media::{MediaKind, MediaStore};
-use super::narrator::Narrator;
+use super::narrator::{Narrator, SpeechRequest};
 use super::video::EncodedVideo;
 use super::word::VoiceKind;
 use crate::audio::{SAMPLE_RATE, create_ffmpeg_command};
@@ -33,6 +34,9 @@ const RENDER_VERSION: u32 = 1;
 const KEYFRAME_INTERVAL_SECONDS: u32 = 10;
 /// The matrix is named here and in the stream, because players guess differently without it.
 const COLOR_FILTER: &str = "scale=out_color_matrix=bt709,format=yuv420p";
+/// An ffconcat file that gives each slide's image and duration.
+const PLAYLIST_FILE_NAME: &str = "slides.ffconcat";
+const SOUNDTRACK_FILE_NAME: &str = "soundtrack.f32le";
 
 pub struct Lesson<'a> {
     unit_id: &'a str,
@@ -84,19 +88,18 @@ impl<'a> Lesson<'a> {
             self.artwork.clone(),
             directory.path().to_owned(),
         );
-        let (timeline, inputs) = run_at_low_priority(move || {
-            let timeline = Timeline::new(&script.scenes, &speech);
-            let inputs = EncoderInputs::write(&script, &timeline, &artwork, &directory_path);
-            (timeline, inputs)
+        let timeline = run_at_low_priority(move || {
+            write_encoder_inputs(&script, &speech, &artwork, &directory_path)
         })
-        .await;
+        .await?;
         let file = VideoFile::new(
             MediaKind::Lessons,
             &hash,
             timeline.duration(),
             timeline.captions,
         );
-        inputs?.encode().await?.save(media, &file).await?;
+        let video = encode_lesson(directory.path()).await?;
+        video.save(media, &file).await?;
         media
             .write_file(&metadata_url, serde_json::to_vec(&file)?)
             .await?;
@@ -127,62 +130,48 @@ async fn find_cached_lesson(media: &MediaStore, metadata_url: &str) -> Option<Vi
     (media.has_file(&file.url).await && media.has_file(&file.poster_url).await).then_some(file)
 }
 
-struct EncoderInputs {
-    /// An ffconcat file that gives each slide's image and duration.
-    playlist_path: PathBuf,
-    soundtrack_f32le: Vec<u8>,
+/// Writes the soundtrack, the slides and their playlist into `directory`.
+fn write_encoder_inputs(
+    script: &Script,
+    speech: &HashMap<SpeechRequest, Vec<f32>>,
+    artwork: &Artwork,
+    directory: &Path,
+) -> Result<Timeline> {
+    let timeline = Timeline::new(&script.scenes, speech);
+    let mut soundtrack = File::create(directory.join(SOUNDTRACK_FILE_NAME))?;
+    timeline.write_soundtrack(&script.scenes, speech, &mut soundtrack)?;
+
+    let mut playlist = String::new();
+    for (index, duration) in timeline.scene_durations.iter().enumerate() {
+        fs::write(
+            directory.join(format!("{index}.png")),
+            render_slide(script, index, artwork)?,
+        )?;
+        writeln!(
+            playlist,
+            "file {index}.png\nduration {}",
+            duration.as_secs_f64()
+        )?;
+    }
+    // ffmpeg ignores the duration of the last entry, so the last slide is listed again.
+    writeln!(playlist, "file {}.png", script.scenes.len() - 1)?;
+    fs::write(directory.join(PLAYLIST_FILE_NAME), playlist)?;
+    Ok(timeline)
 }
 
-impl EncoderInputs {
-    fn write(
-        script: &Script,
-        timeline: &Timeline,
-        artwork: &Artwork,
-        directory: &Path,
-    ) -> Result<Self> {
-        let mut playlist = String::new();
-        for (index, duration) in timeline.scene_durations.iter().enumerate() {
-            fs::write(
-                directory.join(format!("{index}.png")),
-                render_slide(script, index, artwork)?,
-            )?;
-            writeln!(
-                playlist,
-                "file {index}.png\nduration {}",
-                duration.as_secs_f64()
-            )?;
-        }
-        // ffmpeg ignores the duration of the last entry, so the last slide is listed again.
-        writeln!(playlist, "file {}.png", script.scenes.len() - 1)?;
-        let playlist_path = directory.join("slides.ffconcat");
-        fs::write(&playlist_path, playlist)?;
-        let samples = timeline.samples.iter();
-        Ok(Self {
-            playlist_path,
-            soundtrack_f32le: samples.flat_map(|sample| sample.to_le_bytes()).collect(),
-        })
-    }
-
-    async fn encode(self) -> Result<EncodedVideo> {
-        let keyframe_interval = KEYFRAME_INTERVAL_SECONDS * FRAMES_PER_SECOND;
-        let mut command = create_ffmpeg_command();
-        command
-            .args(["-f", "concat", "-i"])
-            .arg(self.playlist_path)
-            .args([
-                "-f",
-                "f32le",
-                "-ar",
-                &SAMPLE_RATE.to_string(),
-                "-i",
-                "pipe:0",
-            ])
-            .args([
-                "-filter:v",
-                &format!("{COLOR_FILTER},fps={FRAMES_PER_SECOND}"),
-            ])
-            .args(["-colorspace", "bt709", "-preset", "veryfast", "-crf", "28"])
-            .args(["-bf", "0", "-g", &keyframe_interval.to_string()]);
-        EncodedVideo::encode(command, &self.soundtrack_f32le).await
-    }
+async fn encode_lesson(input_directory: &Path) -> Result<EncodedVideo> {
+    let keyframe_interval = KEYFRAME_INTERVAL_SECONDS * FRAMES_PER_SECOND;
+    let mut command = create_ffmpeg_command();
+    command
+        .args(["-f", "concat", "-i"])
+        .arg(input_directory.join(PLAYLIST_FILE_NAME))
+        .args(["-f", "f32le", "-ar", &SAMPLE_RATE.to_string(), "-i"])
+        .arg(input_directory.join(SOUNDTRACK_FILE_NAME))
+        .args([
+            "-filter:v",
+            &format!("{COLOR_FILTER},fps={FRAMES_PER_SECOND}"),
+        ])
+        .args(["-colorspace", "bt709", "-preset", "veryfast", "-crf", "28"])
+        .args(["-bf", "0", "-g", &keyframe_interval.to_string()]);
+    EncodedVideo::encode(command).await
 }

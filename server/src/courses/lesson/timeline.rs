@@ -1,6 +1,7 @@
 //! Places a lesson's speech, slides and captions in time.
 
 use std::collections::HashMap;
+use std::io::{self, Write};
 use std::time::Duration;
 
 use super::script::{Pause, Scene};
@@ -19,7 +20,6 @@ const TARGET_LESSON_SECONDS: f64 = 150.0;
 
 #[derive(Default)]
 pub struct Timeline {
-    pub samples: Vec<f32>,
     /// Each is a whole number of frames, so the picture never drifts from the sound.
     pub scene_durations: Vec<Duration>,
     pub captions: Vec<Caption>,
@@ -43,6 +43,26 @@ impl Timeline {
         self.scene_durations.iter().sum()
     }
 
+    /// Writes each scene's speech and then its silence, as little-endian `f32` samples.
+    pub fn write_soundtrack(
+        &self,
+        scenes: &[Scene],
+        speech: &HashMap<SpeechRequest, Vec<f32>>,
+        output: &mut impl Write,
+    ) -> io::Result<()> {
+        let mut start = Duration::ZERO;
+        for (scene, &duration) in scenes.iter().zip(&self.scene_durations) {
+            let clips = scene.speech.iter().map(|request| &speech[request]);
+            let mut samples: Vec<_> = clips.flatten().map(|sample| sample.to_le_bytes()).collect();
+            // A frame is not a whole number of samples, so the ends are rounded, not the lengths.
+            let sample_count = count_samples(start + duration) - count_samples(start);
+            samples.resize(sample_count, 0_f32.to_le_bytes());
+            output.write_all(samples.as_flattened())?;
+            start += duration;
+        }
+        Ok(())
+    }
+
     fn with_reaction_time(
         scenes: &[Scene],
         speech: &HashMap<SpeechRequest, Vec<f32>>,
@@ -53,7 +73,6 @@ impl Timeline {
         for scene in scenes {
             let mut speech_seconds = 0.0;
             for clip in scene.speech.iter().map(|request| &speech[request]) {
-                timeline.samples.extend(clip);
                 last_clip_seconds = clip.len() as f64 / f64::from(SAMPLE_RATE);
                 speech_seconds += last_clip_seconds;
             }
@@ -72,8 +91,6 @@ impl Timeline {
         self.scene_durations
             .push(Duration::from_secs(frame_count) / FRAMES_PER_SECOND);
         let end_sec = self.duration().as_secs_f64();
-        self.samples
-            .resize((end_sec * f64::from(SAMPLE_RATE)) as usize, 0.0);
         match (caption, self.captions.last_mut()) {
             (None, _) => {}
             (Some(sentence), Some(previous)) if previous.sentence == *sentence => {
@@ -88,13 +105,19 @@ impl Timeline {
     }
 }
 
+fn count_samples(duration: Duration) -> usize {
+    (duration.as_secs_f64() * f64::from(SAMPLE_RATE)) as usize
+}
+
 #[cfg(test)]
 mod tests {
     use super::*;
     use crate::courses::lesson::script::Slide;
 
+    const CLIP_SAMPLE: f32 = 0.5;
+
     /// Each word lasts 1.1 s and is followed by the pause to repeat it.
-    fn create_timeline(word_count: usize) -> Timeline {
+    fn create_lesson(word_count: usize) -> (Vec<Scene>, HashMap<SpeechRequest, Vec<f32>>) {
         let request = SpeechRequest::for_lao("ປາ");
         let caption = Sentence::from_spaced_lao("ປາ", "鱼".into(), "fish".into());
         let create_scene = |speech, pause| Scene {
@@ -110,8 +133,23 @@ mod tests {
             ]
         };
         let scenes: Vec<_> = (0..word_count).flat_map(create_word_scenes).collect();
-        let clip = vec![0.5; SAMPLE_RATE as usize * 11 / 10];
-        Timeline::new(&scenes, &HashMap::from([(request, clip)]))
+        let clip = vec![CLIP_SAMPLE; SAMPLE_RATE as usize * 11 / 10];
+        (scenes, HashMap::from([(request, clip)]))
+    }
+
+    fn create_timeline(word_count: usize) -> Timeline {
+        let (scenes, speech) = create_lesson(word_count);
+        Timeline::new(&scenes, &speech)
+    }
+
+    fn create_soundtrack(word_count: usize) -> Vec<f32> {
+        let (scenes, speech) = create_lesson(word_count);
+        let mut bytes = Vec::new();
+        Timeline::new(&scenes, &speech)
+            .write_soundtrack(&scenes, &speech, &mut bytes)
+            .unwrap();
+        let (samples, _) = bytes.as_chunks();
+        samples.iter().copied().map(f32::from_le_bytes).collect()
     }
 
     #[test]
@@ -131,10 +169,14 @@ mod tests {
 
     #[test]
     fn makes_the_soundtrack_as_long_as_the_slides() {
-        assert_eq!(
-            create_timeline(40).samples.len(),
-            150 * SAMPLE_RATE as usize
-        );
+        assert_eq!(create_soundtrack(40).len(), 150 * SAMPLE_RATE as usize);
+    }
+
+    #[test]
+    fn starts_a_word_with_its_slide() {
+        // The first word and its pause last 4.5 s.
+        let start = SAMPLE_RATE as usize * 9 / 2;
+        assert_eq!(create_soundtrack(2)[start - 1..=start], [0.0, CLIP_SAMPLE]);
     }
 
     #[test]
