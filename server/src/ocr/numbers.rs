@@ -2,11 +2,17 @@
 
 use itertools::Itertools;
 
+use super::UNREADABLE_MARK;
 use super::symbol::{Symbol, calculate_confidence, join_symbols};
+use crate::text::script::is_lao;
 
 const MIN_CONFIDENCE: f32 = 0.9;
 /// Digits with a lower confidence are usually misread Lao letters.
 const MIN_NUMBER_CONFIDENCE: f32 = 0.75;
+/// Tesseract gives about 0.05 to a Lao letter that it reads as a digit, and seldom under 0.3 to a digit.
+const MIN_SINGLE_DIGIT_PROBABILITY: f32 = 0.2;
+/// In body heights. The gap after the digit 1 is about 0.5 within a number, and 0.8 with a space.
+const MIN_SPACE_AFTER_ONE: f32 = 0.65;
 
 pub fn is_number_character(character: char) -> bool {
     matches!(character, '0'..='9' | '.' | ',' | ':' | '，' | '：')
@@ -50,6 +56,31 @@ pub fn has_doubtful_number(symbols: &[Symbol]) -> bool {
         .any(is_doubtful)
 }
 
+/// Whether the gap between `left` and `right` is only the side bearing of a 1 in a Lao line.
+/// `gap_width` is in body heights.
+pub fn is_gap_inside_number(left: &str, gap_width: f32, right: &str) -> bool {
+    left.contains(is_lao)
+        && left.ends_with('1')
+        && right.starts_with(is_number_character)
+        && gap_width < MIN_SPACE_AFTER_ONE
+}
+
+/// Replaces each improbable single digit of Tesseract's reading with `UNREADABLE_MARK`.
+///
+/// It is not deleted, because it may be a dose. PP-OCR checks the longer numbers.
+pub fn mask_improbable_digits(symbols: &mut [Symbol]) {
+    for run in symbols.split_mut(|symbol| !is_number_character(symbol.character)) {
+        let digits = run
+            .iter_mut()
+            .filter(|symbol| symbol.character.is_ascii_digit());
+        if let Ok(digit) = digits.exactly_one()
+            && digit.probability < MIN_SINGLE_DIGIT_PROBABILITY
+        {
+            digit.character = UNREADABLE_MARK;
+        }
+    }
+}
+
 /// Replaces the numbers of `text` in order, but only if `numbers` has one for each.
 pub fn replace_numbers(text: &str, numbers: &[String]) -> String {
     let originals = find_numbers(text);
@@ -75,6 +106,34 @@ mod tests {
     fn check_numbers(pp_ocr_text: &str, probability: f32) -> String {
         let numbers = find_confident_numbers(&create_symbols(pp_ocr_text, probability));
         replace_numbers("ເປີດ 8:00 ຫາ 18:80.", &numbers)
+    }
+
+    fn mask_text(text: &str, probability: f32) -> String {
+        let mut symbols = create_symbols(text, probability);
+        mask_improbable_digits(&mut symbols);
+        join_symbols(&symbols)
+    }
+
+    #[test]
+    fn masks_an_improbable_single_digit() {
+        assert_eq!(mask_text("ກິນ2ເມັດ", 0.05), "ກິນ…ເມັດ");
+    }
+
+    #[test]
+    fn keeps_a_probable_single_digit_between_letters() {
+        assert_eq!(mask_text("ກິນ2ເມັດ", 0.33), "ກິນ2ເມັດ");
+    }
+
+    #[test]
+    fn masks_no_digit_of_a_longer_number() {
+        assert_eq!(mask_text("1.5 ເມັດ 20 ມື້", 0.05), "1.5 ເມັດ 20 ມື້");
+    }
+
+    #[test]
+    fn only_a_narrow_gap_after_a_one_is_inside_a_number() {
+        assert!(is_gap_inside_number("ເບຍ 1", 0.52, "5.000"));
+        assert!(!is_gap_inside_number("ຊຸດ 1", 0.8, "25.000"));
+        assert!(!is_gap_inside_number("ຊຸດ 2", 0.52, "25.000"));
     }
 
     #[test]

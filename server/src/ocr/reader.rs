@@ -11,7 +11,7 @@ use super::geometry::TextBox;
 use super::lao::{LaoLanguageModel, correct_readings};
 use super::line_image::Rendering;
 use super::model::map_in_parallel;
-use super::numbers::find_numbers;
+use super::numbers::{find_numbers, is_gap_inside_number};
 use super::recognition::Recognizer;
 use super::segment::Segment;
 use super::tesseract::{LAO_MODEL_FILE, THAI_MODEL_FILE, Tesseract};
@@ -222,8 +222,15 @@ fn assemble_line(line: &SplitLine, segments: &[SegmentReading]) -> LineReading {
     let total_width: f32 = segments.iter().map(SegmentReading::width).sum();
     let mut text = String::new();
     let mut score = 0.0;
+    let mut previous_end = 0;
     for reading in segments {
-        if reading.segment.follows_space {
+        let columns = reading.segment.columns();
+        let gap_width = (previous_end..columns.start).len() as f32 / line.image.body_height();
+        previous_end = columns.end;
+        // A line that PP-OCR skipped was split by its gaps alone.
+        let continues_number =
+            line.is_presumed_lao && is_gap_inside_number(&text, gap_width, &reading.best.text);
+        if reading.segment.follows_space && !continues_number {
             text.push(' ');
         }
         if reading.best.is_text() {

@@ -86,11 +86,23 @@ async fn translates_each_dish_of_a_lao_menu_with_its_price() {
 }
 
 #[tokio::test]
-async fn reads_the_numbers_within_long_lao_lines() {
+async fn reads_exactly_the_printed_numbers_of_long_lao_lines() {
     let texts = json!(read_source_texts(read_fixture("lao_notice")).await).to_string();
 
-    for number in [" 60 ", " 20 ", " 18:30 "] {
-        assert!(texts.contains(number), "{number} is not in {texts}");
+    let numbers: Vec<_> = texts
+        .split(|character: char| !character.is_ascii_digit() && character != ':')
+        .filter(|number| !number.is_empty())
+        .collect();
+    assert_eq!(numbers, ["60", "20", "18:30"], "{texts}");
+}
+
+#[tokio::test]
+async fn separates_the_digit_one_from_a_number_only_at_a_space() {
+    let texts = read_source_texts(read_fixture("prices_with_ones")).await;
+
+    for (index, expected) in [" 15.000 ", " 110.000 ", " 1 25.000 "].iter().enumerate() {
+        let text = texts[index].as_str().unwrap();
+        assert!(text.contains(expected), "{text}");
     }
 }
 

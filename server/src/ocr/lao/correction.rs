@@ -5,6 +5,7 @@ use itertools::Itertools;
 use super::confusions::{Candidate, list_candidates};
 use super::language_model::{Context, LaoLanguageModel, WORD_BOUNDARY};
 use super::voting::align_readings;
+use crate::ocr::numbers::mask_improbable_digits;
 use crate::ocr::symbol::Symbol;
 use crate::statistics::calculate_mean;
 use crate::text::normalize_text;
@@ -86,10 +87,13 @@ impl Hypothesis {
 
 /// `readings` are of the same text in different renderings.
 pub fn correct_readings(readings: &[Vec<Symbol>], model: &LaoLanguageModel) -> LaoReading {
-    let readings: Vec<_> = readings
+    let mut readings: Vec<_> = readings
         .iter()
         .map(|reading| normalize_symbols(reading))
         .collect();
+    for reading in &mut readings {
+        mask_improbable_digits(reading);
+    }
     let positions: Vec<_> = align_readings(&readings)
         .iter()
         .map(list_candidates)
@@ -223,6 +227,14 @@ mod tests {
     #[test]
     fn never_alters_digits() {
         assert_eq!(correct_texts(&["69,000 ກິບ"], 0.6).text, "69,000 ກີບ");
+    }
+
+    #[test]
+    fn shows_an_improbable_digit_as_unreadable() {
+        let reading = [("ກິນ", 0.9), ("2", 0.05), ("ເຂົ້າ", 0.9)]
+            .map(|(text, probability)| create_symbols(text, probability));
+        let model = LaoLanguageModel::from_texts(WORDS);
+        assert_eq!(correct_readings(&[reading.concat()], &model).text, "ກິນ…ເຂົ້າ");
     }
 
     #[test]
