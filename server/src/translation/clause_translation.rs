@@ -10,14 +10,22 @@ use super::segmentation::WordKind;
 use super::tags::Feature;
 use super::{Translation, TranslationMethod, Translator};
 use crate::language::{Direction, Language};
+use crate::text::numbers::spell_out_numbers;
 
 impl Translator {
     /// `text` is normalised.
     pub(super) fn translate_clauses(&self, direction: Direction, text: &str) -> Translation {
         let vocabulary = self.get_vocabulary(direction.target());
-        let words = self
+        let mut words = self
             .get_source(direction.source())
             .split_translation_units(text);
+        // A text of only a number would otherwise have no translated word.
+        if let [word] = words.as_mut_slice()
+            && let WordKind::Number(digits) = &mut word.kind
+            && digits == word.text
+        {
+            *digits = spell_out_numbers(digits, direction.target());
+        }
         let clauses = split_clauses(&words);
         if let [Clause { words: [word], .. }] = clauses.as_slice()
             && matches!(word.kind, WordKind::Known(_))

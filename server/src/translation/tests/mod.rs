@@ -120,6 +120,12 @@ fn expands_an_abbreviated_amount() {
 }
 
 #[test]
+fn spells_out_a_number_that_both_languages_write_alike() {
+    assert_eq!(translate(ZhLo, "35000").target, "ສາມສິບຫ້າພັນ");
+    assert_eq!(translate(LoZh, "35,000").target, "三万五千");
+}
+
+#[test]
 fn keeps_numbers_apart_across_a_chinese_comma() {
     assert!(
         translate(ZhLo, "房间101，200元")
@@ -146,7 +152,7 @@ fn passes_emoji_latin_names_and_line_breaks_through() {
 
 #[test]
 fn returns_no_text_when_nothing_is_translated() {
-    for text in ["魑魅魍魉", "hello", "12345", "😀", "สวัสดี", "？", "ສະບາຍດີ"]
+    for text in ["魑魅魍魉", "hello", "😀", "สวัสดี", "？", "ສະບາຍດີ"]
     {
         assert_eq!(translate(ZhLo, text).target, "", "{text}");
     }
