@@ -150,3 +150,19 @@ it('plays a pinned paragraph while the server is unreachable', async () => {
     status: 'idle',
   });
 });
+
+it('reports a sentence that fails to load only after the previous one has ended', async () => {
+  jest.useFakeTimers();
+  const services = createTestServices();
+  services.audioPlayer.playFile.mockImplementation(() => {
+    services.api.mode = '500';
+    return new Promise(resolve => setTimeout(resolve, 1000));
+  });
+  const {getState} = getAudioStore(services);
+  getState().playUtterance(PARAGRAPH);
+
+  await jest.advanceTimersByTimeAsync(999);
+  expect(getState().playback.status).toBe('playing');
+  await jest.advanceTimersByTimeAsync(1);
+  expect(getState().playback.status).toBe('failed');
+});

@@ -70,11 +70,10 @@ function createAudioStore(services: Services): StoreApi<AudioState> {
         let voice: Voice | undefined;
         let segmentEnd = Promise.resolve();
         for (const segment of splitUtterance(utterance)) {
-          // A segment loads while the previous one plays.
-          const [source] = await Promise.all([
-            selectAudioSource(services, segment),
-            segmentEnd,
-          ]);
+          // A segment loads while the previous one plays, which a failure does not cut short.
+          const pendingSource = selectAudioSource(services, segment);
+          await Promise.all([segmentEnd, pendingSource.catch(() => {})]);
+          const source = await pendingSource;
           if (signal.aborted) {
             return;
           }
