@@ -95,6 +95,14 @@ describe('direction', () => {
     ).toBeOnTheScreen();
   });
 
+  it('switches for Lao input that has more Latin letters than Lao ones', async () => {
+    await renderWithApi();
+
+    await typeText('ມີ iPhone ບໍ່');
+
+    expect(screen.getByTestId('source-language')).toHaveTextContent('Lao');
+  });
+
   it('moves the result into the input on a swap', async () => {
     await renderWithApi();
     await typeText(NEW_SENTENCE);

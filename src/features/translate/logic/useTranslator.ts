@@ -21,6 +21,8 @@ import {
   useLiveTranslation,
 } from './useLiveTranslation';
 
+const LATIN_LETTER = /[a-z]/gi;
+
 export interface Translator {
   input: TranslationInput;
   state: TranslationState;
@@ -59,7 +61,8 @@ export function useTranslator(): Translator {
 
   /** Returns `direction`, unless the script of `text` contradicts it. */
   const resolveDirection = (text: string, direction: Direction): Direction => {
-    const language = detectLanguage(text);
+    // Latin letters, as in 有WiFi吗, belong to neither language.
+    const language = detectLanguage(text.replace(LATIN_LETTER, ''));
     if (!language || language === getSourceLanguage(direction)) {
       return direction;
     }
