@@ -42,7 +42,7 @@ async function fetchSpeech(page: Page, language: 'zh' | 'lo', text: string) {
     data: {language, text},
   });
   await expect(response).toBeOK();
-  return response.body();
+  return [...(await response.body())];
 }
 
 /** Plays the server's voice saying `text` into the open microphone. */
@@ -51,9 +51,10 @@ export async function playSpeech(
   language: 'zh' | 'lo',
   text: string,
 ) {
-  await page.evaluate(playIntoMicrophone, [
-    ...(await fetchSpeech(page, language, text)),
-  ]);
+  await page.evaluate(
+    playIntoMicrophone,
+    await fetchSpeech(page, language, text),
+  );
 }
 
 /** Holds `talkButton`, says `text` and releases the button. */
@@ -63,8 +64,10 @@ export async function speakText(
   language: 'zh' | 'lo',
   text: string,
 ) {
+  // Fetched first, so that a slow server adds no silence to the recording.
+  const speech = await fetchSpeech(page, language, text);
   await holdTalkButton(page, talkButton);
-  await playSpeech(page, language, text);
+  await page.evaluate(playIntoMicrophone, speech);
   await page.waitForTimeout(TRAILING_SILENCE_MS);
   await page.mouse.up();
 }
