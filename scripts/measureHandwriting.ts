@@ -1,3 +1,4 @@
+// Prints how often the handwriting matcher accepts synthetic traces, for docs/handwriting.md.
 import {
   createHalfTrace,
   createJitteredTrace,
