@@ -30,3 +30,8 @@ body,
 #root {
   display: flex;
 }
+
+/* A multiline input on a phone grows with its text. */
+textarea {
+  field-sizing: content;
+}
