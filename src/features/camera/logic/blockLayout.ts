@@ -24,7 +24,7 @@ export interface BlockFrame extends Region {
 /** A block that is this many times taller than wide is a vertical line of text. */
 const VERTICAL_ASPECT_RATIO = 2.5;
 /** The distance of a badge's centre from the frame, in badge diameters. */
-const BADGE_OFFSET_RATIO = 0.55;
+const BADGE_OFFSET_RATIO = 0.65;
 
 function measureDistance(start: Point, end: Point): number {
   return Math.hypot(end.x - start.x, end.y - start.y);
