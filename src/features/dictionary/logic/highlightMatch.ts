@@ -7,7 +7,7 @@ function foldLatinLetters(text: string): string {
   );
 }
 
-/** Colours the first occurrence of `query` in `text`. */
+/** Highlights the first occurrence of `query` in `text`. */
 export function highlightMatch(text: string, query: string): TextSpan[] {
   const key = foldLatinLetters(query.trim());
   const start = key === '' ? -1 : foldLatinLetters(text).indexOf(key);
@@ -17,7 +17,11 @@ export function highlightMatch(text: string, query: string): TextSpan[] {
   const end = start + key.length;
   return [
     {text: text.slice(0, start)},
-    {text: text.slice(start, end), color: 'primary'},
+    {
+      text: text.slice(start, end),
+      color: 'primary',
+      backgroundColor: 'accentSoft',
+    },
     {text: text.slice(end)},
   ];
 }

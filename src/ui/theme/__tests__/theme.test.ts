@@ -9,6 +9,7 @@ const TEXT_PAIRS = [
     ],
   ),
   ['text', 'accentSoft'],
+  ['primary', 'accentSoft'],
   ['onPrimary', 'primary'],
   ['onAccent', 'accent'],
   ['onHero', 'hero'],
