@@ -32,4 +32,9 @@ mod tests {
     fn reads_a_final_yu_as_continuous() {
         assert_chinese("ລາວຂາຍປາຢູ່", "他在卖鱼");
     }
+
+    #[test]
+    fn reads_a_final_ma_as_completed() {
+        assert_chinese("ເຈົ້າກິນຫຍັງມາ", "你吃了什么");
+    }
 }

@@ -6,7 +6,7 @@ pub(super) const RULES: RuleFile = include_rules!("classifiers.rules");
 
 #[cfg(test)]
 mod tests {
-    use crate::translation::test_support::{assert_chinese, assert_equivalent};
+    use crate::translation::test_support::{assert_chinese, assert_equivalent, assert_lao};
 
     #[test]
     fn takes_the_classifier_from_the_noun() {
@@ -46,5 +46,30 @@ mod tests {
     #[test]
     fn keeps_a_quantity_apart_from_its_price() {
         assert_chinese("ກິໂລໜຶ່ງສາມສິບຫ້າພັນ", "一公斤三万五千");
+    }
+
+    #[test]
+    fn translates_an_age_difference() {
+        assert_chinese("ລາວແກ່ກວ່າຂ້ອຍຫ້າປີ", "他比我大五岁");
+    }
+
+    #[test]
+    fn translates_an_estimate_above_a_round_number() {
+        assert_lao("他买二十几个芒果", "ລາວຊື້ໝາກມ່ວງຊາວກວ່າໜ່ວຍ");
+    }
+
+    #[test]
+    fn separates_two_prices() {
+        assert_chinese("ໂຕໃຫຍ່ສີ່ໝື່ນໂຕນ້ອຍສອງໝື່ນ", "大的4万，小的2万");
+    }
+
+    #[test]
+    fn keeps_a_rate_with_a_counted_object() {
+        assert_lao("他每天吃三片药", "ລາວກິນຢາມື້ລະສາມເມັດ");
+    }
+
+    #[test]
+    fn puts_the_number_before_countries() {
+        assert_lao("两国合作", "ສອງປະເທດຮ່ວມມື");
     }
 }

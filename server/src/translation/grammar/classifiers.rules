@@ -1,6 +1,17 @@
 # Quantities. Lao counts as noun, numeral, classifier, and the noun selects the classifier.
 
 == zh-lo words
+十 几 斤 => $1=ຫ້າຫາສິບ @3=ກິໂລ+quantity+unit
+二十 几 斤 => $1=ສິບກວ່າ @3=ກິໂລ+quantity+unit
+num&!一&!两&!几 几 (clf) => @1 ກວ່າ                                                      # 十几个
+十二|十三|十四|十五|十六|十七|十八 三|四|五|六|七|八|九 (clf) => @1 $2                    # 十五六岁
+num 块 num 毛 => $1 ຈຸດ $3 @2+quantity
+几 十|百|千|十万 (ANY* end&!question) => $1=ຫຼາຍ @2
+(买|喝|吃|来|拿|抽|要|换) 包|瓶|杯|碗|盒|张|支|根|件|双|条 (NOUN) => ໜຶ່ງ+num $1+clf               # 买包烟
+几 楼 => @2=ຊັ້ນ+n+place $1=ໃດ
+(帮|请|给|再|多|随便 ANY* v) 几 (clf ANY* end&!question) => $1=ສອງສາມ
+(num) 整 包|箱|瓶|袋|个 => $2+clf
+小学|中学|初中|高中|大学 num 年 级 => @1 $4=ປີ $2
 num 分 之 num => @4+quantity $2=ສ່ວນ $1                                  # 三分之二
 num 年 级 => @2=ຊັ້ນປີ+n $1
 num 分 之一 => @3=ໜຶ່ງ+quantity $2=ສ່ວນ $1
@@ -55,6 +66,8 @@ quantity&currency 钱|人民币 => $1                                       # �
 每 次 => $1 @2+time
 
 == zh-lo determiners
+num 国|方|队|地|党 => $1 @2+determined                                                 # 两国
+closed&movable&!已经&!已&!wh [PREVERB* v] quantity NOUN&!determined => $2 $4+determined $1+symbol $3   # 每天吃两片药
 DURATION 的? NOUN&!时间 (!PREDICATE) => $3 $1                           # 三天假
 DURATION 的? 时间 => $3 $1
 quantity&MEASURE&!duration|次&quantity|遍&quantity|种&quantity|份&quantity|双&quantity|套&quantity|块&quantity|片&quantity NOUN&!determined => @2+determined $1
@@ -69,6 +82,9 @@ quantity&!MEASURE PERSONAL 的 NOUN => @4+determined $3=ຂອງ $2 $1~4
 closed&movable&!已经&!已&!wh [PREVERB* v NOUN?] (quantity) => $2 $1+symbol  # 每次吃两片
 
 == lo-zh words
+(!ຫຼາຍ&!num) ລ້ານ&!merged (FINAL) => $1=一百万
+(adj num) ອັນ|ໂຕ|ໜ່ວຍ|ແບບ (adj num) => , $1                                               # ອັນໃຫຍ່ຫ້າໝື່ນ ອັນນ້ອຍສາມໝື່ນ
+(start|closed) ອັນ|ໂຕ|ໜ່ວຍ|ແບບ adj (num) => $2 @1=的+n+determined
 n ຕື່ມ? ອີກ|ຕື່ມ [num ~clf] => $1 $4 $3                                      # ເບຍອີກສອງແກ້ວ
 num % => @1+quantity $2
 digits ເປີເຊັນ|ສ່ວນຮ້ອຍ => @1+quantity %
@@ -76,12 +92,18 @@ num ເປີເຊັນ|ສ່ວນຮ້ອຍ => $2=百分之 @1+quantity
 num -|~|/ num => @1 $2 $3
 num ຫາ|ເຖິງ num (clf) => @1 $2=到 $3
 ຈັກ num&!ພັນ&!ແສນ&!ລ້ານ&!ຮ້ອຍ => $2                                         # ຈັກ 2 ມື້ is "about two days".
-ພັນ&!merged|ຮ້ອຍ&!merged|ລ້ານ&!merged (clf) => 一 @1
+(!ຫຼາຍ) ພັນ&!merged|ຮ້ອຍ&!merged|ລ້ານ&!merged (clf) => 一 @1
 (!num) ~clf&!ເຄິ່ງ|ຄົນ ໜຶ່ງ|ນຶ່ງ|ດຽວ (!clf) => $2=一+num $1+clf                # ໝູ່ຄົນໜຶ່ງ
 ສອງ|ສາມ|ສີ່|ຫ້າ|ຫົກ|ເຈັດ|ແປດ|ຈັກ num&!digits => @1 $2                         # ສອງສາມມື້
 (neg ANY*) ຈັກ (clf|ຄົນ) => $1=一                                         # ບໍ່ມີຈັກຄົນ
 (ລະ) ~clf (FINAL) => 一+num $1+clf
 (!num) ເມັດ|ບ່ວງ|clf&!ໂມງ&!ທຸ່ມ ເຄິ່ງ (!clf&!ເມັດ&!ບ່ວງ) => 一+num $1+clf $2               # ເມັດເຄິ່ງ is one and a half tablets.
+(ເກືອບ|ເປັນ|ປະມານ) ຊົ່ວໂມງ|ອາທິດ|ເດືອນ|ປີ (FINAL) => 一+num $1+clf
+(ແກ່|ອ່ອນ ກວ່າ HUMAN+ num) ປີ => $1=岁+clf+unit
+ອາຍຸ ໄດ້? num&!wh (FINAL|conj) => $3 @1=岁+adj
+ຊື້|ຂາຍ ເປັນ ~clf&!ເງິນ&!currency => $2=按+closed $3+clf+closed $1
+(start num MEASURE) ໄດ້ (ປະມານ? num) => $1=有+v
+(start) ໃບ num (ນີ້|ນັ້ນ) => $2 的 @1=钞票+n
 
 == lo-zh quantities
 ເທື່ອ|ຄັ້ງ|ມື້|ຖ້ຽວ|ອັນ ສຸດທ້າຍ => $2 一 @1+n
@@ -105,6 +127,7 @@ num clf => $1 @2+quantity                                               # 几天
 num foreign => $1 @2+quantity+unit
 quantity ເຄິ່ງ => @1 $2                                                   # ສາມກິໂລເຄິ່ງ
 ຫຼາຍ ~duration|ເທື່ອ|ຄັ້ງ|ຢ່າງ|ແນວ|ຊະນິດ => $1=很多 @2+clf+quantity
+ເກືອບ (quantity|clock|num) => $1=将近
 ປະມານ|ເກືອບ|ພຽງ|ພຽງແຕ່|ກວ່າ&adv quantity|clock|num => $1 @2
 ເງິນ currency&clf => @2+n+money
 ທຸກ|ທຸກໆ quantity => $1 @2+time
@@ -113,9 +136,15 @@ clf ລະ => $2=每 @1+pp+movable                                           # �
 quantity ຕໍ່|/ ~clf|ຄົນ => $2=每 $3+clf @1
 
 == lo-zh determiners
+(ໄດ້|ຈ່າຍ|ຕັດ|ຫັກ|ມີ) money|ເວລາ ແຕ່ (quantity FINAL) => $2+closed+movable $1
+(ໄດ້|ຈ່າຍ|ຕັດ|ຫັກ ແຕ່?) money DURATION (FINAL) => $2 的 @1+determined            # ໄດ້ເງິນສອງມື້
+v ແຕ່&closed&movable => $2 $1
 ເງິນ|ເວລາ quantity&currency|DURATION => $2
 n&!determined&!money quantity&unit|quantity&container|ຄູ່&quantity|ຊຸດ&quantity|ຢ່າງ&quantity|ແນວ&quantity|ຊະນິດ&quantity => $2 @1+determined
 n&!determined quantity&!MEASURE&!person&!ເທື່ອ&!ຄັ້ງ => $2~1 @1+determined  # ໝາກມ່ວງສອງໜ່ວຍ
 (v) n&!determined ເທົ່າໃດ => $2 @1+determined                             # ຕ້ອງການຈຳນວນເທົ່າໃດ
 n&!determined ໜຶ່ງ|ນຶ່ງ => $2 个~1 @1+determined
 num n&!determined (!quantity) => $1 个~2 @2+determined
+
+== zh-lo times
+快&movable quantity => $1 @2

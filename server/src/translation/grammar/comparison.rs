@@ -6,7 +6,7 @@ pub(super) const RULES: RuleFile = include_rules!("comparison.rules");
 
 #[cfg(test)]
 mod tests {
-    use crate::translation::test_support::assert_equivalent;
+    use crate::translation::test_support::{assert_chinese, assert_equivalent, assert_lao};
 
     #[test]
     fn moves_the_standard_across_the_adjective() {
@@ -26,5 +26,15 @@ mod tests {
     #[test]
     fn translates_equality() {
         assert_equivalent("他跟我一样高", "ລາວສູງຄືກັບຂ້ອຍ");
+    }
+
+    #[test]
+    fn compares_the_manner_of_an_action() {
+        assert_chinese("ລາວຍ່າງຊ້າກວ່າຂ້ອຍ", "他走得比我慢");
+    }
+
+    #[test]
+    fn compares_two_actions() {
+        assert_lao("走路比坐车慢", "ຍ່າງຊ້າກວ່າຂີ່ລົດ");
     }
 }

@@ -32,4 +32,34 @@ mod tests {
     fn rejoins_a_separated_chinese_verb() {
         assert_lao("他洗了两次澡", "ລາວອາບນ້ຳສອງເທື່ອ");
     }
+
+    #[test]
+    fn translates_a_trial() {
+        assert_chinese("ລອງໂທໃໝ່ເບິ່ງ", "重新打电话试试");
+    }
+
+    #[test]
+    fn translates_an_overpayment() {
+        assert_chinese("ລາວຈ່າຍເກີນສອງໝື່ນ", "他多付了2万");
+    }
+
+    #[test]
+    fn translates_a_fall_from_a_height() {
+        assert_chinese("ລາວຕົກລົງມາຈາກຊັ້ນສອງ", "他从二楼掉下来");
+    }
+
+    #[test]
+    fn translates_an_excess_as_a_condition() {
+        assert_chinese("ກິນຫຼາຍຊິຕຸ້ຍ", "吃多了会胖");
+    }
+
+    #[test]
+    fn puts_the_borrower_inside_lend() {
+        assert_lao("我借给他两万", "ຂ້ອຍໃຫ້ລາວຢືມ 20.000");
+    }
+
+    #[test]
+    fn keeps_the_result_after_the_object() {
+        assert_lao("戴好手套", "ໃສ່ຖົງມືໃຫ້ດີ");
+    }
 }

@@ -6,7 +6,7 @@ pub(super) const RULES: RuleFile = include_rules!("conjunctions.rules");
 
 #[cfg(test)]
 mod tests {
-    use crate::translation::test_support::{assert_equivalent, assert_lao};
+    use crate::translation::test_support::{assert_chinese, assert_equivalent, assert_lao};
 
     #[test]
     fn translates_both_and() {
@@ -26,5 +26,20 @@ mod tests {
     #[test]
     fn uses_haishi_in_a_question() {
         assert_equivalent("你买鱼还是猫？", "ເຈົ້າຊື້ປາ ຫຼື ແມວ?");
+    }
+
+    #[test]
+    fn separates_a_condition_from_its_instruction() {
+        assert_chinese("ຖ້າເຈັບໃຫ້ບອກຂ້ອຍ", "如果疼，就告诉我");
+    }
+
+    #[test]
+    fn translates_a_concession() {
+        assert_chinese("ເຖິງຊິແພງຂ້ອຍກໍຊື້", "即使贵，我也买");
+    }
+
+    #[test]
+    fn reads_tha_before_kon_as_wait() {
+        assert_chinese("ຖ້າລາວມາກ່ອນຈຶ່ງກິນ", "等他来了再吃");
     }
 }

@@ -7,12 +7,12 @@
 (!neg) 是 [ADJUNCT|time|PREVERB* v|adj TAIL*] 的 (FINAL) => $2          # 我是坐车来的
 (neg) 是 [ADJUNCT|time* v TAIL*] 的 (FINAL) => $1=ໄດ້+aux $2             # 不是用来卖的
 (HUMAN PREVERB&!neg*) 是 (role|n&person&!determined) => $1=ເປັນ          # 我是医生
-(!neg&!abstract) 是 (v|adj|pp|prep|aux|多少) => $1=+adv
+(!neg&!abstract&!的) 是 (v|adj|pp|prep|aux|多少) => $1=+adv
 
 == lo-zh predicates
 ເປັນ (disease|ພະຍາດ) => $1=得了
 ເປັນ (symptom) => $1=有
-(ຢາກ|ຊິ|ຈະ|ເຮັດວຽກ|ມາ|ໄປ) ເປັນ (role) => $1=当
+(ຢາກ|FUTURE_MARKER|ເຮັດວຽກ|ມາ|ໄປ) ເປັນ (role) => $1=当
 (ປ່ຽນ|ແລກ|ແປ|ແບ່ງ|ຕັດ OBJECT*) ເປັນ => $1=成
 (NOMINAL) ຄື&v (NOMINAL|quantity|v) => $1=是
 ລາຄາ ເທົ່າໃດ|ທໍ່ໃດ => $2=多少钱                                             # ລາຄາເທົ່າໃດ
@@ -20,4 +20,4 @@
 
 == lo-zh particles
 # A bare Chinese adjective implies a comparison, so a plain statement has 很.
-(NOMINAL|time) adj&!merged&!wh&!symptom&!ເຈັບ&!ປວດ&!ຄືກັນ&!ເພ&!ຖືກ (END|conj) => 很 $1
+(NOMINAL|time) adj&!merged&!wh&!ເປັນແນວໃດ&!ເປັນຈັ່ງໃດ&!ເທົ່າກັນ&!symptom&!ເຈັບ&!ປວດ&!ຄືກັນ&!CHANGE_OF_STATE&!ຖືກ (END|conj) => 很 $1

@@ -29,12 +29,12 @@ mod tests {
     }
 
     #[test]
-    fn tells_a_duration_from_a_month() {
+    fn distinguishes_a_duration_from_a_month() {
         assert_equivalent("3个月", "3 ເດືອນ");
     }
 
     #[test]
-    fn tells_a_size_from_a_date() {
+    fn distinguishes_a_size_from_a_date() {
         assert_lao("他要大一号的", "ລາວເອົາອັນໃຫຍ່ກວ່າໜຶ່ງເບີ");
     }
 
@@ -46,5 +46,30 @@ mod tests {
     #[test]
     fn reads_one_in_the_afternoon_without_a_numeral() {
         assert_chinese("ບ່າຍໂມງເຄິ່ງ", "下午一点半");
+    }
+
+    #[test]
+    fn translates_minutes_to_the_hour_into_chinese() {
+        assert_chinese("ຍັງຫ້ານາທີຊິຮອດສາມໂມງ", "差五分三点");
+    }
+
+    #[test]
+    fn translates_minutes_to_the_hour_into_lao() {
+        assert_lao("差五分三点", "ສາມໂມງຍັງຫ້ານາທີ");
+    }
+
+    #[test]
+    fn translates_the_hours_after_midnight() {
+        assert_chinese("ລາວມາຕີສາມ", "他凌晨三点来");
+    }
+
+    #[test]
+    fn reads_a_height_as_a_length() {
+        assert_lao("一米八", "ໜຶ່ງແມັດແປດ");
+    }
+
+    #[test]
+    fn translates_shortly_after_the_hour() {
+        assert_lao("他八点多来", "ລາວມາແປດໂມງປາຍ");
     }
 }

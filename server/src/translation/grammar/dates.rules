@@ -9,12 +9,17 @@ MONTH = ມັງກອນ|ກຸມພາ|ມີນາ|ເມສາ|ພຶດ�
 MONTH_NAME = 一月|二月|三月|四月|五月|六月|七月|八月|九月|十月|十一月|十二月
 
 == zh-lo words
+ONE 米 num&short|num&digits num&short? (FINAL|高|长|宽|的) => @1+quantity+unit $2 $3 $4     # 一米八 is a length, not a rate.
+差 十分 num 点 => $3 @4=ໂມງ+time+clock $1=ຍັງ $2=ສິບນາທີ                              # 差十分八点
+差 num 分 num 点 => $4 @5=ໂມງ+time+clock $1=ຍັງ $2 $3=ນາທີ
+(START|PERSONAL) 等 一下 (PERSONAL|再|v&!~n|prep) => @1=ຈັກໜ້ອຍ+time+merged
 (DAY_PART) 一点 => $1=ໜຶ່ງໂມງ+time+clock                                  # 下午一点
 一点 (半|钟) => $1=ໜຶ່ງໂມງ+time+clock
 num 点|点钟|时 => $1 @2=ໂມງ+time+clock                                  # 几点
 clock 钟|整 => $1
 clock 半 => @1 $2
 clock 十分 => @1 $2=ສິບນາທີ                                               # 三点十分
+clock 多 (!adj&!少) => @1 $2=ປາຍ                                                        # 八点多
 clock ONE 刻 => @1 $3=ສິບຫ້ານາທີ                                           # 五点一刻
 clock 零? num 分 => @1 $3 $4=ນາທີ                                        # 七点零五分
 clock num (!clf) => @1 $2                                               # 六点四十到
@@ -56,14 +61,18 @@ time|quantity 左右 => $2=ປະມານ @1
 大约|大概|约|差不多 clock|quantity => $1=ປະມານ @2                       # 大约一周
 
 == zh-lo predicates
-(start|conj|closed) HUMAN time&!clock&!wh&!determined&!天天 (ANY* PREDICATE) => $2 $1  # 我明天去
+(start&embedded HUMAN?) time&!clock [ANY+] (end) => $2 $1                         # The time ends a relative clause.
+(是) time&!wh (PREVERB|ADJUNCT* v ANY* 的 FINAL) => $1+pp
+(start|conj|closed) HUMAN time&!clock&!wh&!determined&!天天 (ANY* PREDICATE|pp) => $2 $1  # 我明天去
 (start|conj) time NOMINAL time&!clock&!wh (ANY* PREDICATE) => $1 $3 $2
 clock|time&wh (PREVERB|ADJUNCT* v&!是|ability|方便|有空) => $1+pp       # 几点关门
 (NOMINAL) time&determined (PREVERB|ADJUNCT* v) => $1+pp
 (aux|mental) time&!wh (PREVERB|ADJUNCT* v) => $1+pp
 (NOMINAL&!HUMAN|是) time&merged&!wh (PREVERB|ADJUNCT* v&!是) => $1+pp
+(name|organization|foreign|unknown) WEEKDAY|月&time|日&time|年&time (v|pp) => ໃນ $1
 
 == lo-zh words
+ຕີ ໜຶ່ງ|ສອງ|ສາມ|ສີ່|ຫ້າ|1|2|3|4|5 (!clf) => 凌晨 $2 @1=点+time+clock                  # ຕີຫ້າ
 ບ່າຍ ໂມງ => $1=下午一 @2=点+time+clock                                    # One o'clock has no numeral.
 # ທຸ່ມ counts the hours after six in the evening.
 ONE ທຸ່ມ => $1=晚上七 @2=点+time+clock
@@ -85,7 +94,7 @@ clock ແລງ => $2=晚上 @1
 ບ່າຍ clock => $1=下午 @2                                                 # ບ່າຍໜຶ່ງໂມງ
 ວັນທີ num / num / year => $6 年 $4 月 $2 @1=日+time                       # ວັນທີ3/5/2026
 ວັນທີ ເທົ່າໃດ|ຈັກ => $2=几 @1=号+time
-(ວັນທີ|ເດືອນ|ທີ|ຊັ້ນ|ເບີ|ເລກ) ສອງ (!clf) => $1=二
+(ວັນທີ|ເດືອນ|ທີ|ຊັ້ນ|ເບີ|ເລກ|ປໍ|ມໍ) ສອງ (!clf) => $1=二
 ວັນທີ num => $2 @1=号+time
 (!num) ເດືອນ num&!wh&!ໜຶ່ງ (!clf|ປີ) => $2 @1=月+time
 ປີ year => $2 @1=年+time
@@ -105,6 +114,12 @@ time&!clock ໜ້າ => $2=下 @1
 ທຸກ|ທຸກໆ|ແຕ່ລະ ມື້|ວັນ|ປີ => $1=每 @2+time
 ປີ ທີ? num&!year&!ໜຶ່ງ&!wh (!clf) => $3 @1=年级+n
 ເວລາເປີດ - ປິດ => $1
+ປໍ|ມໍ num => @1 $2 年级
+ຍັງ ອີກ? num ນາທີ FUTURE_MARKER? ຮອດ clock => $1=差 $3 $4=分 @7
+clock ຍັງ num ນາທີ? (FINAL) => $2=差 $3 分 @1
+(START) ຍັງ ອີກ? (num duration) => $1=还有+v
+(START) ໝົດ time => $2 $1=结束后+closed
+ເລື່ອນ|ປ່ຽນ|ຍ້າຍ ໄປ? ເປັນ (time|ວັນທີ|ອາທິດ|ເດືອນ|clock) => $1=改 $3=到+v+movable
 
 == lo-zh times
 clock -|~ clock => @1 $2 $3

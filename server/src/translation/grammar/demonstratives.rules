@@ -4,6 +4,7 @@ DEMONSTRATIVE = 这|那|哪
 LAO_DEMONSTRATIVE = ນີ້&det|ນັ້ນ&det|ໃດ
 
 == zh-lo words
+旁边|左边|右边|上面|下面|前面|后面|中间 的? 那个|这个 (!NOUN) => @3=ອັນ $1                # 旁边那个
 DEMONSTRATIVE 一 (clf) => $1
 下 一 clf NOUN => @4+determined $3~4 $1=ຕໍ່ໄປ
 下 一 clf|NOUN => @3+n $1=ຕໍ່ໄປ                                           # 下一位
@@ -37,7 +38,7 @@ det (!PREDICATE&!prep|是|有|adj|aux) => $1+pron                         # 这�
 多&adj|不少|许多 的? NOUN => @3+determined $1
 
 == lo-zh words
-(num|currency) ~clf ນີ້|ນັ້ນ (num|ລາຄາ) => , $2 @1=个+pron   # ໂຕນີ້ແສນໜຶ່ງ ໂຕນັ້ນສອງແສນ
+(!start num|currency) ~clf ນີ້|ນັ້ນ (num|ລາຄາ) => , $2 @1=个+pron   # ໂຕນີ້ແສນໜຶ່ງ ໂຕນັ້ນສອງແສນ
 
 == lo-zh determiners
 n ຄົນ|ຜູ້ LAO_DEMONSTRATIVE => $3 $2=个 @1+determined

@@ -112,6 +112,7 @@ pub fn get_rules(direction: Direction) -> &'static RuleSet {
 fn compile_rules(direction: Direction) -> RuleSet {
     let mut reader = GrammarReader::default();
     for file in RULE_FILES {
+        reader.section = None;
         for (index, line) in file.text.lines().enumerate() {
             if let Err(error) = reader.read_line(line) {
                 panic!("{}:{}: {error:#}", file.name, index + 1);
@@ -141,7 +142,10 @@ impl GrammarReader {
             let (direction, stage) = header
                 .split_once(' ')
                 .context("a header is `== DIRECTION STAGE`")?;
-            self.section = Some((direction.parse()?, stage.parse()?));
+            self.section = Some((
+                (direction.parse()).with_context(|| format!("unknown direction `{direction}`"))?,
+                (stage.parse()).with_context(|| format!("unknown stage `{stage}`"))?,
+            ));
         } else if let Some((name, definition)) = line.split_once(" = ") {
             self.parser.define_set(name, definition)?;
         } else if !line.is_empty() {

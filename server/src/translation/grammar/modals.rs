@@ -6,7 +6,7 @@ pub(super) const RULES: RuleFile = include_rules!("modals.rules");
 
 #[cfg(test)]
 mod tests {
-    use crate::translation::test_support::{assert_equivalent, assert_lao};
+    use crate::translation::test_support::{assert_chinese, assert_equivalent, assert_lao};
 
     #[test]
     fn moves_can_across_the_verb_phrase() {
@@ -41,5 +41,20 @@ mod tests {
     #[test]
     fn reads_yao_as_an_intention_of_the_speaker() {
         assert_lao("我要洗手", "ຂ້ອຍຊິລ້າງມື");
+    }
+
+    #[test]
+    fn keeps_can_before_a_final_yu() {
+        assert_chinese("ລົດຍັງຂັບໄດ້ຢູ່", "车还可以开");
+    }
+
+    #[test]
+    fn excludes_a_condition_from_the_scope_of_can() {
+        assert_chinese("ຖ້າເພເອົາມາປ່ຽນໄດ້", "如果坏可以拿来换");
+    }
+
+    #[test]
+    fn reads_si_as_the_future() {
+        assert_chinese("ລາວສິບໍ່ມາ", "他不会来");
     }
 }

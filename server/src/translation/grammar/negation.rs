@@ -42,4 +42,44 @@ mod tests {
     fn keeps_a_reported_no_negative() {
         assert_chinese("ລາວບອກວ່າບໍ່", "他说不");
     }
+
+    #[test]
+    fn puts_the_duration_before_a_negated_verb() {
+        assert_chinese("ລາວບໍ່ໄດ້ນອນສອງມື້ແລ້ວ", "他两天没睡觉了");
+    }
+
+    #[test]
+    fn puts_the_duration_after_a_negated_verb() {
+        assert_lao("他两天没睡觉了", "ລາວບໍ່ໄດ້ນອນສອງມື້ແລ້ວ");
+    }
+
+    #[test]
+    fn translates_an_unfinished_action() {
+        assert_chinese("ລາວຍັງຂຸດບໍ່ແລ້ວ", "他还没挖完");
+    }
+
+    #[test]
+    fn translates_an_upper_limit() {
+        assert_chinese("ບໍ່ໃຫ້ເກີນສີ່ເມັດ", "不能超过四片");
+    }
+
+    #[test]
+    fn keeps_a_prohibition_before_one_person() {
+        assert_lao("不要一个人下去", "ຢ່າລົງໄປຄົນດຽວ");
+    }
+
+    #[test]
+    fn translates_a_missing_permission_as_a_condition() {
+        assert_lao("没有他的同意不准进去", "ຖ້າລາວບໍ່ອະນຸຍາດຫ້າມເຂົ້າໄປ");
+    }
+
+    #[test]
+    fn translates_not_a_single_one() {
+        assert_chinese("ລາວບໍ່ໄດ້ຊື້ຈັກອັນ", "他一个都没买");
+    }
+
+    #[test]
+    fn negates_an_action_on_a_possession() {
+        assert_lao("我没有拿你的钱", "ຂ້ອຍບໍ່ໄດ້ເອົາເງິນຂອງເຈົ້າ");
+    }
 }

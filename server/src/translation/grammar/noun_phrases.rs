@@ -6,7 +6,7 @@ pub(super) const RULES: RuleFile = include_rules!("noun_phrases.rules");
 
 #[cfg(test)]
 mod tests {
-    use crate::translation::test_support::assert_equivalent;
+    use crate::translation::test_support::{assert_chinese, assert_equivalent, assert_lao};
 
     #[test]
     fn reverses_a_compound() {
@@ -31,5 +31,20 @@ mod tests {
     #[test]
     fn links_a_relative_clause_with_thi() {
         assert_equivalent("我买的鱼很贵", "ປາທີ່ຂ້ອຍຊື້ແພງຫຼາຍ");
+    }
+
+    #[test]
+    fn translates_a_relative_clause_with_a_recipient() {
+        assert_lao("他给我的书很贵", "ປຶ້ມທີ່ລາວໃຫ້ຂ້ອຍແພງຫຼາຍ");
+    }
+
+    #[test]
+    fn translates_a_relative_clause_without_a_noun() {
+        assert_lao("迟到的扣两万", "ຜູ້ໃດມາຊ້າຫັກ 20.000");
+    }
+
+    #[test]
+    fn translates_as_you_said() {
+        assert_chinese("ລາວເຮັດຕາມທີ່ຂ້ອຍບອກ", "他按我说的做");
     }
 }

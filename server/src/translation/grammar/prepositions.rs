@@ -6,7 +6,7 @@ pub(super) const RULES: RuleFile = include_rules!("prepositions.rules");
 
 #[cfg(test)]
 mod tests {
-    use crate::translation::test_support::assert_equivalent;
+    use crate::translation::test_support::{assert_chinese, assert_equivalent};
 
     #[test]
     fn moves_a_place_across_the_verb_phrase() {
@@ -31,5 +31,25 @@ mod tests {
     #[test]
     fn keeps_a_place_after_a_verb_of_position() {
         assert_equivalent("他坐在椅子上", "ລາວນັ່ງຢູ່ເທິງຕັ່ງ");
+    }
+
+    #[test]
+    fn puts_a_beneficiary_after_go() {
+        assert_chinese("ຂ້ອຍໄປຕັກນ້ຳໃຫ້ແມ່", "我去给妈妈打水");
+    }
+
+    #[test]
+    fn translates_a_means_of_payment() {
+        assert_chinese("ລາວຈ່າຍເປັນເງິນສົດ", "他用现金付");
+    }
+
+    #[test]
+    fn keeps_the_person_who_is_shown() {
+        assert_chinese("ສົ່ງຮູບໃຫ້ລາວເບິ່ງ", "发照片给他看");
+    }
+
+    #[test]
+    fn keeps_here_after_a_placing_verb() {
+        assert_chinese("ນັ່ງຢູ່ນີ້ບໍ່ໄດ້", "不能坐在这里");
     }
 }

@@ -19,7 +19,7 @@ mod tests {
     }
 
     #[test]
-    fn tells_the_negator_from_the_question_particle() {
+    fn distinguishes_the_negator_from_the_question_particle() {
         assert_chinese("ເຈົ້າບໍ່ມັກແມວບໍ", "你不喜欢猫吗");
     }
 
@@ -31,5 +31,25 @@ mod tests {
     #[test]
     fn moves_why_across_the_subject() {
         assert_equivalent("你为什么卖车", "ເປັນຫຍັງເຈົ້າຈຶ່ງຂາຍລົດ");
+    }
+
+    #[test]
+    fn translates_an_embedded_question() {
+        assert_chinese("ຂ້ອຍບໍ່ຮູ້ວ່າລາວມັກຫຼືບໍ່", "我不知道他是否喜欢");
+    }
+
+    #[test]
+    fn translates_how_often() {
+        assert_lao("多久吃一次", "ດົນປານໃດຈຶ່ງກິນເທື່ອໜຶ່ງ");
+    }
+
+    #[test]
+    fn translates_a_repeated_question_word() {
+        assert_lao("哪个好就买哪个", "ອັນໃດດີກໍຊື້ອັນນັ້ນ");
+    }
+
+    #[test]
+    fn translates_a_cleft_question() {
+        assert_chinese("ແມ່ນລາວບໍ່ທີ່ຊື້", "是他买的吗");
     }
 }

@@ -20,8 +20,9 @@
 请&aux 帮 => $2                                                         # 请帮
 
 == lo-zh words
+(start time? PERSONAL) ຂໍ (v ANY* ໄດ້) => $1=+adv
 (START) ຂໍ (NOUN) => $1=请给我+v                                         # ຂໍນ້ຳ
-(START PERSONAL?) ຂໍ (v ANY* ໄດ້) => $1=+adv
+(START) ຂໍ (v ANY* ໄດ້) => $1=+adv
 (START) ຂໍ&v (ເບິ່ງ) => $1=请给我+aux                                      # ຂໍເບິ່ງ
 (START) ຂໍ&v (v) => $1=我想+aux                                          # ຂໍຢືມ
 (aux) ຂໍ (v) => $1=+adv
@@ -29,12 +30,16 @@
 (START ກະລຸນາ|ເຈົ້າ?) ຊ່ວຍ (v ANY* ໃຫ້) => $1=+adv
 (START ກະລຸນາ?) ຊ່ວຍ&v (v) => $1=帮忙+aux
 (START) ເຊີນ => $1=请+aux
-(ຊິ|ຈະ) ຫຼຸດ ໃຫ້ (FINAL) => $2=给你 @1=便宜 一点   # ຂ້ອຍຊິຫຼຸດໃຫ້
+(FUTURE_MARKER) ຫຼຸດ ໃຫ້ (FINAL) => $2=给你 @1=便宜 一点   # ຂ້ອຍຊິຫຼຸດໃຫ້
 
 == lo-zh particles
 (ຂໍ|ກະລຸນາ|ເຊີນ|ໄດ້|ຢ່າ ANY*) ແດ່|ແນ່ => $1=+closed                            # ຂໍຖົງແດ່
-(START time|conj?) [v&!ມີ|pp|closed|adv&manner !wh*] ແດ່&part|ແນ່&part => $2=请+closed $1  # ເປີດປະຕູແດ່
+(START time|conj?) [v&!ມີ&!mental&!ຮູ້ສຶກ&!ດີຂຶ້ນ|pp|closed|adv&manner !wh*] ແດ່&part|ແນ່&part => $2=请+closed $1  # ເປີດປະຕູແດ່
 (neg|ຂອບໃຈ|ຂໍໂທດ|ຕ້ອງ|ກະລຸນາ|ແດ່|quantity ANY*) ເດີ|ເດີ້ => $1=                # ຂອບໃຈເດີ
 ລະ&part|ລ່ະ => $1=
 (ນຳກັນ|ກັນ ANY*) ເນາະ => $1=吧
 (!v) ແດ່&part|ແນ່&part => $1=                                             # ຫຍັງແດ່
+(wh ANY*) ແດ່|ແນ່ => $1=
+
+== zh-lo words
+(START) 请 你|您 (把|帮|v) => $1

@@ -27,4 +27,34 @@ mod tests {
     fn translates_the_passive() {
         assert_equivalent("他被狗咬了", "ລາວຖືກໝາກັດແລ້ວ");
     }
+
+    #[test]
+    fn makes_the_possessor_of_docked_money_an_object() {
+        assert_chinese("ລາວຕັດເງິນຂ້ອຍຫ້າໝື່ນ", "他扣我5万");
+    }
+
+    #[test]
+    fn distinguishes_lending_from_borrowing() {
+        assert_chinese("ລາວໃຫ້ຂ້ອຍຢືມສອງແສນ", "他借给我20万");
+    }
+
+    #[test]
+    fn translates_an_emphasised_agent() {
+        assert_chinese("ລາວເປັນຄົນຊື້", "是他买的");
+    }
+
+    #[test]
+    fn translates_an_instrument() {
+        assert_chinese("ເອົາເຊືອກມັດໄມ້", "用绳子绑木头");
+    }
+
+    #[test]
+    fn puts_the_object_inside_a_causative() {
+        assert_lao("他弄坏了我的手机", "ລາວເຮັດໂທລະສັບຂອງຂ້ອຍເພ");
+    }
+
+    #[test]
+    fn reads_rang_after_an_object_as_the_passive() {
+        assert_lao("我的手机让人拿走了", "ໂທລະສັບຂອງຂ້ອຍຖືກຄົນເອົາໄປແລ້ວ");
+    }
 }
