@@ -35,7 +35,7 @@ export function HeroCard({
           <Flower
             size={150}
             petalColor={colors.onHero}
-            centerColor={colors.accent}
+            centerColor={colors.hero}
           />
         </View>
       </View>
@@ -119,7 +119,7 @@ const useStyles = createStyleHook(({colors}) => ({
     overflow: 'hidden',
     pointerEvents: 'none',
   },
-  decoration: {opacity: 0.13, position: 'absolute', right: -28, top: -32},
+  decoration: {opacity: 0.1, position: 'absolute', right: -28, top: -32},
   segment: {
     backgroundColor: colors.surface,
     borderColor: colors.border,
@@ -137,5 +137,5 @@ const useStyles = createStyleHook(({colors}) => ({
     borderBottomRightRadius: radius.card,
     borderBottomWidth: BORDER_WIDTH + depth.card,
   },
-  divider: {backgroundColor: colors.surfaceMuted, height: 1.5},
+  divider: {backgroundColor: colors.surfaceMuted, height: BORDER_WIDTH},
 }));

@@ -6,6 +6,9 @@ import {spacing, TOUCH_TARGET, useIsSingleColumn} from '@ui/theme';
 import {FlatPressable} from './FlatPressable';
 import {Text} from './Text';
 
+/** A longer `target` is set as a paragraph: in regular weight, without `roman`, and at the row's full width. */
+const MAX_PHRASE_LENGTH = 80;
+
 interface TextPairRowProps {
   target: string;
   source: string;
@@ -32,20 +35,18 @@ export function TextPairRow({
   children,
   testID,
 }: TextPairRowProps): ReactElement {
-  const isSingleColumn = useIsSingleColumn();
+  const isParagraph = target.length > MAX_PHRASE_LENGTH;
+  const isStacked = useIsSingleColumn() || isParagraph;
   return (
-    <View
-      style={[styles.row, !isSingleColumn && styles.inlineRow]}
-      testID={testID}
-    >
+    <View style={[styles.row, !isStacked && styles.inlineRow]} testID={testID}>
       <FlatPressable
         onPress={onPress}
-        style={[styles.texts, !isSingleColumn && styles.inlineTexts]}
+        style={[styles.texts, !isStacked && styles.inlineTexts]}
       >
         {thumbnail}
         <View style={styles.lines}>
-          <Text variant="subheading">{target}</Text>
-          {roman ? (
+          <Text variant={isParagraph ? 'body' : 'subheading'}>{target}</Text>
+          {roman && !isParagraph ? (
             <Text variant="caption" color="primary" isPhonetic>
               {roman}
             </Text>
@@ -64,13 +65,13 @@ export function TextPairRow({
 const styles = StyleSheet.create({
   row: {gap: spacing.xs, paddingVertical: 10},
   inlineRow: {alignItems: 'center', flexDirection: 'row', gap: spacing.sm},
-  texts: {gap: spacing.md, justifyContent: 'center', minHeight: TOUCH_TARGET},
-  inlineTexts: {
+  texts: {
     alignItems: 'center',
-    flex: 1,
     flexDirection: 'row',
-    justifyContent: 'flex-start',
+    gap: spacing.md,
+    minHeight: TOUCH_TARGET,
   },
+  inlineTexts: {flex: 1},
   lines: {flexShrink: 1},
   actions: {flexDirection: 'row', gap: spacing.xs, justifyContent: 'flex-end'},
 });

@@ -7,18 +7,13 @@ import {
   useEffect,
   useState,
 } from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {AccessibilityInfo} from 'react-native';
 import Animated, {FadeInDown} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {
-  createStyleHook,
-  durationMs,
-  radius,
-  SCREEN_GUTTER,
-  spacing,
-} from '@ui/theme';
+import {createStyleHook, durationMs, radius, spacing} from '@ui/theme';
 
+import {Icon} from './Icon';
 import {Text} from './Text';
 
 const BASE_DURATION_MS = 2000;
@@ -62,35 +57,41 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View style={[styles.container, {top: insets.top + spacing.md}]}>
-          <Animated.View
-            accessibilityRole="alert"
-            entering={FadeInDown.duration(durationMs.transition)}
-            style={styles.toast}
+        <Animated.View
+          accessibilityRole="alert"
+          entering={FadeInDown.duration(durationMs.transition)}
+          style={[styles.toast, {top: insets.top + spacing.xs}]}
+        >
+          <Icon name="info" color="background" />
+          <Text
+            variant="caption"
+            isBold
+            color="background"
+            style={styles.message}
           >
-            <Text variant="caption" isBold color="background" align="center">
-              {toast.message}
-            </Text>
-          </Animated.View>
-        </View>
+            {toast.message}
+          </Text>
+        </Animated.View>
       )}
     </ToastContext>
   );
 }
 
 const useStyles = createStyleHook(({colors}) => ({
-  container: {
+  // It covers a top bar's title and buttons completely, and touches still reach them.
+  toast: {
     alignItems: 'center',
-    left: SCREEN_GUTTER,
+    backgroundColor: colors.text,
+    borderRadius: radius.tile,
+    flexDirection: 'row',
+    gap: spacing.md,
+    left: spacing.sm,
+    minHeight: 60,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
     pointerEvents: 'none',
     position: 'absolute',
-    right: SCREEN_GUTTER,
+    right: spacing.sm,
   },
-  toast: {
-    backgroundColor: colors.text,
-    borderRadius: radius.card,
-    maxWidth: '100%',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
+  message: {flex: 1},
 }));
