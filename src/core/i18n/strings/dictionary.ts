@@ -89,4 +89,9 @@ export const dictionary = {
   topic_social: {zh: '交朋友', en: 'Meeting people', lo: 'ພົບປະສັງສັນ'},
   topic_transport: {zh: '交通问路', en: 'Getting around', lo: 'ການເດີນທາງ'},
   topic_work: {zh: '上班和工资', en: 'Work and wages', lo: 'ວຽກ ແລະ ເງິນເດືອນ'},
+  topicHint: {
+    zh: '点一句，放大给对方看',
+    en: 'Tap one to show it full screen',
+    lo: 'ແຕະເພື່ອສະແດງເຕັມຈໍ',
+  },
 } satisfies StringTable;

@@ -99,10 +99,12 @@ export function EntryDetails({
             <Text color="primary" isPhonetic>
               {meaning.roman}
             </Text>
+            <Text variant="caption" color="textMuted">
+              {entry.en}
+            </Text>
           </View>
           <PlayButton utterance={meaningUtterance} />
         </View>
-        <Text color="textMuted">{entry.en}</Text>
         {entry.classifier && (
           <Tag
             label={`${t('dictionary.classifier')}  ${entry.classifier.lao} · ${entry.classifier.zh}`}

@@ -3,11 +3,11 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {PlayButton, VoiceTag} from '@features/audio';
-import {FlatPressable, Text} from '@ui/components';
+import {FlatPressable, Text, type TextSpan} from '@ui/components';
 import {spacing, useIsSingleColumn} from '@ui/theme';
 import type {DictionaryEntry} from '@core/dictionary';
 import {useDefaultDirection, useUiLanguage} from '@core/i18n';
-import {getTargetLanguage, selectSides} from '@core/text';
+import {getTargetLanguage, reverseDirection, selectSides} from '@core/text';
 
 import {highlightMatch} from '../logic/highlightMatch';
 import {EntryPicture} from './EntryPicture';
@@ -22,10 +22,15 @@ export function EntryRow({entry, query = ''}: EntryRowProps): ReactElement {
   const navigation = useNavigation();
   const direction = useDefaultDirection();
   const isSingleColumn = useIsSingleColumn();
+  const headword = selectSides(direction, entry);
+  const meaning = selectSides(reverseDirection(direction), entry);
   const utterance = {
     language: getTargetLanguage(direction),
-    text: selectSides(direction, entry).target,
+    text: headword.target,
   };
+  // A span boundary inside a Lao word would detach a mark from its consonant.
+  const highlightWord = (word: string): TextSpan[] =>
+    highlightMatch(word, word === entry.lao ? '' : query);
   const englishSpans = highlightMatch(entry.en, query);
   const isEnglishShown = useUiLanguage() === 'en' || englishSpans.length > 1;
 
@@ -43,16 +48,16 @@ export function EntryRow({entry, query = ''}: EntryRowProps): ReactElement {
         <View style={styles.texts}>
           <View style={styles.line}>
             <Text variant="subheading" size={19}>
-              {entry.lao}
+              {highlightWord(headword.target)}
             </Text>
             <Text variant="caption" color="textMuted" isPhonetic>
-              {highlightMatch(entry.roman, query)}
+              {highlightMatch(headword.roman, query)}
             </Text>
           </View>
           <View style={styles.line}>
-            <Text>{highlightMatch(entry.zh, query)}</Text>
+            <Text>{highlightWord(meaning.target)}</Text>
             <Text variant="caption" color="textMuted" isPhonetic>
-              {highlightMatch(entry.pinyin, query)}
+              {highlightMatch(meaning.roman, query)}
             </Text>
           </View>
           {isEnglishShown && (

@@ -2,36 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {
-  type IllustrationName,
-  LinkTile,
-  SectionTitle,
-  TileGrid,
-} from '@ui/components';
-import type {ColorName} from '@ui/theme';
-import {
-  type Dictionary,
-  PHRASE_TOPICS,
-  type PhraseTopic,
-} from '@core/dictionary';
+import {LinkTile, SectionTitle, TileGrid} from '@ui/components';
+import {type Dictionary, PHRASE_TOPICS} from '@core/dictionary';
 
-const TOPIC_ARTWORK: Record<PhraseTopic, [IllustrationName, ColorName]> = {
-  emergency: ['police-car-light', 'dangerSoft'],
-  basics: ['waving-hand', 'primarySoft'],
-  shopping: ['shopping-bags', 'accentSoft'],
-  food: ['steaming-bowl', 'successSoft'],
-  transport: ['auto-rickshaw', 'primarySoft'],
-  hotel: ['bed', 'accentSoft'],
-  medical: ['pill', 'successSoft'],
-  border: ['passport-control', 'primarySoft'],
-  work: ['construction-worker', 'primarySoft'],
-  safety: ['safety-vest', 'accentSoft'],
-  business: ['handshake', 'successSoft'],
-  services: ['credit-card', 'primarySoft'],
-  social: ['clinking-beer-mugs', 'dangerSoft'],
-  daily: ['house-with-garden', 'accentSoft'],
-  signs: ['placard', 'successSoft'],
-};
+import {TOPIC_ARTWORK} from './topicArtwork';
 
 export function Phrasebook({
   dictionary,

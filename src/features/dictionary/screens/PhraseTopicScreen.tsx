@@ -3,17 +3,20 @@ import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 
 import {CardSegment, listContentStyle, Screen, TopBar} from '@ui/components';
+import {useIsSingleColumn} from '@ui/theme';
 import {useDictionary} from '@core/dictionary';
 import {useDefaultDirection} from '@core/i18n';
 import type {RootScreenProps} from '@core/navigation';
 
 import {PhraseRow} from '../components/PhraseRow';
+import {TopicSummary} from '../components/TopicSummary';
 
 export function PhraseTopicScreen({
   route,
 }: RootScreenProps<'PhraseTopic'>): ReactElement {
   const {t} = useTranslation();
   const direction = useDefaultDirection();
+  const isSingleColumn = useIsSingleColumn();
   const {topic} = route.params;
   const phrases = useDictionary()?.getTopicPhrases(topic) ?? [];
   return (
@@ -24,6 +27,12 @@ export function PhraseTopicScreen({
       <FlatList
         contentContainerStyle={listContentStyle}
         data={phrases}
+        // In large text the summary would fill the screen.
+        ListHeaderComponent={
+          isSingleColumn ? null : (
+            <TopicSummary topic={topic} phraseCount={phrases.length} />
+          )
+        }
         renderItem={({item: phrase, index}) => (
           <CardSegment index={index} count={phrases.length}>
             <PhraseRow phrase={phrase} direction={direction} />
