@@ -191,6 +191,24 @@ describe('history', () => {
   });
 });
 
+describe('word chips', () => {
+  it.each([
+    [24, 24],
+    [25, 0],
+  ])(
+    'gives a result of %i words %i chips',
+    async (wordCount, expectedCount) => {
+      const {api} = await renderWithApi();
+      const tokens = Array(wordCount).fill({source: '好', target: 'ດີ'});
+      api.translateText.mockResolvedValue({...CANNED, tokens});
+
+      await typeText(NEW_SENTENCE);
+
+      expect(screen.queryAllByText('ດີ 好')).toHaveLength(expectedCount);
+    },
+  );
+});
+
 describe('result actions', () => {
   it('copies the translation', async () => {
     const {clipboard} = await renderWithApi();

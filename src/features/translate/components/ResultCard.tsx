@@ -15,7 +15,7 @@ import {
   Tag,
   Text,
 } from '@ui/components';
-import {spacing} from '@ui/theme';
+import {spacing, useIsSingleColumn} from '@ui/theme';
 import {getTargetLanguage} from '@core/text';
 
 import {markUnknownWords} from '../logic/markUnknownWords';
@@ -41,6 +41,17 @@ export function ResultCard({result, onUse}: ResultCardProps): ReactElement {
   const navigation = useNavigation();
   const {direction, source, target, roman, translationMethod} = result;
   const utterance = {language: getTargetLanguage(direction), text: target};
+  // The details of a tall result would push its actions out of view.
+  const isTall = useIsSingleColumn() || target.length > MAX_TITLE_LENGTH;
+  const wordDetails = (
+    <View style={[styles.details, isTall && styles.trailingDetails]}>
+      {' '}
+      <Text color="onHero" isPhonetic>
+        {roman}
+      </Text>
+      <WordChips tokens={result.tokens} />
+    </View>
+  );
 
   return (
     <HeroCard style={styles.card} testID="result-card">
@@ -54,17 +65,14 @@ export function ResultCard({result, onUse}: ResultCardProps): ReactElement {
       </View>
       <Text
         aria-live="polite"
-        variant={target.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+        variant={isTall ? 'heading' : 'title'}
         color="onHero"
         selectable
         testID="result-text"
       >
         {markUnknownWords(target, result.unknownWords)}
       </Text>
-      <Text color="onHero" isPhonetic>
-        {roman}
-      </Text>
-      <WordChips tokens={result.tokens} />
+      {!isTall && wordDetails}
       <ActionBar
         mainAction={
           <PlayButton
@@ -97,11 +105,14 @@ export function ResultCard({result, onUse}: ResultCardProps): ReactElement {
           }
         />
       </ActionBar>
+      {isTall && wordDetails}
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
   card: {gap: spacing.xs},
+  details: {gap: spacing.xs},
+  trailingDetails: {paddingTop: spacing.sm},
   tags: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
 });

@@ -2,12 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {PhraseSection} from '@features/dictionary';
+import {PhraseSection, useStarterPhrases} from '@features/dictionary';
 import {LinkTile, TileGrid} from '@ui/components';
-import {useDictionary} from '@core/dictionary';
 import type {Direction} from '@core/text';
-
-const STARTER_PHRASE_COUNT = 3;
 
 interface StartSuggestionsProps {
   direction: Direction;
@@ -21,9 +18,7 @@ export function StartSuggestions({
 }: StartSuggestionsProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const phrases =
-    useDictionary()?.getTopicPhrases('basics').slice(0, STARTER_PHRASE_COUNT) ??
-    [];
+  const phrases = useStarterPhrases();
 
   return (
     <>

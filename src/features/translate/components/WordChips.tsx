@@ -6,13 +6,23 @@ import {FlatPressable, Text} from '@ui/components';
 import {createStyleHook, radius, spacing, TOUCH_TARGET} from '@ui/theme';
 import type {AlignedToken} from '@core/api';
 
+/** More chips than this fill several screens. */
+const MAX_CHIP_COUNT = 24;
+
 /** The words of a result beside their source words. A chip opens its dictionary entry. */
-export function WordChips({tokens}: {tokens: AlignedToken[]}): ReactElement {
+export function WordChips({
+  tokens,
+}: {
+  tokens: AlignedToken[];
+}): ReactElement | null {
   const styles = useStyles();
   const navigation = useNavigation();
   const translatedTokens = tokens.filter(
     ({source, target}) => target && source !== target,
   );
+  if (translatedTokens.length > MAX_CHIP_COUNT) {
+    return null;
+  }
 
   return (
     <View style={styles.chips} testID="word-chips">
