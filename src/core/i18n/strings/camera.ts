@@ -1,6 +1,11 @@
 import type {StringTable} from '../stringTable';
 
 export const camera = {
+  accuracyHint: {
+    zh: '机器翻译，价格和药量请对照照片核实。',
+    en: 'Machine translation. Check prices and doses against the photo.',
+    lo: 'ແປດ້ວຍເຄື່ອງ. ກະລຸນາທຽບລາຄາ ແລະ ປະລິມານຢາກັບຮູບ.',
+  },
   blockLabel: {
     zh: '第 {{number}} 处文字',
     en: 'Text {{number}}',

@@ -145,7 +145,7 @@ const useStyles = createStyleHook(({colors}) => ({
     marginHorizontal: -10,
     marginVertical: 2,
     paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingVertical: 6,
   },
   selectedRow: {
     backgroundColor: colors.background,
@@ -163,6 +163,5 @@ const useStyles = createStyleHook(({colors}) => ({
   actions: {
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    paddingBottom: spacing.xs,
   },
 }));

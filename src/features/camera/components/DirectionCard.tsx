@@ -2,7 +2,7 @@ import type {ComponentProps, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {Card, DirectionToggle, Text} from '@ui/components';
+import {Card, DirectionToggle, Divider, Text} from '@ui/components';
 import {spacing} from '@ui/theme';
 import {getSourceLanguage} from '@core/text';
 
@@ -14,6 +14,7 @@ export function DirectionCard(
   return (
     <Card style={styles.card}>
       <DirectionToggle {...props} />
+      <Divider />
       <Text
         variant="label"
         isBold={false}
@@ -29,5 +30,5 @@ export function DirectionCard(
 
 const styles = StyleSheet.create({
   card: {padding: 0},
-  hint: {paddingBottom: spacing.sm, paddingHorizontal: spacing.md},
+  hint: {paddingHorizontal: spacing.md, paddingVertical: 6},
 });

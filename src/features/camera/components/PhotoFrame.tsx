@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Image, View} from 'react-native';
+import {Image, StyleSheet, View} from 'react-native';
 import {clamp} from 'react-native-reanimated';
 import {
   useSafeAreaFrame,
@@ -40,7 +40,7 @@ export function usePhotoFrameSize(photo: Size): Size {
 
 interface PhotoFrameProps {
   size: Size;
-  /** A blurred copy of the photo fills the area that the photo leaves. */
+  /** A dark, blurred copy of the photo fills the area that the photo leaves. */
   uri: string | undefined;
   children: ReactNode;
 }
@@ -61,6 +61,7 @@ export function PhotoFrame({
           style={[styles.backdrop, size]}
         />
       )}
+      <View style={[StyleSheet.absoluteFill, styles.scrim]} />
       {children}
     </View>
   );
@@ -73,5 +74,6 @@ const useStyles = createStyleHook(({colors}) => ({
     borderRadius: radius.card,
     overflow: 'hidden',
   },
-  backdrop: {opacity: 0.7, position: 'absolute', transform: [{scale: 1.3}]},
+  backdrop: {opacity: 0.5, position: 'absolute', transform: [{scale: 1.3}]},
+  scrim: {backgroundColor: colors.scrim},
 }));

@@ -2,7 +2,7 @@ import {type ReactElement, type ReactNode, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
-import {CardSegment, listContentStyle, Notice} from '@ui/components';
+import {CardSegment, listContentStyle, Notice, Text} from '@ui/components';
 import {SCREEN_GUTTER, spacing, useIsSingleColumn} from '@ui/theme';
 import type {TextBlock} from '@core/api';
 import {useFileUri} from '@core/hooks';
@@ -78,20 +78,22 @@ export function PhotoResult({
         </View>
       ) : (
         <>
-          <PhotoFrame size={frameSize} uri={uri}>
-            {uri && (
-              <AnnotatedPhoto
-                photo={photo}
-                uri={uri}
-                fitScale={fitScale}
-                zoom={zoom}
-                blocks={blocks}
-                selectedIndex={selection?.index}
-                isOverlayVisible={isOverlayVisible}
-                onSelect={selectBox}
-              />
-            )}
-          </PhotoFrame>
+          <View style={styles.photo}>
+            <PhotoFrame size={frameSize} uri={uri}>
+              {uri && (
+                <AnnotatedPhoto
+                  photo={photo}
+                  uri={uri}
+                  fitScale={fitScale}
+                  zoom={zoom}
+                  blocks={blocks}
+                  selectedIndex={selection?.index}
+                  isOverlayVisible={isOverlayVisible}
+                  onSelect={selectBox}
+                />
+              )}
+            </PhotoFrame>
+          </View>
           <PhotoToolbar
             isOverlayVisible={isOverlayVisible}
             onToggleOverlay={() => setIsOverlayVisible(!isOverlayVisible)}
@@ -116,7 +118,12 @@ export function PhotoResult({
             />
           </CardSegment>
         ))}
-        {children ? <View style={styles.listFooter}>{children}</View> : null}
+        <View style={styles.listFooter}>
+          <Text variant="caption" color="textMuted" align="center">
+            {t('camera.accuracyHint')}
+          </Text>
+          {children}
+        </View>
       </ScrollView>
     </>
   );
@@ -124,5 +131,6 @@ export function PhotoResult({
 
 const styles = StyleSheet.create({
   notice: {paddingBottom: spacing.sm, paddingHorizontal: SCREEN_GUTTER},
-  listFooter: {paddingTop: spacing.md},
+  photo: {paddingTop: spacing.xs},
+  listFooter: {gap: spacing.md, paddingTop: spacing.md},
 });

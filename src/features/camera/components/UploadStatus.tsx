@@ -1,14 +1,16 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Image, StyleSheet, View} from 'react-native';
+import {ActivityIndicator, Image, StyleSheet, View} from 'react-native';
 
 import {Card, ProgressBar, Skeleton, StatusView, Text} from '@ui/components';
-import {spacing, useIsSingleColumn} from '@ui/theme';
+import {radius, spacing, useIsSingleColumn, useTheme} from '@ui/theme';
 import {useFileUri} from '@core/hooks';
 import type {Photo} from '@core/services';
 
 import type {PhotoTranslationState} from '../logic/usePhotoTranslation';
 import {PhotoFrame, usePhotoFrameSize} from './PhotoFrame';
+
+const SKELETON_WIDTHS = ['85%', '60%', '75%'] as const;
 
 interface UploadStatusProps {
   photo: Photo;
@@ -17,16 +19,26 @@ interface UploadStatusProps {
 
 function UploadProgress({progress}: {progress: number}): ReactElement {
   const {t} = useTranslation();
+  const {colors} = useTheme();
   const label = t(progress < 1 ? 'camera.uploading' : 'camera.reading');
   return (
     <>
-      <Text aria-live="polite" variant="subheading">
-        {label}
-      </Text>
+      <View style={styles.row}>
+        <ActivityIndicator color={colors.primary} />
+        <Text aria-live="polite" variant="subheading" style={styles.lines}>
+          {label}
+        </Text>
+      </View>
       <ProgressBar label={label} progress={progress} />
-      <Skeleton height={20} width="85%" />
-      <Skeleton height={20} width="55%" />
-      <Skeleton height={20} width="70%" />
+      {SKELETON_WIDTHS.map(width => (
+        <View key={width} style={styles.row}>
+          <Skeleton height={26} width={26} borderRadius={radius.pill} />
+          <View style={styles.lines}>
+            <Skeleton height={18} width={width} />
+            <Skeleton height={12} width="40%" />
+          </View>
+        </View>
+      ))}
     </>
   );
 }
@@ -77,5 +89,7 @@ export function UploadStatus({photo, state}: UploadStatusProps): ReactElement {
 
 const styles = StyleSheet.create({
   column: {gap: spacing.md},
+  row: {alignItems: 'center', flexDirection: 'row', gap: 10},
+  lines: {flex: 1, gap: 6},
   reversedColumn: {flexDirection: 'column-reverse'},
 });
