@@ -19,7 +19,7 @@ function getControl(page: Page, language: string, testId: string) {
 async function typeTurn(page: Page, language: string, text: string) {
   await getControl(page, language, 'compose-button').click();
   await page.getByTestId('draft').fill(text);
-  await page.getByTestId('draft').press('Enter');
+  await pressButton(page, createI18n(language).t('conversation.send'));
   await getControl(page, language, 'turn').getByText(text).waitFor();
 }
 
@@ -44,6 +44,8 @@ function createScene(
     query,
     records: {hasSeenLaoVoiceNotice: true},
     async enterState(page, t) {
+      // The suggested phrases appear once the dictionary has loaded.
+      await page.getByTestId('phrase-row').first().waitFor();
       await pressButton(page, t('translate.conversation'));
       await enterState(page);
     },

@@ -12,15 +12,20 @@ export const conversation = {
     lo: 'ພິມ ຫຼື ເລືອກປະໂຫຍກ',
   },
   emptyHint: {
-    zh: '按住按钮说话，也可以点一下开始。',
+    zh: '按住或点一下按钮说话。',
     en: 'Hold the button and talk, or tap it to start.',
-    lo: 'ກົດປຸ່ມຄ້າງໄວ້ ຫຼື ແຕະກໍໄດ້.',
+    lo: 'ກົດປຸ່ມຄ້າງໄວ້ແລ້ວເວົ້າ.',
   },
   emptyTitle: {zh: '请说中文', en: 'Speak your language', lo: 'ເຊີນເວົ້າພາສາລາວ'},
   noSpeechHint: {
-    zh: '请靠近一点再说，或点键盘按钮打字、选常用语。',
+    zh: '请靠近一点再说，或点键盘按钮输入。',
     en: 'Move closer and say it again, or use the keyboard button.',
     lo: 'ຫຍັບເຂົ້າໃກ້ແລ້ວເວົ້າໃໝ່ ຫຼື ກົດປຸ່ມແປ້ນພິມເພື່ອເລືອກປະໂຫຍກ.',
+  },
+  offlineHint: {
+    zh: '点键盘按钮选常用语，没有网络也能翻译。',
+    en: 'Use the keyboard button for phrases that work offline.',
+    lo: 'ບໍ່ມີເນັດກໍເລືອກປະໂຫຍກໄດ້ຢູ່ປຸ່ມແປ້ນພິມ.',
   },
   otherIsTalking: {
     zh: '对方正在说话…',

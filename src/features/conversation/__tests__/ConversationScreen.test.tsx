@@ -79,6 +79,16 @@ function readHistory(services) {
   return translationIds.map(readTranslation);
 }
 
+describe('empty conversation', () => {
+  it('translates a suggested phrase', async () => {
+    await openConversation();
+
+    await pressElement(getHalf('zh').getByText('你好'));
+
+    expect(getHalf('lo').getByTestId('turn-text')).toHaveTextContent('ສະບາຍດີ');
+  });
+});
+
 describe('spoken turn', () => {
   it('is shown to each person in their own language', async () => {
     await openConversation();

@@ -2,7 +2,13 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
-import {Notice, RaisedPressable, Text} from '@ui/components';
+import {
+  Notice,
+  RaisedPressable,
+  Skeleton,
+  Text,
+  TONE_COLORS,
+} from '@ui/components';
 import {
   radius,
   spacing,
@@ -29,12 +35,21 @@ function PendingTurnStatus({
   const theme = useTheme();
   const choiceVariant = useIsSingleColumn() ? 'subheading' : 'heading';
   const colors = SIDE_COLORS[side];
+  const skeletonColor = TONE_COLORS[colors.tag].background;
 
   const renderProgress = (label: string): ReactElement => (
-    <View style={styles.progress}>
-      <ActivityIndicator color={theme.colors[colors.highlight]} />
-      <Text color={colors.mutedText}>{`${label}…`}</Text>
-    </View>
+    <>
+      <View style={styles.progress}>
+        <ActivityIndicator color={theme.colors[colors.highlight]} />
+        <Text
+          variant="subheading"
+          color={colors.text}
+          style={styles.progressLabel}
+        >{`${label}…`}</Text>
+      </View>
+      <Skeleton height={32} width="80%" color={skeletonColor} />
+      <Skeleton height={20} width="55%" color={skeletonColor} />
+    </>
   );
   const renderTitle = (title: string): ReactElement => (
     <Text variant="subheading" color={colors.text}>
@@ -58,15 +73,20 @@ function PendingTurnStatus({
       return <Notice message={t('translate.untranslatedTitle')} />;
     case 'failed':
       return (
-        <Notice
-          icon="error"
-          message={t(pendingTurn.messageKey)}
-          action={{
-            icon: 'refresh',
-            label: t('common.retry'),
-            onPress: pendingTurn.retryTurn,
-          }}
-        />
+        <>
+          <Notice
+            icon="error"
+            message={t(pendingTurn.messageKey)}
+            action={{
+              icon: 'refresh',
+              label: t('common.retry'),
+              onPress: pendingTurn.retryTurn,
+            }}
+          />
+          <Text variant="caption" color={colors.mutedText}>
+            {t('conversation.offlineHint')}
+          </Text>
+        </>
       );
     case 'uncertain':
       return (
@@ -104,6 +124,7 @@ export function PendingTurnView(props: PendingTurnViewProps): ReactElement {
 const styles = StyleSheet.create({
   container: {gap: 6},
   progress: {alignItems: 'center', flexDirection: 'row', gap: spacing.sm},
+  progressLabel: {flex: 1},
   choice: {
     justifyContent: 'center',
     minHeight: TOUCH_TARGET,

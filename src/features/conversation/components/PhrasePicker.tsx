@@ -1,16 +1,17 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, ScrollView, StyleSheet} from 'react-native';
+import {FlatList, ScrollView, StyleSheet, View} from 'react-native';
 
 import {
   CardSegment,
   ChoiceChips,
   FlatPressable,
+  Icon,
   listContentStyle,
   Skeleton,
   Text,
 } from '@ui/components';
-import {SCREEN_GUTTER, spacing, TOUCH_TARGET} from '@ui/theme';
+import {SCREEN_GUTTER, spacing} from '@ui/theme';
 import {PHRASE_TOPICS, type PhraseTopic, useDictionary} from '@core/dictionary';
 import {
   getDirectionFrom,
@@ -70,7 +71,10 @@ export function PhrasePicker({
         keyExtractor={phrase => phrase.id}
         ListEmptyComponent={dictionary ? null : <Skeleton height={160} />}
         renderItem={({item: phrase, index}) => {
-          const {source} = selectSides(getDirectionFrom(language), phrase);
+          const {source, target} = selectSides(
+            getDirectionFrom(language),
+            phrase,
+          );
           return (
             <CardSegment index={index} count={phrases.length}>
               <FlatPressable
@@ -78,9 +82,13 @@ export function PhrasePicker({
                 style={styles.phrase}
                 testID="phrase-choice"
               >
-                <Text variant="subheading" isBold={false}>
-                  {source}
-                </Text>
+                <View style={styles.texts}>
+                  <Text variant="subheading">{source}</Text>
+                  <Text variant="caption" color="textMuted">
+                    {target}
+                  </Text>
+                </View>
+                <Icon name="send" size={20} color="primary" />
               </FlatPressable>
             </CardSegment>
           );
@@ -95,8 +103,10 @@ const styles = StyleSheet.create({
   topics: {flexGrow: 0, flexShrink: 0},
   topicsContent: {paddingBottom: spacing.xs, paddingHorizontal: SCREEN_GUTTER},
   phrase: {
-    justifyContent: 'center',
-    minHeight: TOUCH_TARGET + spacing.sm,
-    paddingVertical: spacing.sm,
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingVertical: 10,
   },
+  texts: {flex: 1},
 });

@@ -14,6 +14,7 @@ import type {Language} from '@core/text';
 
 import type {Conversation} from '../logic/conversationStore';
 import {Composer} from './Composer';
+import {EmptyTranscript} from './EmptyTranscript';
 import {PendingTurnView} from './PendingTurnView';
 import {ROTATED_STYLE, type Side, SIDE_COLORS} from './sides';
 import {Transcript} from './Transcript';
@@ -110,6 +111,13 @@ export function SpeakerHalf({
           language={language}
           side={side}
           header={isSingleColumn && header}
+          placeholder={
+            <EmptyTranscript
+              language={language}
+              side={side}
+              onPick={submitText}
+            />
+          }
           status={status}
         />
         {recording.status === 'recording' && (

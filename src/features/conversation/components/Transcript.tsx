@@ -1,5 +1,4 @@
 import {type ReactElement, type ReactNode, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   type LayoutChangeEvent,
   ScrollView,
@@ -7,12 +6,11 @@ import {
   View,
 } from 'react-native';
 
-import {Text} from '@ui/components';
-import {spacing, useIsSingleColumn} from '@ui/theme';
+import {spacing} from '@ui/theme';
 import type {Language} from '@core/text';
 
 import type {Turn} from '../logic/turn';
-import {type Side, SIDE_COLORS} from './sides';
+import type {Side} from './sides';
 import {TurnView} from './TurnView';
 
 interface TranscriptItemProps {
@@ -40,6 +38,8 @@ interface TranscriptProps {
   language: Language;
   side: Side;
   header: ReactNode;
+  /** Shown while there is no turn and no status. */
+  placeholder: ReactNode;
   /** Shown after the turns, and scrolled into view whenever its key changes. */
   status: ReactElement | undefined;
 }
@@ -50,11 +50,9 @@ export function Transcript({
   language,
   side,
   header,
+  placeholder,
   status,
 }: TranscriptProps): ReactElement {
-  const {t} = useTranslation();
-  const colors = SIDE_COLORS[side];
-  const isSingleColumn = useIsSingleColumn();
   const scrollViewRef = useRef<ScrollView>(null);
   const latestOffsetRef = useRef(0);
   const scrollToOffset = (offset: number): void => {
@@ -71,22 +69,7 @@ export function Transcript({
       persistentScrollbar
     >
       {header}
-      {turns.length === 0 && !status && (
-        <View>
-          <Text
-            variant={isSingleColumn ? 'subheading' : 'title'}
-            color={colors.text}
-          >
-            {t('conversation.emptyTitle')}
-          </Text>
-          <Text
-            variant={isSingleColumn ? 'caption' : 'body'}
-            color={colors.mutedText}
-          >
-            {t('conversation.emptyHint')}
-          </Text>
-        </View>
-      )}
+      {turns.length === 0 && !status && placeholder}
       {turns.map((turn, index) => (
         <TranscriptItem key={turn.id} onAppear={scrollToOffset}>
           <TurnView

@@ -51,7 +51,7 @@ export function ConversationScreen({
 
   return (
     <Screen isScrollable={false}>
-      <View style={[styles.halves, !isSingleColumn && styles.gutters]}>
+      <View style={[styles.halves, !isSingleColumn && styles.wideHalves]}>
         {renderHalf(getTargetLanguage(direction), 'top')}
         <View style={styles.controls}>
           <RoundButton
@@ -85,7 +85,7 @@ export function ConversationScreen({
 
 const styles = StyleSheet.create({
   halves: {flex: 1, gap: spacing.xs, padding: spacing.sm},
-  gutters: {paddingHorizontal: SCREEN_GUTTER},
+  wideHalves: {gap: spacing.sm, paddingHorizontal: SCREEN_GUTTER},
   controls: {
     flexDirection: 'row',
     justifyContent: 'space-between',
