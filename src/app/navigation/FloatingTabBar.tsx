@@ -19,6 +19,7 @@ import {
   radius,
   SCREEN_GUTTER,
   spacing,
+  TOUCH_TARGET,
   useIsSingleColumn,
 } from '@ui/theme';
 import {useIsKeyboardVisible} from '@core/hooks';
@@ -138,7 +139,8 @@ const useStyles = createStyleHook(({colors}) => ({
     flexGrow: 1,
     justifyContent: 'center',
     minHeight: 54,
-    minWidth: 48,
+    minWidth: TOUCH_TARGET,
+    paddingTop: spacing.xs,
   },
   equalTab: {flexBasis: 0},
 }));

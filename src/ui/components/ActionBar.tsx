@@ -25,6 +25,7 @@ export function ActionBar({
 
 const styles = StyleSheet.create({
   bar: {
+    alignItems: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.sm,

@@ -4,6 +4,7 @@ import Animated, {FadeInDown} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {
+  BORDER_WIDTH,
   createStyleHook,
   durationMs,
   radius,
@@ -65,6 +66,8 @@ const useStyles = createStyleHook(({colors}) => ({
     backgroundColor: colors.background,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
+    // At night the scrim alone does not separate the sheet from the screen.
+    boxShadow: `0 0 0 ${BORDER_WIDTH}px ${colors.border}`,
     flexShrink: 1,
   },
   content: {gap: spacing.md, padding: SCREEN_GUTTER, paddingTop: 0},

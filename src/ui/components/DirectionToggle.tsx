@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {spacing, useIsSingleColumn} from '@ui/theme';
+import {spacing} from '@ui/theme';
 import {type Direction, getSourceLanguage, getTargetLanguage} from '@core/text';
 
 import {RoundButton} from './RoundButton';
@@ -18,11 +18,9 @@ export function DirectionToggle({
   onSwap,
 }: DirectionToggleProps): ReactElement {
   const {t} = useTranslation();
-  const variant = useIsSingleColumn() ? 'caption' : 'body';
   return (
     <View style={styles.row}>
       <Text
-        variant={variant}
         isBold
         align="center"
         style={styles.language}
@@ -36,7 +34,7 @@ export function DirectionToggle({
         variant="accent"
         onPress={onSwap}
       />
-      <Text variant={variant} isBold align="center" style={styles.language}>
+      <Text isBold align="center" style={styles.language}>
         {t(`common.language_${getTargetLanguage(direction)}`)}
       </Text>
     </View>

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {type ColorName, spacing} from '@ui/theme';
+import {type ColorName, spacing, useIsSingleColumn, useTheme} from '@ui/theme';
 
 import {Button} from './Button';
 import type {IconName} from './Icon';
@@ -27,21 +27,31 @@ interface StatusViewProps {
 /** An empty, offline, error or permission state: an illustration, one sentence and one action. */
 export function StatusView({
   illustration,
-  illustrationBackground = 'accentSoft',
+  illustrationBackground,
   title,
   message,
   action,
   isCompact = false,
 }: StatusViewProps): ReactElement {
+  const {isNight} = useTheme();
+  // Large text would otherwise push the action out of view.
+  const isCondensed = useIsSingleColumn() && isCompact;
+  const compactSize = isCondensed ? 56 : 84;
   return (
     <View
       aria-live="polite"
-      style={[styles.container, !isCompact && styles.fullHeight]}
+      style={[
+        styles.container,
+        !isCompact && styles.fullHeight,
+        isCondensed && styles.condensed,
+      ]}
     >
       <IllustrationTile
         name={illustration}
-        size={isCompact ? 84 : 136}
-        backgroundColor={illustrationBackground}
+        size={isCompact ? compactSize : 136}
+        backgroundColor={
+          illustrationBackground ?? (isNight ? 'primarySoft' : 'accentSoft')
+        }
         isRound
       />
       <View style={styles.texts}>
@@ -49,7 +59,11 @@ export function StatusView({
           {title}
         </Text>
         {message ? (
-          <Text color="textMuted" align="center">
+          <Text
+            variant={isCondensed ? 'caption' : 'body'}
+            color="textMuted"
+            align="center"
+          >
             {message}
           </Text>
         ) : null}
@@ -68,6 +82,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingBottom: spacing.xxxl,
   },
+  condensed: {gap: spacing.sm, padding: 0},
   texts: {alignSelf: 'stretch', gap: spacing.xs},
   action: {minWidth: 200},
 });

@@ -37,7 +37,7 @@ export const camera = {
     en: 'Edit in Translate',
     lo: 'ແກ້ໄຂໃນໜ້າແປ',
   },
-  overlay: {zh: '在图上显示译文', en: 'Translate on photo', lo: 'ແປເທິງຮູບ'},
+  overlay: {zh: '图上显示译文', en: 'Translate on photo', lo: 'ແປເທິງຮູບ'},
   photoFailed: {
     zh: '没能打开这张照片',
     en: 'Couldn’t open that photo',

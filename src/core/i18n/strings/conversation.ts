@@ -9,7 +9,7 @@ export const conversation = {
   compose: {
     zh: '打字或选常用语',
     en: 'Type or pick a phrase',
-    lo: 'ພິມ ຫຼື ເລືອກປະໂຫຍກ',
+    lo: 'ພິມ ຫຼື ເລືອກເອົາ',
   },
   emptyHint: {
     zh: '按住或点一下按钮说话。',
@@ -20,7 +20,7 @@ export const conversation = {
   noSpeechHint: {
     zh: '请靠近一点再说，或点键盘按钮输入。',
     en: 'Move closer and say it again, or use the keyboard button.',
-    lo: 'ຫຍັບເຂົ້າໃກ້ແລ້ວເວົ້າໃໝ່ ຫຼື ກົດປຸ່ມແປ້ນພິມເພື່ອເລືອກປະໂຫຍກ.',
+    lo: 'ຫຍັບເຂົ້າໃກ້ແລ້ວເວົ້າໃໝ່ ຫຼື ກົດປຸ່ມແປ້ນພິມ.',
   },
   offlineHint: {
     zh: '点键盘按钮选常用语，没有网络也能翻译。',

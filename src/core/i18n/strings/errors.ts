@@ -9,7 +9,7 @@ export const errors = {
   connection: {
     zh: '翻译需要网络连接',
     en: 'Translation needs a connection',
-    lo: 'ການແປຕ້ອງໃຊ້ອິນເຕີເນັດ',
+    lo: 'ການແປຕ້ອງໃຊ້ເນັດ',
   },
   crashHint: {
     zh: '你的记录都还在。',

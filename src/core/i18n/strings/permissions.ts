@@ -7,7 +7,7 @@ export const permissions = {
     lo: 'ອະນຸຍາດໃຫ້ໃຊ້ກ້ອງໃນການຕັ້ງຄ່າ ເພື່ອແປເມນູ, ປ້າຍ ແລະ ເອກະສານ.',
   },
   message_microphone: {
-    zh: '请在设置里允许使用麦克风，占芭才能听到你说话。',
+    zh: '请先在设置里允许使用麦克风。',
     en: 'Allow the microphone in Settings so that Champa can hear you.',
     lo: 'ອະນຸຍາດໃຫ້ໃຊ້ໄມ ເພື່ອໃຫ້ຈຳປາໄດ້ຍິນເຈົ້າ.',
   },

@@ -10,19 +10,19 @@ export const translate = {
   clear: {zh: '清空输入', en: 'Clear text', lo: 'ລຶບຂໍ້ຄວາມ'},
   conversation: {zh: '对话翻译', en: 'Conversation', lo: 'ສົນທະນາ'},
   conversationHint: {
-    zh: '面对面，说一句译一句',
+    zh: '面对面交谈',
     en: 'Talk face to face',
     lo: 'ລົມກັນເຊິ່ງໜ້າ',
   },
   directionSwitched_lo: {
     zh: '已切换为老挝语译中文',
     en: 'Now translating Lao into Chinese',
-    lo: 'ປ່ຽນມາແປຈາກລາວເປັນຈີນແລ້ວ',
+    lo: 'ຕອນນີ້ແປລາວເປັນຈີນ',
   },
   directionSwitched_zh: {
     zh: '已切换为中文译老挝语',
     en: 'Now translating Chinese into Lao',
-    lo: 'ປ່ຽນມາແປຈາກຈີນເປັນລາວແລ້ວ',
+    lo: 'ຕອນນີ້ແປຈີນເປັນລາວ',
   },
   edit: {zh: '修改原文', en: 'Edit the text', lo: 'ແກ້ໄຂຂໍ້ຄວາມ'},
   flip: {zh: '转向对方', en: 'Turn it around', lo: 'ປິ້ນໃຫ້ອີກຝ່າຍເບິ່ງ'},
@@ -36,9 +36,9 @@ export const translate = {
   method_phrasebook: {zh: '常用语', en: 'Common phrase', lo: 'ປະໂຫຍກທີ່ໃຊ້ເລື້ອຍ'},
   method_rules: {zh: '机器翻译', en: 'Machine translation', lo: 'ແປດ້ວຍເຄື່ອງ'},
   offlineHint: {
-    zh: '输入的内容还在。词典里的单词和常用语没有网络也能翻译。',
-    en: 'Your text is kept. Dictionary words and common phrases work offline.',
-    lo: 'ຂໍ້ຄວາມຂອງເຈົ້າຍັງຢູ່. ຄຳສັບ ແລະ ປະໂຫຍກທີ່ມີໃນແອັບ ແປໄດ້ໂດຍບໍ່ໃຊ້ເນັດ.',
+    zh: '单词和常用语可离线翻译。',
+    en: 'Words and common phrases work offline.',
+    lo: 'ຄຳສັບ ແລະ ປະໂຫຍກທົ່ວໄປ ແປໄດ້ໂດຍບໍ່ໃຊ້ເນັດ.',
   },
   placeholder_lo: {zh: '输入老挝语', en: 'Type in Lao', lo: 'ພິມພາສາລາວ'},
   placeholder_zh: {zh: '输入中文', en: 'Type in Chinese', lo: 'ພິມພາສາຈີນ'},
@@ -51,7 +51,7 @@ export const translate = {
   tooLong: {
     zh: '最多 {{maximum}} 个字，请删掉 {{excess}} 个。',
     en: 'The limit is {{maximum}} characters. Remove {{excess}}.',
-    lo: 'ພິມໄດ້ບໍ່ເກີນ {{maximum}} ຕົວ. ກະລຸນາລຶບອອກ {{excess}} ຕົວ.',
+    lo: 'ສູງສຸດ {{maximum}} ຕົວ. ລຶບອອກ {{excess}} ຕົວ.',
   },
   translating: {zh: '正在翻译', en: 'Translating', lo: 'ກຳລັງແປ'},
   unknownWords: {

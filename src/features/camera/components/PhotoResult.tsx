@@ -1,6 +1,7 @@
 import {type ReactElement, type ReactNode, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 
 import {CardSegment, listContentStyle, Notice, Text} from '@ui/components';
 import {SCREEN_GUTTER, spacing, useIsSingleColumn} from '@ui/theme';
@@ -36,6 +37,7 @@ export function PhotoResult({
   const {t} = useTranslation();
   const {uri, isMissing} = useFileUri(photo.path);
   const isSingleColumn = useIsSingleColumn();
+  const isMotionReduced = useReducedMotion();
   const frameSize = usePhotoFrameSize(photo);
   const fitScale = calculateFitScale(photo, frameSize);
   const zoom = useZoom(
@@ -52,7 +54,10 @@ export function PhotoResult({
   const rowOffsetsRef = useRef<number[]>([]);
 
   const scrollToRow = (index: number): void =>
-    listRef.current?.scrollTo({y: rowOffsetsRef.current[index]});
+    listRef.current?.scrollTo({
+      y: rowOffsetsRef.current[index],
+      animated: !isMotionReduced,
+    });
   const selectBox = ({index}: TextBlock): void => {
     setSelection({index, shouldScroll: true});
     scrollToRow(index);

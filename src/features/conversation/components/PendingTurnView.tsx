@@ -33,7 +33,8 @@ function PendingTurnStatus({
 }: PendingTurnViewProps): ReactElement {
   const {t} = useTranslation();
   const theme = useTheme();
-  const choiceVariant = useIsSingleColumn() ? 'subheading' : 'heading';
+  const isSingleColumn = useIsSingleColumn();
+  const hintVariant = isSingleColumn ? 'caption' : 'body';
   const colors = SIDE_COLORS[side];
   const skeletonColor = TONE_COLORS[colors.tag].background;
 
@@ -47,14 +48,13 @@ function PendingTurnStatus({
           style={styles.progressLabel}
         >{`${label}…`}</Text>
       </View>
-      <Skeleton height={32} width="80%" color={skeletonColor} />
-      <Skeleton height={20} width="55%" color={skeletonColor} />
+      {!isSingleColumn && (
+        <>
+          <Skeleton height={32} width="80%" color={skeletonColor} />
+          <Skeleton height={20} width="55%" color={skeletonColor} />
+        </>
+      )}
     </>
-  );
-  const renderTitle = (title: string): ReactElement => (
-    <Text variant="subheading" color={colors.text}>
-      {title}
-    </Text>
   );
 
   switch (pendingTurn.status) {
@@ -65,8 +65,12 @@ function PendingTurnStatus({
     case 'unrecognized':
       return (
         <>
-          {renderTitle(t('recording.noSpeech'))}
-          <Text color={colors.mutedText}>{t('conversation.noSpeechHint')}</Text>
+          <Text variant="subheading" color={colors.text}>
+            {t('recording.noSpeech')}
+          </Text>
+          <Text variant={hintVariant} color={colors.mutedText}>
+            {t('conversation.noSpeechHint')}
+          </Text>
         </>
       );
     case 'untranslated':
@@ -91,7 +95,9 @@ function PendingTurnStatus({
     case 'uncertain':
       return (
         <>
-          {renderTitle(t('conversation.alternativesTitle'))}
+          <Text variant={hintVariant} isBold color={colors.text}>
+            {t('conversation.alternativesTitle')}
+          </Text>
           {pendingTurn.alternatives.map(text => (
             <RaisedPressable
               key={text}
@@ -99,7 +105,9 @@ function PendingTurnStatus({
               contentStyle={styles.choice}
               onPress={() => onChoose(text)}
             >
-              <Text variant={choiceVariant}>{text}</Text>
+              <Text variant={isSingleColumn ? 'subheading' : 'heading'}>
+                {text}
+              </Text>
             </RaisedPressable>
           ))}
         </>

@@ -15,7 +15,7 @@ import {
   Text,
   TitledCard,
 } from '@ui/components';
-import {spacing} from '@ui/theme';
+import {spacing, useIsSingleColumn} from '@ui/theme';
 import type {Dictionary, DictionaryEntry} from '@core/dictionary';
 import {useDefaultDirection} from '@core/i18n';
 import {getTargetLanguage, reverseDirection, selectSides} from '@core/text';
@@ -37,6 +37,7 @@ export function EntryDetails({
 }: EntryDetailsProps): ReactElement {
   const {t} = useTranslation();
   const direction = useDefaultDirection();
+  const isSingleColumn = useIsSingleColumn();
   const headword = selectSides(direction, entry);
   const meaning = selectSides(reverseDirection(direction), entry);
   const headwordUtterance = {
@@ -93,7 +94,7 @@ export function EntryDetails({
 
       <Card style={styles.meaningCard}>
         <View style={styles.meaningRow}>
-          <EntryPicture entry={entry} size={56} />
+          {!isSingleColumn && <EntryPicture entry={entry} size={56} />}
           <View style={styles.meaningTexts}>
             <Text variant="heading">{meaning.target}</Text>
             <Text color="primary" isPhonetic>

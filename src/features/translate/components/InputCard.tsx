@@ -11,7 +11,7 @@ import {
   Text,
   TextInput,
 } from '@ui/components';
-import {spacing} from '@ui/theme';
+import {spacing, useIsSingleColumn} from '@ui/theme';
 import {
   countCodePoints,
   getSourceLanguage,
@@ -29,6 +29,7 @@ export function InputCard({
   const {t} = useTranslation();
   const {input, changeText, swapDirection} = translator;
   const {direction, text} = input;
+  const isSingleColumn = useIsSingleColumn();
   const isOverLimit = isTooLong(text);
   return (
     <Card style={styles.card}>
@@ -47,7 +48,7 @@ export function InputCard({
           style={styles.input}
           submitBehavior="blurAndSubmit"
           value={text}
-          variant="heading"
+          variant={isSingleColumn ? 'subheading' : 'heading'}
         />
         {text !== '' && (
           <RoundButton
@@ -81,9 +82,9 @@ const styles = StyleSheet.create({
   },
   input: {
     flex: 1,
-    maxHeight: 220,
-    minHeight: 64,
-    paddingTop: spacing.md,
+    marginTop: spacing.md,
+    maxHeight: 208,
+    minHeight: 52,
     textAlignVertical: 'top',
   },
   footer: {gap: spacing.xs, paddingBottom: 10, paddingHorizontal: spacing.lg},
