@@ -35,13 +35,13 @@ adv 地 => $1
 还 要&v OBJECT+ => $2 $3 $1=ຕື່ມ+adj
 (HUMAN) 人&quantity (PREVERB* v) => $1+pp
 (start time?) NOMINAL adv&sentence&!wh => $2 $1
-再|又 [PREVERB* v NOUN?] quantity => $2 $1+symbol $3                    # 再说一遍
+再|又 [PREVERB* v NOUN?] quantity|num => $2 $1+symbol $3                    # 再说一遍
 (我们|你们|他们|咱们 !NOMINAL*) 认识|见|联系|商量|合作|吵架 (!NOMINAL) => @1 ກັນ  # 我们见过吗
 (是 pp) 认识 (的) => @1 ກັນ
 
 == zh-lo modals
 (START PERSONAL&!wh) 也 [PREVERB* PREDICATE TAIL*] (END) => $1 $2 ຄືກັນ       # 我也去
-还 [adj|在|有] (END|吗) => $1 $2 ຢູ່
+还 [adj&!wh|在|有] (END|吗) => $1 $2 ຢູ່
 
 == lo-zh senses
 (continuation|ຖ້າ|ພໍ|ແລ້ວ|duration ANY*) ກໍ|ກໍ່|ກະ (!ຍັງ&!ໄດ້) => $1=就
@@ -62,14 +62,14 @@ adv 地 => $1
 (!ມາ&!ໄປ ມີ|ເອົາ|ເຫຼືອ|ຕ້ອງການ|ຢາກໄດ້ OBJECT|ຕື່ມ*) ຕື່ມ|ອີກ (FINAL|ບໍ່) => $1=还+adv+manner    # ມີອີກບໍ່
 (ຍັງ ANY*) ອີກ => $1=+symbol                                              # ຍັງອີກ
 (ບໍ່ໄດ້) ອີກ (ແລ້ວ) => $1=+part
-(v&!ມີ&!ຊື້&!ແມ່ນ&!ເປັນ) ໃໝ່ => $1=重新+adv+manner
+(v&!ມີ&!ຊື້&!ແມ່ນ&!ເປັນ) ໃໝ່&!repeated => $1=重新+adv+manner
 (PREDICATE OBJECT|adj+) ໝົດ (end) => $1=都+adv+manner
 (PERSONAL) ເອງ => $1+closed
 ບຶດໜຶ່ງ|ບຶດດຽວ|ດົນປານໃດ => $1+quantity+duration
 (v|NOUN) ດົນ (FINAL) => $1=很久+quantity+duration
 (start ຈັກໜ້ອຍ|ມື້ອື່ນ|ມື້ຮື|ມື້ໜ້າ|ເທື່ອໜ້າ) ຈຶ່ງ|ຄ່ອຍ => $1=再
 ເກືອບ (ລືມ|ລົ້ມ|ຕົກ|ຕາຍ|ຖືກ|ຕຳ|ບໍ່ທັນ) => $1=差点
-(time motion) ໃໝ່ (FINAL) => $1=再+adv+manner
+(time|ບຶດໜຶ່ງ ANY* motion|ເຊີນ) ໃໝ່ (FINAL) => $1=再+adv+manner
 
 == lo-zh words
 (ກໍ|ກໍ່|ກະ ANY+) ຄືກັນ|ເຊັ່ນກັນ|ເໝືອນກັນ|ນຳ (FINAL) => $1=+part
@@ -86,11 +86,10 @@ ACTION ຊ້າ (ມາ? num duration) => $2=晚+adv $1                        
 == lo-zh predicates
 ACTION [ບໍ່?] ຍາກ|ງ່າຍ (FINAL) => $2 $3 $1+closed                          # ຕອບຍາກ
 ACTION ບໍ່ adj&!ເກັ່ງ (FINAL) => $1 得+symbol $2 $3                              # ຂາຍບໍ່ດີ
-ACTION OBJECT* ເກັ່ງ&adj => $3=很会+aux $1 $2                                 # ລອຍນ້ຳເກັ່ງ
+ACTION OBJECT* ເກັ່ງ&adj&!merged => $3=很会+aux $1 $2                                 # ລອຍນ້ຳເກັ່ງ
+ACTION OBJECT* ເກັ່ງ&adj&merged => $3=会+aux $1 $2
 ACTION&!ເຮັດວຽກ&!ເບິ່ງຄື&!ເອົາ adj&degree&!ດີ&!ຫຼາຍ|ໄວ|ຊ້າ (FINAL) => $1 得+symbol $2      # ມາໄວໆແດ່
 ACTION OBJECT* ບໍ່|ບໍ່ຄ່ອຍ ເກັ່ງ => $2 $1 得 $3 $4=好
 
 == lo-zh particles
 aux|mental ນຳ&adv => $2 $1                                                    # ຢາກໄປນຳ
-
-== zh-lo particles

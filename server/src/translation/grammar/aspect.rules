@@ -49,7 +49,7 @@ FUTURE_MARKER (ໝົດ|CHANGE_OF_STATE ແລ້ວ) => $1=快+adv
 (PAST !neg&!aux&!mental*) v&!mental&!motion&!speech&!ແມ່ນ&!ເປັນ&!ມີ&!neg (determined|quantity&!wh) => $1 了  # ມື້ວານນີ້ຊື້ປຶ້ມສອງຫົວ
 
 == lo-zh particles
-(!neg&!ລະວັງ&!ຢ້ານ) CHANGE_OF_STATE|ໝົດ&v|ລືມ|ມາຊ້າ (END) => $1 了                    # ລົດຂ້ອຍເພ
+(!neg&!ລະວັງ&!ຢ້ານ&!ຈຶ່ງ) CHANGE_OF_STATE|ໝົດ&v|ລືມ|ມາຊ້າ (END) => $1 了                    # ລົດຂ້ອຍເພ
 ກຳລັງ|ພວມ (ຢູ່&pp) => $1=正
 (!neg) ລືມ (v&!ໄວ້&!ຢູ່) => $1 了
 (!neg) perfective&!ແລ້ວ [NOUN?] (END) => $1 $2 了

@@ -30,6 +30,7 @@ num&!digits&short num&!digits&!一&!半 => @1 $2                          # 两�
 是|成为|当|做 一 个|名|位 (role) => $1
 (只有|只 v?) 一 (clf&!unit&!currency&!duration) => $1=ດຽວ
 PERSONAL 个 (NOUN) => $1
+了 ONE 个? 晚上 => $4=ໝົດຄືນ+adv+manner
 
 == zh-lo quantities
 (我们|你们|他们|咱们) num 个 (!NOUN) => $1 @2=ຄົນ+closed
@@ -82,7 +83,7 @@ quantity&!MEASURE PERSONAL 的 NOUN => @4+determined $3=ຂອງ $2 $1~4
 closed&movable&!已经&!已&!wh [PREVERB* v NOUN?] (quantity) => $2 $1+symbol  # 每次吃两片
 
 == lo-zh words
-(!ຫຼາຍ&!num) ລ້ານ&!merged (FINAL) => $1=一百万
+(!ຫຼາຍ&!num) ລ້ານ&!merged|ພັນ&!merged|ຮ້ອຍ&!merged (FINAL) => 一 @1
 (adj num) ອັນ|ໂຕ|ໜ່ວຍ|ແບບ (adj num) => , $1                                               # ອັນໃຫຍ່ຫ້າໝື່ນ ອັນນ້ອຍສາມໝື່ນ
 (start|closed) ອັນ|ໂຕ|ໜ່ວຍ|ແບບ adj (num) => $2 @1=的+n+determined
 n ຕື່ມ? ອີກ|ຕື່ມ [num ~clf] => $1 $4 $3                                      # ເບຍອີກສອງແກ້ວ
@@ -99,9 +100,9 @@ num ຫາ|ເຖິງ num (clf) => @1 $2=到 $3
 (ລະ) ~clf (FINAL) => 一+num $1+clf
 (!num) ເມັດ|ບ່ວງ|clf&!ໂມງ&!ທຸ່ມ ເຄິ່ງ (!clf&!ເມັດ&!ບ່ວງ) => 一+num $1+clf $2               # ເມັດເຄິ່ງ is one and a half tablets.
 (ເກືອບ|ເປັນ|ປະມານ) ຊົ່ວໂມງ|ອາທິດ|ເດືອນ|ປີ (FINAL) => 一+num $1+clf
-(ແກ່|ອ່ອນ ກວ່າ HUMAN+ num) ປີ => $1=岁+clf+unit
+(ແກ່|ອ່ອນ|ໃຫຍ່|ນ້ອຍ ກວ່າ HUMAN+ num) ປີ => $1=岁+clf+unit
 ອາຍຸ ໄດ້? num&!wh (FINAL|conj) => $3 @1=岁+adj
-ຊື້|ຂາຍ ເປັນ ~clf&!ເງິນ&!currency => $2=按+closed $3+clf+closed $1
+ຊື້|ຂາຍ|ຈ່າຍ|ເຊົ່າ|ຄິດ ເປັນ ~clf&!ເງິນ&!currency => $1 $2=按+prep $3+clf+n
 (start num MEASURE) ໄດ້ (ປະມານ? num) => $1=有+v
 (start) ໃບ num (ນີ້|ນັ້ນ) => $2 的 @1=钞票+n
 
@@ -121,7 +122,7 @@ n ເບີ|ເລກ|ເລກທີ num&!wh (!clf) => $3 $2=号 @1+determined
 (HUMAN&n) num ຄົນ => $1 @2=个+quantity
 num ຄົນ => $1 个 @2=人+quantity+person                                   # ຈັກຄົນ
 num ເດືອນ|ອາທິດ|ຊົ່ວໂມງ ເຄິ່ງ => $1 个 $3 @2+duration+quantity                # ສອງຊົ່ວໂມງເຄິ່ງ
-num ເດືອນ|ອາທິດ|ຊົ່ວໂມງ => $1 个 @2+duration+quantity
+num ເດືອນ&!time|ອາທິດ&!time|ຊົ່ວໂມງ => $1 个 @2+duration+quantity
 num ກວ່າ|ປາຍ clf => $1 $2=多 @3+quantity
 num clf => $1 @2+quantity                                               # 几天
 num foreign => $1 @2+quantity+unit
@@ -144,7 +145,7 @@ n&!determined&!money quantity&unit|quantity&container|ຄູ່&quantity|ຊຸ�
 n&!determined quantity&!MEASURE&!person&!ເທື່ອ&!ຄັ້ງ => $2~1 @1+determined  # ໝາກມ່ວງສອງໜ່ວຍ
 (v) n&!determined ເທົ່າໃດ => $2 @1+determined                             # ຕ້ອງການຈຳນວນເທົ່າໃດ
 n&!determined ໜຶ່ງ|ນຶ່ງ => $2 个~1 @1+determined
-num n&!determined (!quantity) => $1 个~2 @2+determined
+num n&!determined&!money (!quantity) => $1 个~2 @2+determined
 
 == zh-lo times
 快&movable quantity => $1 @2

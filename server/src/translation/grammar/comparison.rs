@@ -37,4 +37,14 @@ mod tests {
     fn compares_two_actions() {
         assert_lao("走路比坐车慢", "ຍ່າງຊ້າກວ່າຂີ່ລົດ");
     }
+
+    #[test]
+    fn translates_even_more_than_this() {
+        assert_chinese("ຮ້ານນັ້ນແພງກວ່ານີ້ອີກ", "那家店比这还贵");
+    }
+
+    #[test]
+    fn negates_a_comparison_of_manner() {
+        assert_lao("我没他跑得快", "ຂ້ອຍແລ່ນບໍ່ໄວເທົ່າລາວ");
+    }
 }

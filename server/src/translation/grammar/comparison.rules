@@ -8,6 +8,7 @@
 adj 多 了 => @1 ຂຶ້ນ $2 $3                                                # 好多了
 
 == zh-lo prepositions
+没|没有 PERSONAL v 得 adj (FINAL) => $3 $1=ບໍ່+adv $5 ເທົ່າ $2                            # 没他做得好
 比 [v OBJECT*] adj => $3 $1+closed $2                                               # 比坐车快
 比 OBJECT|time+ 的? 更|还|要? adj => $5 $1+closed $2                                    # 比那个便宜
 比 OBJECT|time+ [v 得? adj] => $3 $1+closed $2
@@ -20,7 +21,8 @@ adj 多 了 => @1 ຂຶ້ນ $2 $3                                            
 mental|ຄື&v [TAIL+] ຫຼາຍ ກວ່າ [TAIL+] => $4=比起+closed $5 ,+conj $3=更+closed $1 $2
 (!adj) ຫຼາຍ ກວ່າ (num) => $2=超过+adv
 ຕ່ຳ|ໜ້ອຍ ກວ່າ (num) => $2=不到+adv
-ACTION [NOUN?] ກ່ອນ PERSONAL (FINAL) => 比 $4+closed $3=先+adv $1+closed $2                   # ມາກ່ອນຂ້ອຍ
+ACTION [NOUN?] ກ່ອນ PERSONAL (FINAL|num) => 比 $4+closed $3=先+adv $1+closed $2                   # ມາກ່ອນຂ້ອຍ
+adj ກວ່າ ນີ້ ອີກ => $2=比+closed $3+closed $4=还+adv $1+closed                            # ແພງກວ່ານີ້ອີກ
 
 == lo-zh prepositions
 adj ໄວ|ຊ້າ (ກວ່າ) => $1+closed 得 $2

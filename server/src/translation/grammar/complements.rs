@@ -62,4 +62,19 @@ mod tests {
     fn keeps_the_result_after_the_object() {
         assert_lao("戴好手套", "ໃສ່ຖົງມືໃຫ້ດີ");
     }
+
+    #[test]
+    fn puts_wrong_before_the_object() {
+        assert_chinese("ລາວກິນຜິດຢາ", "他吃错了药");
+    }
+
+    #[test]
+    fn translates_disposal_into_a_place() {
+        assert_chinese("ຢ່າຖິ້ມຂີ້ເຫຍື້ອລົງແມ່ນ້ຳ", "别把垃圾扔进河");
+    }
+
+    #[test]
+    fn puts_the_gift_before_the_recipient() {
+        assert_lao("他送给我一本书", "ລາວເອົາປຶ້ມຫົວໜຶ່ງໃຫ້ຂ້ອຍ");
+    }
 }

@@ -1,11 +1,11 @@
 # What follows a verb: results, directions, manner and a second object.
 
-
 == zh-lo words
 (duration|天|人) 能干 完 => ເຮັດ+v $2=ແລ້ວ+v $1=ໄດ້+closed
 回|出|进|过|起|上|下 不 来|去 => $1 $3 $2 ໄດ້+closed                                   # 回不来
 ACTION&short 错 => @1 $2=ຜິດ                                                        # 做错
 最好 吃|喝 (FINAL|的) => @2=ແຊບ+adj $1=ທີ່ສຸດ
+最好 吃的|喝的 NOUN => @3 ທີ່ $2=ແຊບ $1=ທີ່ສຸດ
 最好 看 (FINAL|的) => @2=ງາມ+adj $1=ທີ່ສຸດ
 最好 玩 (FINAL|的) => @2=ມ່ວນ+adj $1=ທີ່ສຸດ
 最好 用 (FINAL|的) => @2=ໃຊ້ດີ+adj $1=ທີ່ສຸດ
@@ -14,7 +14,7 @@ v&short same (HUMAN) => $1                                                      
 (带|拿|买|借) 把 (NOUN !v) => $1=+symbol
 盖 起来 => @1 $2=ໄວ້
 留|收好 着 => $1
-(把 ANY+ 拿|带) 过来 => $1=ມາ+v+movable
+(把 ANY+ 拿|带|接|搬|送|叫|开|抬) 过来 => $1=ມາ+v+movable
 下 着 雨 => $1=ຝົນຕົກ+v $2=ຢູ່+symbol
 下 着 大雨 => $1=ຝົນຕົກແຮງ+v $2=ຢູ່+symbol
 (必须|要|得|一定 PREVERB* v) 完 (END) => $1=ໃຫ້ແລ້ວ+closed
@@ -67,8 +67,11 @@ ACTION 着 (ACTION) => $1                                                       
 下 了 [num 个? duration] 的? 雨 => $1=ຝົນຕົກ+v $3 $2
 走 了? 出去|进去|出来|进来 => $1=ຍ່າງ $3
 喝完 NOUN (!FINAL) => $1=ດື່ມ $2 ແລ້ວ
+(坐下|躺下|蹲下|停下) 来 => $1=+symbol
+(出差|上班|上学|买菜|吃饭) 去 (了) => $1=+symbol
 
 == zh-lo prepositions
+送|卖|发|寄|交|还|递 给 HUMAN NOMINAL&!HUMAN => $1 $4 $2+v $3                              # 送给他一本书
 (!v|要|mental) 给 HUMAN NOMINAL&!HUMAN|quantity (FINAL|conj|closed) => ເອົາ+v $3 $1=ໃຫ້+v $2  # 给我一杯水
 借给 HUMAN => $1=ໃຫ້+v $2 ຢືມ+v                                                     # 借给我
 教 HUMAN language => $1 $3 ໃຫ້+v $2
@@ -97,6 +100,10 @@ v 干净|清楚|整齐 OBJECT+ => $1 $3 ໃຫ້+adj $2
 包起来 OBJECT+ => $1=ຫໍ່ $2 ໄວ້+adj
 
 == lo-zh words
+ເກັ່ງ ຂຶ້ນ ຫຼາຍ => $1=进步很大+closed
+(ກິນ|ກິນຢາ|ຈ່າຍ|ເຮັດ OBJECT*) ໃຫ້ ຄົບ => $2=够+symbol
+ຖອກ|ຖິ້ມ|ປ່ອຍ|ໂຍນ NOUN ລົງ (LOCATION|nature|object) => 把 $2 $1 $3=进+v                    # ຖິ້ມຂີ້ເຫຍື້ອລົງນ້ຳ
+ຖິ້ມຂີ້ເຫຍື້ອ ລົງ (LOCATION|nature|object) => 把 垃圾 $1=扔 $2=进+v
 (ໄປ|ມາ|ກັບໄປ) ເອົາມາ => $1=拿来
 ເອົາໄປ|ເອົາມາ ໄວ້|ວາງ ຢູ່? => @1=放 $2=在
 ເອົາໄປ (ACTION) => $1=拿去
@@ -127,7 +134,7 @@ v&!ມີ&!ແມ່ນ&!mental&!motion ໝົດ (FINAL) => @1 $2=完
 ລອງ|ຄິດ|ຖາມ|ຊີມ ເບິ່ງ (FINAL|ກ່ອນ|ໄດ້) => @1 $2=一下
 v&!ເຮັດ&!mental&!speech [OBJECT*] ໃຫ້ adj|ໝົດ => $1 $4+v+movable $2        # ລ້າງມືໃຫ້ສະອາດ
 ເຮັດ|mental|speech ໃຫ້ adj|ແລ້ວ|ໝົດ => $1 $3+v+movable
-ຍົກ|ພັບ|ດຶງ|ຢືນ|ເກັບ [n?] ຂຶ້ນ (FINAL) => $1 $3=起+v $2 来+symbol              # ພັບແຂນເສື້ອຂຶ້ນ
+ຍົກ|ພັບ|ດຶງ|ຢືນ|ເກັບ [n?] ຂຶ້ນ (FINAL|ໄດ້|ບໍ່ໄດ້) => $1 $3=起+v $2 来+symbol              # ພັບແຂນເສື້ອຂຶ້ນ
 ຍົກມື|ສ້າງ|ຈັດ|ສ້າງຕັ້ງ ຂຶ້ນ => $1                                               # ຍົກມືຂຶ້ນ
 ເຮັດ|ຂຽນ|ອ່ານ|ກໍ່ສ້າງ [OBJECT+] ໃຫ້ ແລ້ວ|ສຳເລັດ => $1 $4=完+v+movable $2
 ແລ້ວ&movable|ໝົດ&movable => $1=完+v
@@ -137,7 +144,7 @@ adj ຂຶ້ນ|ລົງ => 变 @1
 v ໄວ້ (prep|LOCATION) => $1 $2=在+v
 (v OBJECT+) ໄວ້ (prep|LOCATION) => $1=在+v
 (v OBJECT*) ໄວ້&!movable (!LOCATION&!NOUN) => $1=+symbol
-ແກ້|ຖອດ|ທຸບ|ຕັດ|ລຶບ|ມ້າງ|ເຊັດ|ຖອກ|ປົດ|ລ້າງ|ຜ່າ|ຂູດ|ລອກ|ຟັນ|ປອກ|ດຶງ|ສູບ|ຖອນ|ຫັກ|ກວາດ|ຈີກ [OBJECT|clf|adj*] ອອກ (FINAL|ກ່ອນ|ໃຫ້|conj) => $1 $3=掉+symbol $2   # ຖອດເສື້ອອອກ
+ແກ້|ຖອດ|ທຸບ|ຕັດ|ລຶບ|ມ້າງ|ເຊັດ|ຖອກ|ປົດ|ລ້າງ|ຜ່າ|ຂູດ|ລອກ|ຟັນ|ປອກ|ດຶງ|ສູບ|ຖອນ|ຫັກ|ກວາດ|ຈີກ|ຄັດ [OBJECT|clf|adj*] ອອກ (FINAL|ກ່ອນ|ໃຫ້|conj) => $1 $3=掉+symbol $2   # ຖອດເສື້ອອອກ
 ອອກ ມາຈາກ => $1=出来 $2=从+prep
 ເຮັດໃຫ້ ແລ້ວ (end|time|num|ກ່ອນ|ພາຍໃນ|ເດີ) => $1=做完+v
 (HUMAN) ພາກັນ? motion [OBJECT*] ໝົດ (FINAL) => $4=都+adv $2 $3                     # ເມືອໝົດແລ້ວ
@@ -146,7 +153,6 @@ v ໄວ້ (prep|LOCATION) => $1 $2=在+v
 (ສົ່ງ|ສົ່ງຂໍ້ຄວາມ|ໂອນ|ໂອນເງິນ|ຢືມ|ຂາຍ|ກິນ|ໃຊ້|ຈ່າຍ NOUN?) ໄປ (FINAL|PREVERB|num) => $1=+symbol
 (ເຄີຍ v OBJECT*) ມາ ກ່ອນ? (FINAL|ບໍ່) => $1=+symbol
 (ໄດ້ ACTION&!motion OBJECT*) ມາ (ບໍ່) => $1=了+symbol
-ເກັ່ງ ຂຶ້ນ ຫຼາຍ? => @1=进步了+closed $3=很多
 ຫຼຸດ|ປັບ [NOUN+] ລົງ => $1=降低 $2
 ຫຼຸດ|ເສື່ອມ ລົງ => $1
 ເຊັນ|ເຊັນຊື່|ຂຽນ|ພິມ|ວາງ|ຕິດ|ທາ|ຈົດ|ຖອກ ໃສ່ (NOMINAL|ນີ້|loc) => $1 $2=在+v
@@ -171,6 +177,11 @@ ACTION ໄປ ACTION ໄປ => $2=边+closed $1+closed $4=边+closed $3         
 ໄດ້ money ຄົບ => $1=拿到+v $3=全部的+closed $2
 ໜີບ|ແຂວນ|ຕິດ|ມັດ ໄວ້ (body) => $1 $2=在+v
 ຮູ້|ເຂົ້າໃຈ|ເຫຼືອ|ກິນ|ເວົ້າ ໜ້ອຍດຽວ => 只 $1+closed $2+closed
+ACTION ຜິດ (NOUN) => @1 $2 了                                                          # ໂອນຜິດບັນຊີ
+ຢູ່ນີ້|ຢູ່ຫັ້ນ ຮອດ (time) => 在 $1+closed $2=待到+closed
+ເອົາ ລົງ (!NOUN) => $1=放下来+v
+ເອົາ NOUN ອອກ (FINAL) => $1=把+closed $2 $3=拿掉+v
+ຍັບ ໄປ (loc) => $1 $2=往+prep
 
 == lo-zh predicates
 [PREVERB*] ເຈັບ|ປວດ|ຄັນ body => $3 $1 $2+adj                              # ເຈັບຂາ
@@ -179,4 +190,4 @@ ACTION ໄປ ACTION ໄປ => $2=边+closed $1+closed $4=边+closed $3         
 ມາທ່ຽວ|ມາຫຼິ້ນ LOCATION|nature|name => 来+v $2 $1=玩
 ກັບມາ|ກັບໄປ (LOCATION) => $1=回
 v&!ເອົາ&!motion&!mental&!ມີ NOUN ໃສ່&v object|document|machine|vehicle => 把 $2 $1 $3=在+v $4 里
-(speech|v OBJECT*) ໃຫ້&!merged ຟັງ|ເບິ່ງ|ກິນ (FINAL) => $1=给+closed 我+pron $2
+(speech|v&!ແມ່ນ OBJECT*) ໃຫ້&!merged ຟັງ|ເບິ່ງ|ກິນ (FINAL) => $1=给+closed 我+pron $2

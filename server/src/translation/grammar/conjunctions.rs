@@ -42,4 +42,14 @@ mod tests {
     fn reads_tha_before_kon_as_wait() {
         assert_chinese("ຖ້າລາວມາກ່ອນຈຶ່ງກິນ", "等他来了再吃");
     }
+
+    #[test]
+    fn moves_a_final_condition_first() {
+        assert_chinese("ຂ້ອຍຊິໄປຖ້າມີເວລາ", "如果有时间，我要去");
+    }
+
+    #[test]
+    fn translates_a_negated_before_as_a_condition() {
+        assert_lao("没检查之前不能用", "ຖ້າຍັງບໍ່ກວດ, ໃຊ້ບໍ່ໄດ້");
+    }
 }

@@ -1,6 +1,5 @@
 # Coordination, paired conjunctions and reported speech.
 
-
 == zh-lo words
 (start&continuation) 还是 (听不懂|看不懂|找不到|打不通|睡不着 end&!question) => $1=ກໍຍັງ+conj
 (了 PERSONAL) 再 (v) => $1=ຈຶ່ງ+closed
@@ -24,6 +23,9 @@
 (start&continuation) 再 (v OBJECT* 就) => $1=ອີກ+adv+manner
 (start&continuation) 还 (有点? symptom&v end) => $1=ແລະ+conj
 (把 ANY+) 再 (v FINAL) => $1=ແລ້ວຈຶ່ງ+conj
+v 一 (就) => $2=ພໍ+conj $1
+(start&continuation) 就 是 (adv|body|symptom|浑身) => $1=ພຽງແຕ່+conj
+(START) 没 [v OBJECT*] 之前|以前|前 => ຖ້າ $1=ຍັງບໍ່+adv $2 ,+conj                         # 没通知之前
 
 == zh-lo coordination
 NOUN 和|与|及|以及|或|或者|、|还是 NOUN (!PREVERB) => @1 $2 $3
@@ -59,7 +61,7 @@ NOUN 和|与|及|以及|或|或者|、|还是 NOUN (!PREVERB) => @1 $2 $3
 (start) ແລ້ວ (ANY* ເດ) => $1=那+conj                                     # ແລ້ວເຈົ້າເດ
 (start) ແລ້ວ&part (ANY) => $1=然后+conj
 ແລ້ວ ຈຶ່ງ|ຄ່ອຍ|ຈັ່ງ => $2=再+conj
-(v&!ໝົດ OBJECT*) ແລ້ວ&part (v) => $1=后+conj
+(v&!ໝົດ OBJECT*) ແລ້ວ&part (v&!ຂອບໃຈ) => $1=后+conj
 (ກ່ອນ) ແລ້ວ (v) => $1=再+conj
 (ກ່ອນ) ຈຶ່ງ|ຄ່ອຍ => $1=再+conj
 ແຮງ|ແຮ່ງ|ຍິ່ງ [PREDICATE OBJECT*] ແຮງ|ແຮ່ງ|ຍິ່ງ (neg? PREDICATE) => $1=越+adv $2 $3=越+adv  # ແຮງກິນແຮງແຊບ
@@ -74,6 +76,10 @@ NOUN 和|与|及|以及|或|或者|、|还是 NOUN (!PREVERB) => @1 $2 $3
 (closed&movable&ຍາມໃດ|closed&movable&ເມື່ອໃດ ANY+) ກໍ => $1=就
 (START) ແຕ່ ແມ່ນ => $1=而+conj $2
 (PREDICATE OBJECT* ແລ້ວ) ໃຫ້ (motion|ໂທ|ບອກ) => $1=就+conj
+(ຂໍໂທດ) ທີ່ ໃຫ້|ເຮັດໃຫ້ (v) => ,+conj $2=让+closed 你
+(ຕ້ອງ ANY+ ກ່ອນ) ຈຶ່ງ (v OBJECT* ໄດ້) => $1=才+conj
+(adj ກວ່າ) ຈຶ່ງ => ,+conj $1=所以+conj
+(start&continuation) ເລີຍ (PREDICATE) => $1=所以+conj
 
 == lo-zh coordination
 NOMINAL|loc ແລະ|ກັບ&conj|ຫຼື NOMINAL|loc (!PREVERB&!v) => @1 $2 $3
@@ -93,3 +99,7 @@ NOMINAL|loc ແລະ|ກັບ&conj|ຫຼື NOMINAL|loc (!PREVERB&!v) => @1 $
 == lo-zh particles
 (ANY&!conj) ແຕ່&conj|ແຕ່ວ່າ|ເພາະ|ເພາະວ່າ|ຍ້ອນ|ຍ້ອນວ່າ|ສະນັ້ນ|ດັ່ງນັ້ນ|ແລ້ວກໍ&conj|ເພື່ອ&conj => , $1
 (ແລ້ວ&part|adj) PERSONAL (PREVERB|v) => , $1
+
+== lo-zh subordinates
+# A Chinese condition precedes its result.
+(START) [NOMINAL? PREVERB* v TAIL*] CONDITIONAL [NOMINAL? PREVERB* PREDICATE OBJECT|adj|adv&manner*] (END) => $2 $3 ,+conj $1

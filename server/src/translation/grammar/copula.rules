@@ -20,4 +20,4 @@
 
 == lo-zh particles
 # A bare Chinese adjective implies a comparison, so a plain statement has 很.
-(NOMINAL|time) adj&!merged&!wh&!ເປັນແນວໃດ&!ເປັນຈັ່ງໃດ&!ເທົ່າກັນ&!symptom&!ເຈັບ&!ປວດ&!ຄືກັນ&!CHANGE_OF_STATE&!ຖືກ (END|conj) => 很 $1
+(NOMINAL|time) adj&!merged&!wh&!ເປັນແນວໃດ&!ເປັນຈັ່ງໃດ&!ເທົ່າກັນ&!ຫຼາຍ&!symptom&!ເຈັບ&!ປວດ&!ຄືກັນ&!CHANGE_OF_STATE&!ຖືກ (END|conj) => 很 $1

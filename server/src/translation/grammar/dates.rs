@@ -72,4 +72,14 @@ mod tests {
     fn translates_shortly_after_the_hour() {
         assert_lao("他八点多来", "ລາວມາແປດໂມງປາຍ");
     }
+
+    #[test]
+    fn reads_a_digit_after_degrees_as_a_decimal() {
+        assert_lao("体温三十七度八", "ອຸນຫະພູມຮ່າງກາຍສາມສິບເຈັດຈຸດແປດອົງສາ");
+    }
+
+    #[test]
+    fn translates_an_interval_between_actions() {
+        assert_lao("他三天来一次", "ລາວມາເທື່ອໜຶ່ງທຸກໆສາມມື້");
+    }
 }

@@ -9,6 +9,8 @@ MONTH = ມັງກອນ|ກຸມພາ|ມີນາ|ເມສາ|ພຶດ�
 MONTH_NAME = 一月|二月|三月|四月|五月|六月|七月|八月|九月|十月|十一月|十二月
 
 == zh-lo words
+num 度 num&short|num&digits (FINAL) => $1 ຈຸດ $3 @2+quantity                              # 三十八度五
+(num&!ONE) ONE 个? 天|月|小时|晚|公斤 (END) => $1=ຕໍ່+symbol $3+symbol                     # 十万一天
 ONE 米 num&short|num&digits num&short? (FINAL|高|长|宽|的) => @1+quantity+unit $2 $3 $4     # 一米八 is a length, not a rate.
 差 十分 num 点 => $3 @4=ໂມງ+time+clock $1=ຍັງ $2=ສິບນາທີ                              # 差十分八点
 差 num 分 num 点 => $4 @5=ໂມງ+time+clock $1=ຍັງ $2 $3=ນາທີ
@@ -43,7 +45,7 @@ num 号|日 (!NOUN) => @2=ວັນທີ+time $1
 每 个? clf|人 (PREVERB* v|money num 个? MEASURE&!点&!container|次|片|粒|顿|班|勺) => @3+closed+movable $1=ລະ  # 每天吃几次
 ONE 个? clf&!点|人 (多少|num currency|次|片|粒|钱) => @3+closed+movable $1=ລະ  # 一公斤多少钱
 ONE 个? clf&!点|人 (多少|num&!半 END) => @3+closed+movable $1=ລະ            # 一公斤三万 is a rate; 一片半 is not.
-ONE 个? duration|次 (PREVERB* v num 个? 次|片|粒|小时|currency|钱) => @3+closed+movable $1=ລະ  # 一天吃几次
+ONE 个? duration|次 (PREVERB* v num num? 个? 次|片|粒|小时|currency|钱) => @3+closed+movable $1=ລະ  # 一天吃几次
 每 个? 天|月|年|周|星期|DAY_PART|WEEKDAY => $1 @3+time+determined       # 每天
 每 晚 => $1 @2=ຄືນ+time+determined
 
@@ -70,6 +72,7 @@ clock|time&wh (PREVERB|ADJUNCT* v&!是|ability|方便|有空) => $1+pp       # �
 (aux|mental) time&!wh (PREVERB|ADJUNCT* v) => $1+pp
 (NOMINAL&!HUMAN|是) time&merged&!wh (PREVERB|ADJUNCT* v&!是) => $1+pp
 (name|organization|foreign|unknown) WEEKDAY|月&time|日&time|年&time (v|pp) => ໃນ $1
+DURATION (v OBJECT? 次&quantity FINAL) => ທຸກໆ @1+pp                                     # 两个星期回一次家
 
 == lo-zh words
 ຕີ ໜຶ່ງ|ສອງ|ສາມ|ສີ່|ຫ້າ|1|2|3|4|5 (!clf) => 凌晨 $2 @1=点+time+clock                  # ຕີຫ້າ

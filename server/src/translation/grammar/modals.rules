@@ -52,6 +52,7 @@ FUTURE = 明天|后天|明年|明晚|明早|改天|将来|下次|待会儿|一�
 (HUMAN|FUTURE_MARKER) ໄດ້ (clf ລະ) => $1=拿+v
 (!v&!OBJECT|PERSONAL) ໄດ້&!v (NOUN|num) => $1=得到+v
 (!v&!OBJECT|PERSONAL) ໄດ້ (money|ເຄື່ອງ|num) => $1=拿到+v
+(!v&!OBJECT|PERSONAL) ໄດ້ (ແຕ່|ພຽງ|ພຽງແຕ່ num|money) => $1=拿到+v
 (v OBJECT|ກັນ*) ໄດ້ (num|ດົນ|ດົນປານໃດ) => $1=+symbol
 (HUMAN ຫາກໍ|ອາຍຸ?) ໄດ້ (num ເດືອນ|ປີ FINAL) => $1=+symbol
 (ຢູ່ OBJECT+) ໄດ້ (num? duration|ດົນ|ດົນປານໃດ) => $1=+symbol   # ຢູ່ລາວໄດ້ສອງປີ
@@ -64,6 +65,7 @@ FUTURE_MARKER => $1=会+aux
 (PERSONAL) ຕ້ອງ => $1=得+aux   # 我要 would mean "I want".
 (HUMAN) ໄດ້ (ຫຼາຍ|ໜ້ອຍ ກວ່າ) => $1=拿得+v
 (start|PERSONAL) ໄດ້ (ຢູ່ NOMINAL|ນຳ|ກັບ) => $1=+adv
+(ເປັນຫຍັງ|time|PERSONAL ANY?) ໄດ້&!closed (ໜ້ອຍ|ຫຼາຍ) => $1=拿得+v
 
 == lo-zh words
 (PERSONAL) ວ່າ FUTURE_MARKER => $1=打算+aux
@@ -75,6 +77,7 @@ ACTION ໄດ້ ແຕ່|ພຽງ|ພຽງແຕ່ (num|NOUN) => $3=只+adv
 (HUMAN) FUTURE_MARKER (motion ມື້&wh|ມື້ໃດ|ຕອນໃດ|ເມື່ອໃດ|ຍາມໃດ) => $1=
 (FUTURE_MARKER ANY*) ເດີ|ເດີ້ (END) => $1=
 v ກ່ອນ ໄດ້ ກ່ອນ => $2=先+closed $1+closed $4=先+closed $3=得+closed
+(START) FUTURE_MARKER (v OBJECT* ຕ້ອງ) => $1=要+aux
 
 == lo-zh modals
 v OBJECT* closed&movable&ໄດ້ => $2 $1 $3
@@ -90,3 +93,5 @@ v OBJECT* closed&movable&ໄດ້ => $2 $1 $3
 
 == lo-zh particles
 FUTURE_MARKER (ability) => $1=
+FUTURE_MARKER (ມື້ໃດ|ຕອນໃດ|ເມື່ອໃດ|ຍາມໃດ|ຈັກ|clock&wh) => $1=
+(ມື້ໃດ|ຕອນໃດ|ເມື່ອໃດ|ຍາມໃດ|clock&wh) FUTURE_MARKER => $1=

@@ -21,7 +21,7 @@
 不大 (adj|v|aux) => $1=ບໍ່ຄ່ອຍ+adv+neg
 
 == zh-lo words
-ONE 分 钱 => $1=ແມ່ນແຕ່ $2=ກີບດຽວ+symbol
+连? ONE 分 钱 => $2=ແມ່ນແຕ່ $3=ກີບດຽວ+symbol
 差点|差点儿 没 (赶上|来得及|找到|认出) => $1 $2=ບໍ່+adv
 (NOMINAL) 不 见 (了) => $2=ຫາຍໄປ   # 不见了 is "has disappeared".
 还没 有 (v|prep|adj) => $1
@@ -71,9 +71,11 @@ DURATION [没|没有 TAIL+] (了) => $2 $1                                      
 ບໍ່ໄດ້ (NOUN) => $1=没拿到+v
 ຝົນ|ຫິມະ [PREVERB+] ຕົກ => $2 $3 $1
 (neg ANY*) ຈັກ ເທື່ອ|ໜ້ອຍ (FINAL) => $1=+part
+v [NOUN?] ບໍ່ໄດ້ ຈັກ ~clf|ຄົນ (FINAL) => $2 $4=一+num $5+clf 都 $1 $3=不了+closed
 [ຍັງ? neg&!part v* NOUN?] ຈັກ ~clf|ຄົນ (FINAL) => $2=一+num $3+clf 都 $1             # ບໍ່ໄດ້ຂາຍຈັກອັນ
 v [OBJECT*] ບໍ່ທັນ&closed => $3 $1 $2
 (START) ຍັງ (END) => $1=还没
+[neg&!part PREVERB* speech] ຫຍັງ PERSONAL (FINAL&!ບໍ່&!question) => $2 都+adv $1 $3+closed
 
 == lo-zh predicates
 [neg&!part PREVERB* v*] ຫຍັງ|ໃສ (FINAL&!ບໍ່&!question) => $2 都+adv $1     # ບໍ່ກິນຫຍັງ

@@ -47,4 +47,9 @@ mod tests {
     fn translates_as_you_said() {
         assert_chinese("ລາວເຮັດຕາມທີ່ຂ້ອຍບອກ", "他按我说的做");
     }
+
+    #[test]
+    fn attaches_a_relative_clause_to_the_object_of_a_compound_verb() {
+        assert_chinese("ລາວກິນຢາທີ່ຂ້ອຍຊື້", "他吃我买的药");
+    }
 }

@@ -53,6 +53,8 @@ PERSONAL kin|朋友|家|老家|家乡|同事|老板|同学|公司|学校|国家|
 (start|conj) PERSONAL object|machine|document|vehicle|money|clothing|名字|身体 (PREDICATE|adv|prep) => @2 $1
 PERSONAL&!自己 自己 (的) => @1 $2=ເອງ
 [HUMAN time? PREVERB* v? 给|送|借给|告诉|欠|教 HUMAN] 的 NOUN => @3 $2=ທີ່ $1        # 你给我的药
+(start) [HUMAN 给 HUMAN] 的 (是) => @2=ທີ່+n $1
+(有|要) [neg ACTION v?] 的 (FINAL) => @2=ອັນທີ່+n $1
 pron&!place 的 NOUN => @3 $2=ຂອງ $1                                     # 我的护照
 # A verb and its object before 的 are a relative clause when they cannot be the main predicate.
 quantity time? [去|到|回 LOCATION] 的 document => @5+determined $3 $2 $1~5            # 两张去万象的票
@@ -90,6 +92,11 @@ quantity&!MEASURE [不? adj|colour] 的 => @3=ອັນ+n+determined $2 $1   # �
 ເບີ&movable num => $2 @1+n
 (start|ກວ່າ|ເອົາ|ຫຼື) ຕຸກ|ແກ້ວ|ຖົງ|ກ່ອງ|ຈອກ|ຈານ|ຖ້ວຍ|ຊອງ|ແກັດ ໃຫຍ່|ນ້ອຍ (!end) => $2 @1+n+determined
 (start) ນີ້ (NOUN&!ລາຄາ) => $1+pron 是+v
+ກິນຢາ (ທີ່) => $1=吃 药+n+medicine
+ຈ່າຍເງິນ (ທີ່) => $1=付 钱+n+money
+drink|EDIBLE ຕຸກ|ແກ້ວ|ຖົງ|ຊອງ|ຈອກ|ຈານ|ຖ້ວຍ ໃຫຍ່|ນ້ອຍ => $3 $2 @1+determined
+ເທິງ ນັ້ນ|ນີ້ => $2 @1=上面+pron+place
+ໃນ ນັ້ນ|ນີ້ => $2 @1=里面+pron+place
 
 == lo-zh nouns
 ນ້ຳ fruit ປັ່ນ => $2 @3=冰沙+n+drink   # ນ້ຳໝາກນັດປັ່ນ
@@ -137,7 +144,7 @@ n adj&movable (!ກວ່າ) => $2 的 @1
 (START) determined|ອັນນີ້|ອັນນັ້ນ ຂອງ HUMAN (FINAL) => $1 是+v $3 $2=的+closed  # ອັນນີ້ຂອງໃຜ
 kin|ໝູ່|ບໍລິສັດ|ຄອບຄົວ PERSONAL&!wh => $2 @1                                  # ແມ່ຂ້ອຍ
 ເຮືອນ&!merged|ບ້ານ&!merged PERSONAL&!wh => $2 @1=家                       # ເຮືອນຂ້ອຍ
-n&!determined&!ເວລາ&!ຕອນ PERSONAL (!PREVERB&!mental&!ບໍ່ມີ|ບໍ່|ຍັງ) => $2 的 @1   # ລົດຂ້ອຍເພ
+n&!determined&!ເວລາ&!ຕອນ PERSONAL (!PREVERB&!mental|ບໍ່|ຍັງ) => $2 的 @1   # ລົດຂ້ອຍເພ
 NOUN|loc ຂອງ|ແຫ່ງ NOMINAL|time => $3 $2=的 @1                            # ປຶ້ມຂອງຂ້ອຍ
 ຂອງ&part NOMINAL => $2 @1=的+n                                          # ຂອງໃຜ
 vehicle|ປີ້|ປີ້ລົດໄຟ|ປີ້ຍົນ|ປີ້ລົດ|ຖ້ຽວບິນ [ໄປ town|country] (ANY) => $2 的 @1

@@ -48,8 +48,8 @@ NOUN 的? loc&!的时候&!时&!之前&!之后&!以前&!以后&!前&!后&!左&!�
 (start|conj|time|closed|听说|觉得|希望|以为) 在|当? [PERSONAL? EVENT+] 的时候|时 => @3=ເວລາ+closed $2  # 吃饭的时候
 (start|conj|time|aux|请) 在? [v EVENT*] BEFORE => @3=ກ່ອນ+closed $2
 (start|conj|time|aux|请) 在? [v EVENT*] AFTER => @3=ຫຼັງຈາກ+closed $2     # 退后
-(NOMINAL) 在? [v EVENT*] BEFORE (ANY* v) => @3=ກ່ອນ+pp $2
-(!被 NOMINAL) 在? [v EVENT*] AFTER (ANY* v|adj) => @3=ຫຼັງຈາກ+pp $2
+(NOMINAL) 在? [v EVENT*] BEFORE&!merged (ANY* v) => @3=ກ່ອນ+pp $2
+(!被 NOMINAL) 在? [v EVENT*] AFTER&!merged (ANY* v|adj) => @3=ຫຼັງຈາກ+pp $2
 [被 EVENT+] AFTER (ANY* v) => @2=ຫຼັງຈາກ+pp $1   # 被狗咬了以后
 (start|conj) 在|当? [ANY+] 的时候&loc|时&loc => @3=ເວລາ+closed $2
 (start|conj) 在? [ANY+] BEFORE&!merged (end) => @3=ກ່ອນ+closed $2

@@ -1,7 +1,7 @@
 # Prepositional phrases and adverbs of manner precede the Chinese verb phrase and follow the Lao one.
 
 # After these verbs a place stays after the verb in Chinese too.
-PLACING = ພັກ|ນັ່ງ|ວາງ|ຈອດ|ອາໄສ|ຕັ້ງ|ຢືນ|ແຂວນ|ປະ|ຕົກ|ເກີດ
+PLACING = ພັກ|ລວມ|ນັ່ງ|ວາງ|ຈອດ|ອາໄສ|ຕັ້ງ|ຢືນ|ແຂວນ|ປະ|ຕົກ|ເກີດ
 
 == zh-lo prepositions
 跟|和|与 OBJECT 没关系|没有关系|无关 => $3=ບໍ່ກ່ຽວ+v $1=ກັບ+v $2                     # 和我无关
@@ -12,6 +12,7 @@ PLACING = ພັກ|ນັ່ງ|ວາງ|ຈອດ|ອາໄສ|ຕັ້ງ|�
 给|跟 HUMAN [PREVERB*] 打电话 => $3 $4=ໂທ $1=ຫາ+v $2                    # 给我打电话
 给 HUMAN 打 quantity 电话 => $3 $1=ຫາ+v $2 $4                                     # 给他打了三次电话
 (start !money&!财务&!公司&!会计*) 打电话|打 给 (HUMAN !num) => $1=ໂທ $2=ຫາ+v                                              # 给打电话
+离 OBJECT 近&merged => ຢູ່ $3 $1=ກັບ+closed $2
 离 OBJECT [PREVERB*] 近 => $3 $4 $2
 离 OBJECT [PREVERB*] adj => $3 $4 $1+closed $2                          # 离这里很远
 离&prep OBJECT => $1=ຫ່າງຈາກ+v $2
@@ -32,14 +33,15 @@ ADJUNCT ADJUNCT (ADJUNCT|PREVERB* v) => $2 @1
 ADJUNCT [PREVERB* v|adj TAIL*] => $2 $1                                 # 在家吃饭
 
 == lo-zh prepositions
-ຈ່າຍ|ຄິດ|ຮັບ|ທອນ|ໄລ່ ເປັນ money => $2=用+closed $3+closed $1                          # ຈ່າຍເປັນເງິນຢວນ
+(ມີ ຫຍັງ) ໃຫ້ (HUMAN? v) => $1=要+closed
+ຈ່າຍ|ຄິດ|ຮັບ|ທອນ|ໄລ່ ເປັນ money => $1 $2=用+prep $3                          # ຈ່າຍເປັນເງິນຢວນ
 (ໃຫ້&v HUMAN) ເບິ່ງ|ຟັງ|ກິນ (FINAL|ໄດ້) => $1+closed+movable
 (v OBJECT|motion*) ໃຫ້&v (HUMAN closed&movable) => $1=给+closed
 (ຂ້ອຍ FUTURE_MARKER v+ OBJECT*) ໃຫ້&v (FINAL) => @1=给+pp 你                            # ຊິໄປເອົາມາໃຫ້
 (ຂ້ອຍ ຄິດ|ໄລ່|ຂາຍ|ຫຼຸດ) ໃຫ້&v (pp|num|quantity) => @1=给+pp 你
 (START FUTURE_MARKER? ໃຫ້ ACTION OBJECT*) ໃຫ້&v (ບໍ່) => @1=帮+pp 你
 (START ACTION OBJECT*) ໃຫ້&v (part? ບໍ່ END) => @1=要帮+pp 你                      # ປອກໃຫ້ບໍ່
-(start) FUTURE_MARKER ໃຫ້ (v ANY* wh|ບໍ່) => $1=要+aux
+(start time?) FUTURE_MARKER ໃຫ້ (v ANY* wh|ບໍ່) => $1=要+aux
 (PLACING|ຖອກ|ຖິ້ມ) ໃສ => 在+v $1
 ຂໍໂທດ PERSONAL => 向 $2 $1=道歉+v
 [PREVERB*] ມີ NOUN ຢູ່&prep located|loc (FINAL|ບໍ່) => $5+closed $1 $2 $3
@@ -81,9 +83,8 @@ prep&!ເພື່ອ&!ເຖິງ&!ຫາ&!ກວ່າ OBJECT|time => @1+pp $
 [motion|ເລີ່ມ|ເຊົາ|ຢຸດ* v&!ແມ່ນ OBJECT|adj|ໄວ້*] [ADJUNCT+] => $2 $1                        # ກິນເຂົ້າຢູ່ເຮືອນ
 adj ADJUNCT => $2 $1
 [PREVERB|ADJUNCT* v&!ແມ່ນ&!ເປັນ&!ມີແຕ່&!ເລື່ອນ&!ປ່ຽນ|CHANGE_OF_STATE TAIL&!time*] time (FINAL|conj&!ກັບ|ໄດ້|ບໍ່ໄດ້|time|quantity|pp) => $2 $1  # ອອກຈັກໂມງ
+[PREVERB* v&!ແມ່ນ&!ເປັນ OBJECT*] time (closed part) => $2 $1
 (start) ຢູ່&pp (PREVERB* ມີ|ບໍ່ມີ) => $1=
-
-== zh-lo words
 
 == lo-zh words
 ຄຽດ|ໃຈຮ້າຍ ໃຫ້ PERSONAL => $1=生+v $3+closed 的气

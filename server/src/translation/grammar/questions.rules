@@ -34,19 +34,21 @@ PREDICATE|prep 不|没 same [!呢&!啊*] => $1 $4 $2=ບໍ່+part             
 (NOMINAL|start) 怎么 (比|打不通|连不上|找不到|adj) => $1=ເປັນຫຍັງ+closed+movable
 (PERSONAL) 怎么 (卖|要|收|给 num) => $1=ເປັນຫຍັງ+closed+movable
 多久|多长时间 (v OBJECT? ONE 次) => $1+closed ຈຶ່ງ                              # 多久吃一次
+多久|多长时间 (才) => $1+closed
 (哪个 ANY* 就 v) 哪个 => $1=ອັນນັ້ນ
 (什么时候 ANY* 就) 什么时候 (v) => $1=ຕອນນັ້ນ
 (在 ANY+) 呢 (end&!question) => $1=
 (什么 就 v) 什么 => $1=ອັນນັ້ນ
 (哪里|哪儿 就 v) 哪里|哪儿 => $1=ຫັ້ນ
-(多少 就 v) 多少 => $1=ເທົ່ານັ້ນ
+(多少 PERSONAL? 就 v PERSONAL?) 多少 => $1=ເທົ່ານັ້ນ
 
 == zh-lo determiners
 叫 什么 名字 => $1=ຊື່ $2                                                 # 叫什么名字
 什么|啥 NOUN => @2 $1                                                   # 什么菜
 
 == zh-lo particles
-(start|conj) [NOMINAL|time*] movable&wh [NOMINAL|time*] (PREDICATE|PREVERB) => $2 $1 $3 ຈຶ່ງ  # 你为什么不去
+(start|conj) [NOMINAL|time*] movable&wh [NOMINAL|time*] (PREDICATE|PREVERB !才* end) => $2 $1 $3 ຈຶ່ງ  # 你为什么不去
+(start|conj) [NOMINAL|time+] movable&wh (ANY* 才) => $2 $1
 
 == lo-zh words
 (START) ບໍ່ [v OBJECT*] ບໍ່ໄດ້ (FINAL|ບໍ່) => $1 $2 $3=不行+closed                   # ບໍ່ໄປບໍ່ໄດ້

@@ -130,4 +130,19 @@ mod tests {
     fn reads_shuo_after_a_name_as_a_report() {
         assert_lao("总统说：“好。”", "ປະທານາທິບໍດີກ່າວວ່າ: “ດີ.”");
     }
+
+    #[test]
+    fn reads_mot_fai_after_water_as_extinguish() {
+        assert_chinese("ໃຊ້ຊາຍມອດໄຟ", "用沙子灭火");
+    }
+
+    #[test]
+    fn reads_dai_tae_before_an_amount_as_get_only() {
+        assert_chinese("ລາວໄດ້ແຕ່ສາມແສນ", "他只拿到30万");
+    }
+
+    #[test]
+    fn reads_gan_after_a_wall_as_dry() {
+        assert_lao("墙还没干", "ຝາຍັງບໍ່ທັນແຫ້ງ");
+    }
 }

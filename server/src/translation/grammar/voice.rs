@@ -57,4 +57,9 @@ mod tests {
     fn reads_rang_after_an_object_as_the_passive() {
         assert_lao("我的手机让人拿走了", "ໂທລະສັບຂອງຂ້ອຍຖືກຄົນເອົາໄປແລ້ວ");
     }
+
+    #[test]
+    fn denies_being_the_agent() {
+        assert_chinese("ລາວບໍ່ແມ່ນຄົນຊື້", "不是他买的");
+    }
 }

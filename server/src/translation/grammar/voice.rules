@@ -1,6 +1,7 @@
 # 把 becomes ເອົາ or plain verb-object order, and 被 becomes ຖືກ.
 
 == zh-lo prepositions
+把 OBJECT+ 告诉 HUMAN => $3 $2 ໃຫ້+v $4                                                  # 把这件事告诉他
 把|将&prep OBJECT+ 拿|带|递|交|送? 给 => $1=ເອົາ+v $2 $4=ໃຫ້+v            # 把书给他
 把|将&prep OBJECT+ 放|摆|挂|停|留|存 在|到 => $1=ເອົາ+v $2 $3 $4=ໄວ້+v
 把|将&prep OBJECT+ 还给|借给 => $1=ເອົາ+v $2 $3
@@ -14,6 +15,7 @@
 由 HUMAN (ACTION FINAL) => $2 $1=ເປັນຜູ້+closed                                      # 由他付
 
 == lo-zh words
+PERSONAL ບໍ່ ແມ່ນ ຄົນ|ຜູ້ [ACTION OBJECT*] (FINAL) => $2 $3 $1+closed $5 的
 (ເຮັດ&movable NOUN ຂອງ? PERSONAL?) ແຕກ|ເພ|ເສຍ|ເປື້ອນ|ຫັກ|ຂາດ|ຕົກ|ປຽກ => 弄 @1                      # ເຮັດຈອກແຕກ
 # The possessor of money that is borrowed, owed or docked is the first object in Chinese.
 ໃຫ້|ຢືມ|ຕັດ|ຫັກ|ຕິດ|ຄ້າງ|ເກັບ|ລັກ|ທອນ ເງິນ PERSONAL ຢູ່? (num) => $1 $3+closed
@@ -36,6 +38,7 @@ HUMAN ເປັນ ຄົນ|ຜູ້ [ACTION OBJECT*] (FINAL) => $2=是 $1+clo
 ເອົາ (OBJECT+ ມາ|ໄປ? ໃຫ້) => $1=拿+closed
 ເອົາ tool|material|object|clothing ມາ? (ACTION&!motion&!ໃຫ້&!ໃສ່&!ໄວ້&!ວາງ&!ວາງໃສ່&!ປົນ NOUN) => $1=用+closed $2+closed   # ເອົາເຊືອກມັດໄມ້
 ເອົາ|ນຳ NOUN ເຂົ້າ => $1=把+closed $2 $3=带进+v
+(ໃຜ|ຜູ້ໃດ) ເອົາ OBJECT+ ໄປ (FINAL) => $1=拿走了+v $2
 ເອົາ OBJECT+ ມາ|ໄປ ນຳ? (FINAL) => $1=带+closed $2 $3
 ເອົາ&v OBJECT+ ໄປ|ມາ|ອອກ|ລົງ|ຂຶ້ນ|ອອກໄປ|ອອກມາ => $1=把+closed $2 拿+v $3
 ເອົາ&v (tool ມາ? v&!motion&!ໃຫ້) => $1=用+closed
