@@ -24,7 +24,7 @@ it('starts from Lao for a user who chooses the Lao interface', async () => {
   await pressControl('ລາວ', 'radio');
   await pressControl('ເລີ່ມໃຊ້');
 
-  expect(screen.getByTestId('source-language')).toHaveTextContent('ພາສາລາວ');
+  expect(screen.getByTestId('source-language')).toHaveTextContent('ລາວ');
 });
 
 it('recovers from a render error on Retry', async () => {

@@ -32,13 +32,25 @@ const ICONS: Record<keyof TabParamList, IconName> = {
   Me: 'person',
 };
 
-function TabIndicator({x, width}: {x: number; width: number}): ReactElement {
+interface TabIndicatorProps {
+  x: number;
+  width: number;
+  borderRadius: number;
+}
+
+function TabIndicator({
+  x,
+  width,
+  borderRadius,
+}: TabIndicatorProps): ReactElement {
   const styles = useStyles();
   const positionStyle = useAnimatedStyle(() => ({
     transform: [{translateX: withTiming(x, {duration: durationMs.transition})}],
     width: withTiming(width, {duration: durationMs.transition}),
   }));
-  return <Animated.View style={[styles.indicator, positionStyle]} />;
+  return (
+    <Animated.View style={[styles.indicator, {borderRadius}, positionStyle]} />
+  );
 }
 
 export function FloatingTabBar({
@@ -71,9 +83,11 @@ export function FloatingTabBar({
         {paddingBottom: Math.max(insets.bottom, spacing.lg)},
       ]}
     >
-      <View style={styles.bar}>
+      <View style={[styles.bar, isSingleColumn && styles.narrowBar]}>
         <View accessibilityRole="tablist" style={styles.tabs}>
           <TabIndicator
+            // A large label reaches into the corners that a pill cuts off.
+            borderRadius={isSingleColumn ? radius.tile : radius.pill}
             x={selectedOffset}
             width={tabWidths[state.index] ?? 0}
           />
@@ -125,10 +139,10 @@ const useStyles = createStyleHook(({colors}) => ({
     boxShadow: `0 ${depth.card}px 0 ${colors.border}`,
     padding: spacing.xs,
   },
+  narrowBar: {borderRadius: radius.card},
   tabs: {flexDirection: 'row'},
   indicator: {
     backgroundColor: colors.primarySoft,
-    borderRadius: radius.pill,
     bottom: 0,
     left: 0,
     position: 'absolute',

@@ -8,6 +8,38 @@ import type {IconName} from './Icon';
 import {type IllustrationName, IllustrationTile} from './Illustration';
 import {Text} from './Text';
 
+const LAYOUTS = {
+  large: {
+    illustrationSize: 136,
+    title: 'heading',
+    message: 'body',
+    gap: spacing.lg,
+  },
+  medium: {
+    illustrationSize: 84,
+    title: 'subheading',
+    message: 'body',
+    gap: spacing.md,
+  },
+  small: {
+    illustrationSize: 56,
+    title: 'subheading',
+    message: 'caption',
+    gap: spacing.sm,
+  },
+} as const;
+
+/** A single column takes the next smaller layout, which keeps the action in view. */
+function selectLayoutName(
+  isCompact: boolean,
+  isSingleColumn: boolean,
+): keyof typeof LAYOUTS {
+  if (isCompact) {
+    return isSingleColumn ? 'small' : 'medium';
+  }
+  return isSingleColumn ? 'medium' : 'large';
+}
+
 export interface StatusAction {
   label: string;
   icon?: IconName;
@@ -34,36 +66,30 @@ export function StatusView({
   isCompact = false,
 }: StatusViewProps): ReactElement {
   const {isNight} = useTheme();
-  // Large text would otherwise push the action out of view.
-  const isCondensed = useIsSingleColumn() && isCompact;
-  const compactSize = isCondensed ? 56 : 84;
+  const layout = LAYOUTS[selectLayoutName(isCompact, useIsSingleColumn())];
   return (
     <View
       aria-live="polite"
       style={[
         styles.container,
+        {gap: layout.gap},
         !isCompact && styles.fullHeight,
-        isCondensed && styles.condensed,
       ]}
     >
       <IllustrationTile
         name={illustration}
-        size={isCompact ? compactSize : 136}
+        size={layout.illustrationSize}
         backgroundColor={
           illustrationBackground ?? (isNight ? 'primarySoft' : 'accentSoft')
         }
         isRound
       />
       <View style={styles.texts}>
-        <Text variant={isCompact ? 'subheading' : 'heading'} align="center">
+        <Text variant={layout.title} align="center">
           {title}
         </Text>
         {message ? (
-          <Text
-            variant={isCondensed ? 'caption' : 'body'}
-            color="textMuted"
-            align="center"
-          >
+          <Text variant={layout.message} color="textMuted" align="center">
             {message}
           </Text>
         ) : null}
@@ -76,13 +102,13 @@ export function StatusView({
 }
 
 const styles = StyleSheet.create({
-  container: {alignItems: 'center', gap: spacing.lg, padding: spacing.sm},
+  container: {alignItems: 'center'},
   fullHeight: {
+    padding: spacing.sm,
     flexGrow: 1,
     justifyContent: 'center',
     paddingBottom: spacing.xxxl,
   },
-  condensed: {gap: spacing.sm, padding: 0},
   texts: {alignSelf: 'stretch', gap: spacing.xs},
   action: {minWidth: 200},
 });

@@ -15,11 +15,11 @@ export const dictionary = {
   examples: {zh: '例句', en: 'Examples', lo: 'ປະໂຫຍກຕົວຢ່າງ'},
   noResultsAction: {
     zh: '试试整句翻译',
-    en: 'Translate it instead',
+    en: 'Translate it',
     lo: 'ລອງແປເບິ່ງ',
   },
   noResultsHint: {
-    zh: '可以用中文、拼音、老挝语、拉丁注音或英文来查。',
+    zh: '试试中文、拼音、老挝语、注音或英文。',
     en: 'Try Chinese, pinyin, Lao, its romanisation or English.',
     lo: 'ລອງພິມເປັນພາສາລາວ, ຈີນ, ພິນອິນ ຫຼື ອັງກິດ.',
   },

@@ -1,4 +1,4 @@
-import {type ReactElement, type ReactNode, useRef} from 'react';
+import {type ReactElement, type ReactNode, useRef, useState} from 'react';
 import {
   type LayoutChangeEvent,
   ScrollView,
@@ -6,7 +6,7 @@ import {
   View,
 } from 'react-native';
 
-import {spacing} from '@ui/theme';
+import {spacing, useIsSingleColumn} from '@ui/theme';
 import type {Language} from '@core/text';
 
 import type {Turn} from '../logic/turn';
@@ -16,11 +16,13 @@ import {TurnView} from './TurnView';
 interface TranscriptItemProps {
   /** Receives the vertical offset of the item when it is first laid out. */
   onAppear: (offset: number) => void;
+  minHeight: number;
   children: ReactNode;
 }
 
 function TranscriptItem({
   onAppear,
+  minHeight,
   children,
 }: TranscriptItemProps): ReactElement {
   const hasAppearedRef = useRef(false);
@@ -30,7 +32,11 @@ function TranscriptItem({
       onAppear(event.nativeEvent.layout.y);
     }
   };
-  return <View onLayout={reportFirstLayout}>{children}</View>;
+  return (
+    <View onLayout={reportFirstLayout} style={{minHeight}}>
+      {children}
+    </View>
+  );
 }
 
 interface TranscriptProps {
@@ -53,6 +59,9 @@ export function Transcript({
   placeholder,
   status,
 }: TranscriptProps): ReactElement {
+  const [viewportHeight, setViewportHeight] = useState(0);
+  // In large text the last item fills the viewport, so that no fragment of the previous one shows.
+  const lastItemMinHeight = useIsSingleColumn() ? viewportHeight : 0;
   const scrollViewRef = useRef<ScrollView>(null);
   const latestOffsetRef = useRef(0);
   const scrollToOffset = (offset: number): void => {
@@ -66,12 +75,17 @@ export function Transcript({
       contentContainerStyle={styles.content}
       // An item can be laid out before the content has grown enough to scroll to it.
       onContentSizeChange={() => scrollToOffset(latestOffsetRef.current)}
+      onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
       persistentScrollbar
     >
       {header}
       {turns.length === 0 && !status && placeholder}
       {turns.map((turn, index) => (
-        <TranscriptItem key={turn.id} onAppear={scrollToOffset}>
+        <TranscriptItem
+          key={turn.id}
+          minHeight={turn === turns.at(-1) && !status ? lastItemMinHeight : 0}
+          onAppear={scrollToOffset}
+        >
           <TurnView
             turn={turn}
             language={language}
@@ -81,7 +95,11 @@ export function Transcript({
         </TranscriptItem>
       ))}
       {status && (
-        <TranscriptItem key={status.key} onAppear={scrollToOffset}>
+        <TranscriptItem
+          key={status.key}
+          minHeight={lastItemMinHeight}
+          onAppear={scrollToOffset}
+        >
           {status}
         </TranscriptItem>
       )}

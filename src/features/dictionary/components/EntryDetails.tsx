@@ -65,7 +65,12 @@ export function EntryDetails({
           <VoiceTag utterance={headwordUtterance} tone="hero" />
         </View>
         <View>
-          <Text variant="display" size={34} color="onHero" selectable>
+          <Text
+            variant="display"
+            size={isSingleColumn ? 26 : 34}
+            color="onHero"
+            selectable
+          >
             {headword.target}
           </Text>
           <Text size={18} color="onHero" isPhonetic>
