@@ -297,7 +297,7 @@
 (绳子|线|电线|钢丝绳|皮带|链条 ANY*) 断 => $1=ຂາດ
 订 (num? clf? 货|material|EDIBLE) => $1=ສັ່ງ
 烫 (一下) => $1=ລວກ+v
-(v|LOCATION) 快 (num 个? duration 了) => $1=ເກືອບ+adv+movable
+(v|LOCATION|HUMAN) 快 (num 个? duration|岁 了) => $1=ເກືອບ+adv+movable
 砸 (到|伤) => $1=ຕົກ
 算 (双倍|加班|工资|旷工|迟到) => $1=ຄິດເປັນ
 (一|几|最后|下|这|那|早|末) 班 (vehicle) => $1=ຖ້ຽວ+clf

@@ -33,6 +33,7 @@ PERSONAL 个 (NOUN) => $1
 了 ONE 个? 晚上 => $4=ໝົດຄືນ+adv+manner
 
 == zh-lo quantities
+num 国|方|队|地|党 => $1 @2                                                 # 两国
 (我们|你们|他们|咱们) num 个 (!NOUN) => $1 @2=ຄົນ+closed
 (closed&movable) 是|要? 多少 钱 => $2+quantity                          # 一公斤多少钱
 多少 钱 ONE 个? clf|人 => $5+closed $3=ລະ+closed $1+quantity            # 多少钱一个
@@ -67,7 +68,6 @@ quantity&currency 钱|人民币 => $1                                       # �
 每 次 => $1 @2+time
 
 == zh-lo determiners
-num 国|方|队|地|党 => $1 @2+determined                                                 # 两国
 closed&movable&!已经&!已&!wh [PREVERB* v] quantity NOUN&!determined => $2 $4+determined $1+symbol $3   # 每天吃两片药
 DURATION 的? NOUN&!时间 (!PREDICATE) => $3 $1                           # 三天假
 DURATION 的? 时间 => $3 $1
@@ -96,7 +96,7 @@ num ຫາ|ເຖິງ num (clf) => @1 $2=到 $3
 (!ຫຼາຍ) ພັນ&!merged|ຮ້ອຍ&!merged|ລ້ານ&!merged (clf) => 一 @1
 (!num) ~clf&!ເຄິ່ງ|ຄົນ ໜຶ່ງ|ນຶ່ງ|ດຽວ (!clf) => $2=一+num $1+clf                # ໝູ່ຄົນໜຶ່ງ
 ສອງ|ສາມ|ສີ່|ຫ້າ|ຫົກ|ເຈັດ|ແປດ|ຈັກ num&!digits => @1 $2                         # ສອງສາມມື້
-(neg ANY*) ຈັກ (clf|ຄົນ) => $1=一                                         # ບໍ່ມີຈັກຄົນ
+(neg !ວ່າ*) ຈັກ (clf|ຄົນ) => $1=一                                         # ບໍ່ມີຈັກຄົນ
 (ລະ) ~clf (FINAL) => 一+num $1+clf
 (!num) ເມັດ|ບ່ວງ|clf&!ໂມງ&!ທຸ່ມ ເຄິ່ງ (!clf&!ເມັດ&!ບ່ວງ) => 一+num $1+clf $2               # ເມັດເຄິ່ງ is one and a half tablets.
 (ເກືອບ|ເປັນ|ປະມານ) ຊົ່ວໂມງ|ອາທິດ|ເດືອນ|ປີ (FINAL) => 一+num $1+clf

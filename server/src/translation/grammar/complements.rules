@@ -148,7 +148,7 @@ v ໄວ້ (prep|LOCATION) => $1 $2=在+v
 ອອກ ມາຈາກ => $1=出来 $2=从+prep
 ເຮັດໃຫ້ ແລ້ວ (end|time|num|ກ່ອນ|ພາຍໃນ|ເດີ) => $1=做完+v
 (HUMAN) ພາກັນ? motion [OBJECT*] ໝົດ (FINAL) => $4=都+adv $2 $3                     # ເມືອໝົດແລ້ວ
-(HUMAN) ຈ່າຍ|ໃຫ້|ທອນ|ໂອນ ເກີນ ມາ|ໄປ? (num) => $2=多+adv $1 了
+(HUMAN) ຈ່າຍ|ໃຫ້|ທອນ|ໂອນ ເກີນ ມາ|ໄປ? (num clf? FINAL) => $2=多+adv $1 了
 (HUMAN) ຈ່າຍ|ໃຫ້|ທອນ|ໂອນ ຂາດ (num) => $2=少+adv $1 了
 (ສົ່ງ|ສົ່ງຂໍ້ຄວາມ|ໂອນ|ໂອນເງິນ|ຢືມ|ຂາຍ|ກິນ|ໃຊ້|ຈ່າຍ NOUN?) ໄປ (FINAL|PREVERB|num) => $1=+symbol
 (ເຄີຍ v OBJECT*) ມາ ກ່ອນ? (FINAL|ບໍ່) => $1=+symbol
@@ -177,7 +177,7 @@ ACTION ໄປ ACTION ໄປ => $2=边+closed $1+closed $4=边+closed $3         
 ໄດ້ money ຄົບ => $1=拿到+v $3=全部的+closed $2
 ໜີບ|ແຂວນ|ຕິດ|ມັດ ໄວ້ (body) => $1 $2=在+v
 ຮູ້|ເຂົ້າໃຈ|ເຫຼືອ|ກິນ|ເວົ້າ ໜ້ອຍດຽວ => 只 $1+closed $2+closed
-ACTION ຜິດ (NOUN) => @1 $2 了                                                          # ໂອນຜິດບັນຊີ
+(!neg) ACTION ຜິດ (NOUN) => @1 $2 了                                                           # ໂອນຜິດບັນຊີ
 ຢູ່ນີ້|ຢູ່ຫັ້ນ ຮອດ (time) => 在 $1+closed $2=待到+closed
 ເອົາ ລົງ (!NOUN) => $1=放下来+v
 ເອົາ NOUN ອອກ (FINAL) => $1=把+closed $2 $3=拿掉+v

@@ -52,4 +52,9 @@ mod tests {
     fn translates_a_negated_before_as_a_condition() {
         assert_lao("没检查之前不能用", "ຖ້າຍັງບໍ່ກວດ, ໃຊ້ບໍ່ໄດ້");
     }
+
+    #[test]
+    fn keeps_hai_with_a_negated_wish() {
+        assert_chinese("ພໍ່ບໍ່ຢາກໃຫ້ລາວໄປ", "爸爸不想让他去");
+    }
 }

@@ -1,5 +1,8 @@
 # Coordination, paired conjunctions and reported speech.
 
+# After these, ໃຫ້ belongs to the verb and opens no instruction.
+CAUSATIVE = aux|mental|speech|ຂໍ|ສັ່ງ|ອະນຸຍາດ|ຕ້ອງການ|ຫ້າມ|ແມ່ນ|ຊ່ວຍ|ເອົາ|ຊື້|ສົ່ງ|ຈ່າຍ|ປ່ອຍ
+
 == zh-lo words
 (start&continuation) 还是 (听不懂|看不懂|找不到|打不通|睡不着 end&!question) => $1=ກໍຍັງ+conj
 (了 PERSONAL) 再 (v) => $1=ຈຶ່ງ+closed
@@ -45,12 +48,12 @@ NOUN 和|与|及|以及|或|或者|、|还是 NOUN (!PREVERB) => @1 $2 $3
 
 == lo-zh words
 (ເຖິງ|ເຖິງວ່າ|ເຖິງຈະ ANY+) ແລ້ວກໍ => $1=了也+closed
-(PREDICATE OBJECT*) ແລ້ວກໍ (neg|ຍັງ) => $1=了也+closed
+(PREDICATE OBJECT*) ແລ້ວກໍ (ຍັງ? neg) => $1=了也+closed
 (START) ຖ້າ (ANY+ ກ່ອນ ຈຶ່ງ|ຄ່ອຍ) => $1=等+closed+movable
 (ຖ້າ&movable ANY+) ກ່ອນ ຈຶ່ງ|ຄ່ອຍ => $1=了+closed $2=再+conj
 # ໃຫ້ opens the instruction that follows a condition.
-(CONDITIONAL ANY* PREDICATE OBJECT|clf|adj|part*) ໃຫ້ (ຟ້າວ|v&!ເບິ່ງ&!ຟັງ) => ,+conj $1=就+conj
-(neg PREDICATE num? duration?) ໃຫ້ (motion|ໂທ|ບອກ|ເຊົາ|ຢຸດ) => ,+conj $1=就+conj
+(CONDITIONAL ANY* PREDICATE&!CAUSATIVE OBJECT|clf|adj|part*) ໃຫ້ (ຟ້າວ|v&!ເບິ່ງ&!ຟັງ) => ,+conj $1=就+conj
+(neg adj|ດີຂຶ້ນ|ເຊົາ|ລົງ|ຫາຍ num? duration?) ໃຫ້ (motion|ໂທ|ບອກ|ເຊົາ|ຢຸດ) => ,+conj $1=就+conj
 (v OBJECT*) ແລ້ວ ຈຶ່ງ|ຄ່ອຍ|ຈັ່ງ => $1=后+conj $2=再+conj+merged
 (start v OBJECT* num duration) ຈຶ່ງ|ຄ່ອຍ (ACTION&!motion) => $1=再+conj
 ທັງ adj ທັງ|ແລະ => $1=又+conj $2 $3=又+conj
@@ -75,7 +78,7 @@ NOUN 和|与|及|以及|或|或者|、|还是 NOUN (!PREVERB) => @1 $2 $3
 [PREDICATE OBJECT|adv*] ຍາມໃດ|ເມື່ອໃດ (NOMINAL? ກໍ) => $2=一+closed+movable $1           # ກິນຍາມໃດກໍເຈັບ
 (closed&movable&ຍາມໃດ|closed&movable&ເມື່ອໃດ ANY+) ກໍ => $1=就
 (START) ແຕ່ ແມ່ນ => $1=而+conj $2
-(PREDICATE OBJECT* ແລ້ວ) ໃຫ້ (motion|ໂທ|ບອກ) => $1=就+conj
+(PREDICATE&!CAUSATIVE OBJECT* ແລ້ວ) ໃຫ້ (motion|ໂທ|ບອກ) => $1=就+conj
 (ຂໍໂທດ) ທີ່ ໃຫ້|ເຮັດໃຫ້ (v) => ,+conj $2=让+closed 你
 (ຕ້ອງ ANY+ ກ່ອນ) ຈຶ່ງ (v OBJECT* ໄດ້) => $1=才+conj
 (adj ກວ່າ) ຈຶ່ງ => ,+conj $1=所以+conj
@@ -102,4 +105,4 @@ NOMINAL|loc ແລະ|ກັບ&conj|ຫຼື NOMINAL|loc (!PREVERB&!v) => @1 $
 
 == lo-zh subordinates
 # A Chinese condition precedes its result.
-(START) [NOMINAL? PREVERB* v TAIL*] CONDITIONAL [NOMINAL? PREVERB* PREDICATE OBJECT|adj|adv&manner*] (END) => $2 $3 ,+conj $1
+(START) [NOMINAL? PREVERB* v TAIL*] CONDITIONAL [NOMINAL? PREVERB* PREDICATE OBJECT|adj|symptom|adv&manner*] (END) => $2 $3 ,+conj $1

@@ -35,6 +35,7 @@ A_LITTLE = 一点|一点儿|点|点儿|一些|些
 加|放|给|喝|吃|买 多 (了 end) => @1 $2=ຫຼາຍໂພດ
 num 米 多? 高 的 地方 => @6=ບ່ອນ+n+place $4 $1 $2 $3=ກວ່າ
 左边|右边 的? 牙疼|头疼|肚子疼 => @3 $1
+多 给 HUMAN [num clf?] (FINAL) => $2=ເອົາ+v $1=ຕື່ມ+closed ໃຫ້ $3+closed $4
 
 == zh-lo adjectives
 很|非常 多 => $2                                                        # 很多
@@ -58,7 +59,8 @@ DEGREE&!A_LITTLE [PREVERB* v TAIL*] => $2 $1                            # 很喜
 == lo-zh senses
 ຫຼາຍ => $1=很+adv+degree
 (start|prep|conj|ມີ) ຫຼາຍ (n) => $1=很多+det+movable                      # ມີຫຼາຍໆແບບ
-(ຢ່າ v NOUN?) ຫຼາຍ (FINAL) => $1=太多+adj+merged                          # ຢ່າຄິດຫຼາຍ
+(ຢ່າ|ຫ້າມ v NOUN?) ຫຼາຍ (FINAL) => $1=太多+adj+merged                          # ຢ່າຄິດຫຼາຍ
+(ບໍ່ ຄວນ v NOUN?) ຫຼາຍ (FINAL) => $1=太多+adj+merged
 (n|clf|ໄດ້|v&!mental) ຫຼາຍ (DEGREE|ກວ່າ|ຂຶ້ນ) => $1=多+adj
 (ບໍ່) ຫຼາຍ => $1=多+adj
 (start&embedded) ຫຼາຍ (end) => $1=多+adj
@@ -67,7 +69,7 @@ DEGREE&!A_LITTLE [PREVERB* v TAIL*] => $2 $1                            # 很喜
 ຫຼາຍ|ຫຼາຍໆ (ຄົນ|ບ່ອນ|ແບບ|ສີ|ປະເທດ) => $1=很多+det+movable
 
 == lo-zh words
-(!neg) ACTION [NOUN?] ຫຼາຍ&repeated|ຫຼາຍໆ (FINAL|conj) => 多+adv $1 $2       # ດື່ມນ້ຳຫຼາຍໆ
+(!neg) ACTION [NOUN?] ຫຼາຍ&repeated&!merged|ຫຼາຍໆ (FINAL|conj) => 多+adv $1 $2       # ດື່ມນ້ຳຫຼາຍໆ
 ACTION [NOUN?] ໜ້ອຍ&repeated (FINAL|conj) => 少+adv $1 $2
 ACTION [NOUN?] ຄ່ອຍ&repeated|ຄ່ອຍໆ|ຊ້າ&repeated|ຊ້າໆ (FINAL|conj) => 慢慢+adv $1 $2
 ຫາຍໃຈ|ຫາຍໃຈເຂົ້າ ເລິກ&repeated => $2+adv $1

@@ -50,6 +50,7 @@ WISHED_ACTION = ເດີນທາງ|ຫາຍ|ຫາຍດີ|ຢູ່ດີ�
 (ປູກ|ກ່ຽວ) ເຂົ້າ => $1=水稻+n+plant
 (ຊື້|ຂາຍ|ລາຄາ|ສົ່ງອອກ) ເຂົ້າ => $1=大米+n+food
 (ຫ້າມ) ເຂົ້າ (FINAL) => $1=进入+v
+(ອະນຸຍາດ|ຫ້າມ ໃຫ້) ເຂົ້າ => $1=进+v+motion
 (ເອົາ|ນຳ|ສົ່ງ|ຍ້າຍ|ຂົນ|ໂອນ|ໂອນເງິນ NOUN+) ເຂົ້າ => $1=进+v+motion
 (ນ້ຳ|ຂີ້ຝຸ່ນ|ລົມ|ຄວັນ|ຝົນ|animal) ເຂົ້າ (NOUN|FINAL) => $1=进+v+motion
 (money PREVERB|ບໍ່ທັນ*) ເຂົ້າ (FINAL|ເທື່ອ|ບໍ່) => $1=到账+v
@@ -70,7 +71,7 @@ WISHED_ACTION = ເດີນທາງ|ຫາຍ|ຫາຍດີ|ຢູ່ດີ�
 (PERSONAL|PREVERB|ນັ່ງ|ຢືນ|ໃຫ້|ມາ|ໄປ) ຖ້າ => $1=等+v
 ຖ້າ (ຢູ່|ຢູ່ນີ້|ບຶດ|ບຶດໜຶ່ງ|ອີກ|ດົນ|num|FINAL|ກ່ອນ|ໜ້ອຍໜຶ່ງ) => $1=等+v
 ຖ້າ (NOMINAL FINAL|ຢູ່ນີ້|ບຶດໜຶ່ງ) => $1=等+v
-(ໄປ|ມາ) ຖ້າ (PERSONAL? ມີ|neg|ຫວ່າງ|ຝົນ) => $1=如果+conj
+(ໄປ|ມາ) ຖ້າ (PERSONAL? ມີ|neg|ຫວ່າງ|ຝົນ|ຝົນຕົກ) => $1=如果+conj
 (ນັ່ງ|ຢືນ) ຖ້າ => $1=等+v
 ຖ້າ (ຜົນ|ຜົນກວດ|ໝໍ|ທ່ານໝໍ|vehicle|HUMAN num? duration end) => $1=等+v
 
@@ -78,7 +79,7 @@ WISHED_ACTION = ເດີນທາງ|ຫາຍ|ຫາຍດີ|ຢູ່ດີ�
 (v OBJECT*) ແຕ່ (time|LOCATION|num|ວັນທີ !PREDICATE&!PREVERB&!PERSONAL) => $1=从+prep
 ແຕ່ (time|LOCATION|num|ວັນທີ|ນີ້ ANY? ANY? ANY? ຫາ|ຮອດ|ເຖິງ|ໄປ) => $1=从+prep
 (v) ແຕ່&conj (NOUN|num clf? FINAL|ເທົ່ານັ້ນ) => $1=只+adv+manner
-(ເຫັນ|ເຫຼືອ|ຮູ້|ມັກ) ແຕ່&conj (ACTION|adj) => $1=只+adv+manner
+(ເຫັນ|ເຫຼືອ) ແຕ່&conj (ACTION|adj) => $1=只+adv+manner
 (ຢູ່|ໄດ້|ມັກ|ຮູ້|ACTION&!motion&!neg) ແຕ່&conj (NOUN|num|ອັນນີ້|ອັນນັ້ນ) => $1=只+adv+manner
 (v|ໄດ້ NOUN) ແຕ່ (num clf? FINAL) => $1=只+adv+manner
 (ເລີ່ມ|ເປັນ) ແຕ່ (time|ເດືອນ|ວັນທີ|ປີ|ຕອນໃດ|ເມື່ອໃດ|ຍາມໃດ) => $1=从+prep
@@ -87,6 +88,8 @@ WISHED_ACTION = ເດີນທາງ|ຫາຍ|ຫາຍດີ|ຢູ່ດີ�
 (ຫວ່າງ|ເປີດ|ມີ|ຂາຍ|ພັກ) ແຕ່ (time !ຫາ&!ຮອດ&!ເຖິງ) => $1=只+adv+manner
 (ມາ) ແຕ່ (num ຄົນ) => $1=只+closed+movable
 (ໃຫ້|ຈ່າຍ|ທອນ|ໂອນ|ໄດ້ HUMAN?) ແຕ່ (num clf? FINAL) => $1=只+adv+manner
+(v&!motion) ແຕ່&adv (NOUN PERSONAL? neg&!part|ຍັງ PREDICATE|neg) => $1=但是+conj
+(v&!motion) ແຕ່&adv (ລາຄາ adj) => $1=但是+conj
 (SUBJECT_START) ເຖິງ (FUTURE_MARKER) => $1=即使+conj
 (time|num|clf|LOCATION|ນີ້) ຫາ|ເຖິງ (time|num|LOCATION|ວັນທີ) => $1=到+prep
 (ໄປ|ມາ) ຫາ (HUMAN) => $1=找+v
@@ -100,6 +103,7 @@ WISHED_ACTION = ເດີນທາງ|ຫາຍ|ຫາຍດີ|ຢູ່ດີ�
 ພັກ => $1=休息+v
 ພັກ (LOCATION|ຢູ່|ຢູ່ນີ້|ຢູ່ຫັ້ນ|ນຳ|ກັບ) => $1=住
 ພັກ (ອີກ|ຕື່ມ? num? ຄືນ) => $1=住
+(ເຈົ້າ|ທ່ານ FUTURE_MARKER) ພັກ (ຈັກ|ດົນປານໃດ) => $1=住
 (ເຂົ້າ|ໂຮງແຮມ|ເຮືອນພັກ|ຫ້ອງ|ບ່ອນ ANY*) ພັກ => $1=住
 # ຕິດ is "stick", "owe", "start", "connect" or "catch".
 ຕິດ (ເງິນ|money|PERSONAL) => $1=欠
@@ -288,6 +292,7 @@ WISHED_ACTION = ເດີນທາງ|ຫາຍ|ຫາຍດີ|ຢູ່ດີ�
 (event|ງານ ANY*) ຈັດ => $1=举行
 (ມີ) ປະຊຸມ => $1=会议+n
 ເກີດ (event|abstract|nature) => $1=发生+v
+ເກີດ (kin) => $1=生
 (!num&!n) ດອກ (end) => $1=+part
 (money ANY*) ຄິດ => $1=算
 ຄິດ (money|ລາຄາ|ເປັນ|ເທົ່າໃດ) => $1=算
@@ -381,7 +386,7 @@ WISHED_ACTION = ເດີນທາງ|ຫາຍ|ຫາຍດີ|ຢູ່ດີ�
 ງົດ (EDIBLE|ຂອງ|ກິນ) => $1=忌
 ເຊົາ|ຢຸດ (ACTION&!ກ່ອນ) => $1=停止
 (ເຈັບ|ປວດ|ໄຂ້|ໄອ|symptom ANY*) ເຊົາ (FINAL) => $1=好
-ເຊົາ (ເຈັບ|ປວດ|ຄັນ|symptom FINAL|ບໍ່) => $1=不+adv
+(!neg) ເຊົາ (ເຈັບ|ປວດ|ຄັນ|symptom FINAL|ບໍ່) => $1=不+adv
 (ຍັງ ບໍ່) ເຊົາ (END) => $1=好
 (ຝົນ|ຝົນຕົກ ANY*) ເຊົາ => $1=停
 (EDIBLE|ອາຫານ ANY*) ແຕ່ງ => $1=做
@@ -399,7 +404,7 @@ WISHED_ACTION = ເດີນທາງ|ຫາຍ|ຫາຍດີ|ຢູ່ດີ�
 ນັ່ງ (ຖ້າ|ລໍຖ້າ|ກິນ|ເບິ່ງ|ລົມ|ຫຼິ້ນ) => $1=坐着
 ຢືນ (ຖ້າ|ລໍຖ້າ|ກິນ|ເບິ່ງ|ລົມ) => $1=站着
 (v&!ມີ&!ບໍ່ມີ|ໄດ້ NOUN) ເພີ່ມ (FINAL|ບໍ່) => $1=多+adv+manner
-(ຊື້|ເອົາ|ຈ່າຍ|ສັ່ງ|ໄດ້|ໃຫ້ ມາ?) ເພີ່ມ (FINAL|ບໍ່|num) => $1=多+adv+manner
+(ຊື້|ເອົາ|ຈ່າຍ|ສັ່ງ|ໄດ້|ໃຫ້) ມາ? ເພີ່ມ (FINAL|ບໍ່|num) => $2=多+adv+manner
 (ຢາ|ຕາ|ຫູ) ເບື້ອງ|ຂ້າງ (ລະ) => $1=边+clf
 (FUTURE_MARKER|ມັນ|fruit|body) ຊ້ຳ (FINAL) => $1=碰伤
 (HUMAN PREVERB*) ຄື (kin) => $1=像+v
@@ -417,7 +422,7 @@ WISHED_ACTION = ເດີນທາງ|ຫາຍ|ຫາຍດີ|ຢູ່ດີ�
 (ໄຂ້ PREVERB*) ລົງ => $1=退
 (ລາຄາ|money|ຄວາມດັນ|ອຸນຫະພູມ|ນ້ຳໜັກ PREVERB*) ລົງ => $1=降
 (ຊື້|ເອົາ|ກິນ|ດື່ມ|ໃຊ້|ກິນເຫຼົ້າ|ເຮັດ|ສັ່ງ NOUN?) ຫຼາຍ (v|FUTURE_MARKER|ກໍ|ບໍ່) => $1+movable
-(!ມີ&!ບໍ່ມີ&!ໃຊ້&!ເສຍ&!ຫາ&!ປະຢັດ&!ຮອດ&!ກຳນົດ&!ປ່ຽນ&!ໃຫ້&!ຂໍ&!ຫຍໍ້&!ຕ້ອງການ&!ແມ່ນ&!ເປັນ&!det) ເວລາ (v|adj&!ຫຼາຍ&!ໜ້ອຍ&!ດົນ&!ຫວ່າງ|PERSONAL) => $1=的时候+loc
+(!mental&!speech&!ລືມ&!ມີ&!ບໍ່ມີ&!ໃຊ້&!ເສຍ&!ຫາ&!ປະຢັດ&!ຮອດ&!ກຳນົດ&!ປ່ຽນ&!ໃຫ້&!ຂໍ&!ຫຍໍ້&!ຕ້ອງການ&!ແມ່ນ&!ເປັນ&!det) ເວລາ (v|adj&!ຫຼາຍ&!ໜ້ອຍ&!ດົນ&!ຫວ່າງ|PERSONAL) => $1=的时候+loc
 ຍາມ (v&!ມີ|PERSONAL) => $1=的时候+loc
 (HUMAN|PREVERB) ຍາມ (place|vehicle|material) => $1=看守+v
 (PREDICATE OBJECT*) ຈົນ (CHANGE_OF_STATE|adj|ພັງ|ໝົດ FINAL) => $1=得+symbol
@@ -447,7 +452,7 @@ WISHED_ACTION = ເດີນທາງ|ຫາຍ|ຫາຍດີ|ຢູ່ດີ�
 (ສົ່ງ|ຂໍ|ເບິ່ງ|ເກັບ|ເອົາ) ຕົວຢ່າງ => $1=样品
 (start) ປົກກະຕິ (NOMINAL|v) => $1=平时+adv+sentence
 (v OBJECT*) ແລ້ວແຕ່ (ACTION OBJECT* ບໍ່ໄດ້|ບໍ່) => $1=了，但是+conj
-(v OBJECT*) ແລ້ວແຕ່ (neg|ຍັງ) => $1=了，但是+conj
+(v OBJECT*) ແລ້ວແຕ່ (NOMINAL? neg|ຍັງ) => $1=了，但是+conj
 (ໃນ|ຢູ່ໃນ|ຕາມ) ໃບ (!det&!ໄມ້) => $1=单子+n+document
 ຝາກເຄື່ອງ (ໄວ້) => $1=寄存东西
 ເອົາໄວ້ (ACTION|ເບິ່ງ) => $1=留着

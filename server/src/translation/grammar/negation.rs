@@ -82,4 +82,19 @@ mod tests {
     fn negates_an_action_on_a_possession() {
         assert_lao("我没有拿你的钱", "ຂ້ອຍບໍ່ໄດ້ເອົາເງິນຂອງເຈົ້າ");
     }
+
+    #[test]
+    fn translates_a_symptom_that_has_not_stopped() {
+        assert_chinese("ຍັງບໍ່ເຊົາໄອ", "咳嗽还没好");
+    }
+
+    #[test]
+    fn negates_an_excess_instead_of_the_advice() {
+        assert_chinese("ບໍ່ຄວນກິນເກືອຫຼາຍ", "不应该吃很多盐");
+    }
+
+    #[test]
+    fn keeps_how_many_inside_a_negated_report() {
+        assert_chinese("ລາວບໍ່ຮູ້ວ່າມີຈັກຄົນ", "他不知道有几个人");
+    }
 }

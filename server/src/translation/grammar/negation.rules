@@ -34,7 +34,7 @@
 一点|一点儿 也|都 [neg ANY+] => $3 $1=ເລີຍ+part                          # 一点也不辣
 好久 [没|没有 v OBJECT*] (了|end) => $2 $1+adj                                    # 好久没回家
 (START) 没有 HUMAN 的 同意|允许|批准|许可 => ຖ້າ $2 $1=ບໍ່+adv $4=ອະນຸຍາດ+v
-(!neg) ONE clf NOUN? 也|都 [neg v+] => $5 $3 $1=ຈັກ+closed $2+closed                 # 一句话也没说
+(!neg) ONE clf NOUN&!人? 也|都 [neg v+] => $5 $3 $1=ຈັກ+closed $2+closed                 # 一句话也没说
 还没 来得及 (v) => $1 $2=ໄດ້+adv
 
 == zh-lo predicates
@@ -50,6 +50,7 @@ DURATION [没|没有 TAIL+] (了) => $2 $1                                      
 (ກະລຸນາ) ຢ່າ => $1=不要
 
 == lo-zh words
+ຍັງ? ບໍ່ ເຊົາ ເຈັບ|ປວດ|ຄັນ|symptom (FINAL) => $4+closed $1 $2=没+adv $3=好+closed   # ຍັງບໍ່ເຊົາໄອ
 ບໍ່ ໃຫ້ (ເກີນ) => $1 $2=能+closed
 ຍັງ v [OBJECT*] ບໍ່ ແລ້ວ => $1 $4=没+adv $2 $5=完+v $3                                 # ຍັງແປງບໍ່ແລ້ວ
 ບໍ່ໄດ້ (ຄຽດ|ໃຈຮ້າຍ|ເມົາ|feeling|ຢູ່) => $1=没+adv+merged
@@ -67,7 +68,7 @@ DURATION [没|没有 TAIL+] (了) => $2 $1                                      
 ບໍ່ (ເຫັນ|ໄດ້ຍິນ|ໄດ້ຮັບ|ພົບ|ມີ) => $1=没
 (v OBJECT*) ບໍ່ທັນ (FINAL) => $1=来不及+closed
 ຢ່າ ຊິ|ສູ່ => $1
-ບໍ່|ບໍ່ຄ່ອຍ [adj|mental|aux TAIL|ຂອງ*] ປານໃດ|ຫຼາຍ|ເທົ່າໃດ (FINAL|conj) => $1=不太 $2  # ບໍ່ແພງປານໃດ
+ບໍ່|ບໍ່ຄ່ອຍ [adj|mental|aux&!ຄວນ TAIL|ຂອງ*] ປານໃດ|ຫຼາຍ|ເທົ່າໃດ (FINAL|conj) => $1=不太 $2  # ບໍ່ແພງປານໃດ
 ບໍ່ໄດ້ (NOUN) => $1=没拿到+v
 ຝົນ|ຫິມະ [PREVERB+] ຕົກ => $2 $3 $1
 (neg ANY*) ຈັກ ເທື່ອ|ໜ້ອຍ (FINAL) => $1=+part
@@ -76,6 +77,7 @@ v [NOUN?] ບໍ່ໄດ້ ຈັກ ~clf|ຄົນ (FINAL) => $2 $4=一+num $
 v [OBJECT*] ບໍ່ທັນ&closed => $3 $1 $2
 (START) ຍັງ (END) => $1=还没
 [neg&!part PREVERB* speech] ຫຍັງ PERSONAL (FINAL&!ບໍ່&!question) => $2 都+adv $1 $3+closed
+v [OBJECT*] ບໍ່ໄດ້ [num duration] (ແລ້ວ) => $4+closed $3=不能+closed $1 $2                 # ກິນບໍ່ໄດ້ສອງມື້ແລ້ວ
 
 == lo-zh predicates
 [neg&!part PREVERB* v*] ຫຍັງ|ໃສ (FINAL&!ບໍ່&!question) => $2 都+adv $1     # ບໍ່ກິນຫຍັງ

@@ -97,6 +97,7 @@ quantity&!MEASURE [不? adj|colour] 的 => @3=ອັນ+n+determined $2 $1   # �
 drink|EDIBLE ຕຸກ|ແກ້ວ|ຖົງ|ຊອງ|ຈອກ|ຈານ|ຖ້ວຍ ໃຫຍ່|ນ້ອຍ => $3 $2 @1+determined
 ເທິງ ນັ້ນ|ນີ້ => $2 @1=上面+pron+place
 ໃນ ນັ້ນ|ນີ້ => $2 @1=里面+pron+place
+(ເປັນ) ຄົນ [mental|speech TAIL+] (FINAL) => $2 的 @1                                     # ເປັນຄົນມັກຫຼິ້ນ
 
 == lo-zh nouns
 ນ້ຳ fruit ປັ່ນ => $2 @3=冰沙+n+drink   # ນ້ຳໝາກນັດປັ່ນ

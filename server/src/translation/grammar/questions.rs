@@ -52,4 +52,9 @@ mod tests {
     fn translates_a_cleft_question() {
         assert_chinese("ແມ່ນລາວບໍ່ທີ່ຊື້", "是他买的吗");
     }
+
+    #[test]
+    fn does_not_negate_an_embedded_question_about_existence() {
+        assert_chinese("ກວດວ່າມີນ້ຳຫຼືບໍ່", "检查是否有水");
+    }
 }

@@ -66,8 +66,8 @@ speech ວ່າ (ແນວໃດ|ຈັ່ງໃດ|ຫຍັງ) => $1
 (START) ແມ່ນ ໃຜ|ຫຍັງ (v) => $2
 (ຮູ້|ຮູ້ຈັກ|ຈື່|ເຫັນ|ໄດ້) ບໍ່ວ່າ [ANY+] => $2 $1=吗+part
 (adj|v) ບໍ່ (ຫຼື|ຫຼືວ່າ) => $1=吗+part
-(ບໍ່ ຮູ້|ຮູ້ຈັກ|ແນ່ໃຈ ວ່າ NOMINAL|time*) [PREVERB* PREDICATE TAIL*] ຫຼື? ບໍ່ (end) => $3=是否+adv $1
-(ຖາມ|ເບິ່ງ|ກວດ|ກວດເບິ່ງ ANY* ວ່າ NOMINAL|time*) [PREVERB* PREDICATE TAIL*] ຫຼື? ບໍ່ (end) => $3=是否+adv $1
+(ບໍ່ ຮູ້|ຮູ້ຈັກ|ແນ່ໃຈ ວ່າ NOMINAL|time*) [PREVERB* PREDICATE TAIL*] ຫຼື? ບໍ່ (end) => 是否+adv $1
+(ຖາມ|ເບິ່ງ|ກວດ|ກວດເບິ່ງ ANY* ວ່າ NOMINAL|time*) [PREVERB* PREDICATE TAIL*] ຫຼື? ບໍ່ (end) => 是否+adv $1
 (ໄດ໋|ເດ|ເດ້) ນໍ|ເນາະ => $1=
 (ແດ່|ແນ່|ເດີ|ເດີ້|ບໍ່&part) ອ້າຍ|ເອື້ອຍ|ນ້ອງ|ປ້າ|ລຸງ|ຫົວໜ້າ|ທ່ານໝໍ (END) => ,+conj $1+part
 (START ແມ່ນ NOMINAL) ບໍ່ ທີ່ [v OBJECT*] => $3 $2=的+closed $1=吗+part                    # ແມ່ນເຈົ້າບໍ່ທີ່ໂທມາ

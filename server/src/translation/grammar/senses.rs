@@ -145,4 +145,9 @@ mod tests {
     fn reads_gan_after_a_wall_as_dry() {
         assert_lao("墙还没干", "ຝາຍັງບໍ່ທັນແຫ້ງ");
     }
+
+    #[test]
+    fn reads_tae_before_a_negated_clause_as_but() {
+        assert_chinese("ຂ້ອຍກິນແຕ່ແມ່ບໍ່ກິນ", "我吃，但是妈妈不吃");
+    }
 }

@@ -15,9 +15,10 @@
 由 HUMAN (ACTION FINAL) => $2 $1=ເປັນຜູ້+closed                                      # 由他付
 
 == lo-zh words
-PERSONAL ບໍ່ ແມ່ນ ຄົນ|ຜູ້ [ACTION OBJECT*] (FINAL) => $2 $3 $1+closed $5 的
+PERSONAL ບໍ່|ບໍ່ໄດ້ ແມ່ນ|ເປັນ ຄົນ|ຜູ້ [ACTION OBJECT*] (FINAL) => 不 $3=是 $1+closed $5 的
 (ເຮັດ&movable NOUN ຂອງ? PERSONAL?) ແຕກ|ເພ|ເສຍ|ເປື້ອນ|ຫັກ|ຂາດ|ຕົກ|ປຽກ => 弄 @1                      # ເຮັດຈອກແຕກ
 # The possessor of money that is borrowed, owed or docked is the first object in Chinese.
+ໃຫ້|ຢືມ|ຕັດ|ຫັກ|ຕິດ|ຄ້າງ|ລັກ ເງິນລາວ (num) => $1 $2=他+closed
 ໃຫ້|ຢືມ|ຕັດ|ຫັກ|ຕິດ|ຄ້າງ|ເກັບ|ລັກ|ທອນ ເງິນ PERSONAL ຢູ່? (num) => $1 $3+closed
 ຕິດ|ຕິດໜີ້|ຄ້າງ PERSONAL ຢູ່ (num) => $1 $2
 ໃຫ້ HUMAN ຢືມ => $3=借给 $2+closed
