@@ -37,4 +37,9 @@ mod tests {
     fn reads_a_final_ma_as_completed() {
         assert_chinese("ເຈົ້າກິນຫຍັງມາ", "你吃了什么");
     }
+
+    #[test]
+    fn asks_when_a_symptom_began() {
+        assert_chinese("ລາວໄອມາແຕ່ຕອນໃດ", "他从什么时候开始咳嗽");
+    }
 }

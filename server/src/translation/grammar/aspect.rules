@@ -34,6 +34,7 @@ perfective (PERSONAL PREVERB|v) => $1 ແລ້ວ
 ກຳລັງ FUTURE_MARKER => $1=正 $2=要+aux
 (ກິນ|ເຮັດ|ຖືກ|ດື່ມ) [ຫຍັງ|EDIBLE] ມາ (FINAL|ບໍ່) => $2=了+symbol $1                 # ກິນຫຍັງມາ
 FUTURE_MARKER (ໝົດ|CHANGE_OF_STATE ແລ້ວ) => $1=快+adv
+ເລີ່ມ? symptom&v|ເຈັບ|ປວດ [OBJECT*] ມາ? ແຕ່ ມື້ໃດ|ຕອນໃດ|ເມື່ອໃດ|ຍາມໃດ => $5=从+closed $6+closed 开始 $2 $3   # ເຈັບມາແຕ່ມື້ໃດ
 
 == lo-zh predicates
 ບໍ່ເຄີຍ v => $1=没+adv $2 过+symbol

@@ -47,4 +47,9 @@ mod tests {
     fn negates_a_comparison_of_manner() {
         assert_lao("我没他跑得快", "ຂ້ອຍແລ່ນບໍ່ໄວເທົ່າລາວ");
     }
+
+    #[test]
+    fn translates_a_comparison_before_a_noun() {
+        assert_lao("他买比这个大的包", "ລາວຊື້ກະເປົາທີ່ໃຫຍ່ກວ່າອັນນີ້");
+    }
 }

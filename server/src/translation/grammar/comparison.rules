@@ -1,6 +1,8 @@
 # "A 比 B adjective" is "A adjective ກວ່າ B".
 
 == zh-lo words
+(没有|没|不如 NOMINAL|time) 那么|这么 (adj) => $1=+adv+degree
+比 这个|那个 adj A_LITTLE? 的 NOUN => @6 $5=ທີ່ $3 $1 $2 $4=ໜ້ອຍໜຶ່ງ
 (比 ANY+) 更|还|要 (adj) => $1=+adv+degree
 比较 好 (FINAL) => @2 $1=ກວ່າ
 (比 ANY+ adj) 得 多 => $2+closed

@@ -52,7 +52,7 @@ NOUN 和|与|及|以及|或|或者|、|还是 NOUN (!PREVERB) => @1 $2 $3
 (START) ຖ້າ (ANY+ ກ່ອນ ຈຶ່ງ|ຄ່ອຍ) => $1=等+closed+movable
 (ຖ້າ&movable ANY+) ກ່ອນ ຈຶ່ງ|ຄ່ອຍ => $1=了+closed $2=再+conj
 # ໃຫ້ opens the instruction that follows a condition.
-(CONDITIONAL ANY* PREDICATE&!CAUSATIVE OBJECT|clf|adj|part*) ໃຫ້ (ຟ້າວ|v&!ເບິ່ງ&!ຟັງ) => ,+conj $1=就+conj
+(CONDITIONAL ANY* PREDICATE&!CAUSATIVE OBJECT|clf|adj|part|ອີກ*) ໃຫ້ (ຟ້າວ|v&!ເບິ່ງ&!ຟັງ) => ,+conj $1=就+conj
 (neg adj|ດີຂຶ້ນ|ເຊົາ|ລົງ|ຫາຍ num? duration?) ໃຫ້ (motion|ໂທ|ບອກ|ເຊົາ|ຢຸດ) => ,+conj $1=就+conj
 (v OBJECT*) ແລ້ວ ຈຶ່ງ|ຄ່ອຍ|ຈັ່ງ => $1=后+conj $2=再+conj+merged
 (start v OBJECT* num duration) ຈຶ່ງ|ຄ່ອຍ (ACTION&!motion) => $1=再+conj

@@ -4,6 +4,7 @@
 不要 (NOMINAL|det|num|clf|taste|conj|symbol* FINAL) => $1=ບໍ່ເອົາ+v        # 不要香菜
 不要 (degree? adj 的) => $1=ບໍ່ເອົາ+v                                      # 不要辣的
 (我|我们|他|她) 不要&adv => $1=ບໍ່ຢາກ                                     # 我不要
+(PERSONAL) 不要 (这么|那么 多 FINAL) => $1=ບໍ່ເອົາ+v
 没 (NOMINAL|num|FINAL) => $1=ບໍ່ມີ+v                             # 没钱
 没有 (v|prep|不) => $1=ບໍ່ໄດ້+adv                                          # 没有去
 没|没有 (v 过) => $1=ບໍ່+adv                                              # 没去过
@@ -66,7 +67,7 @@ DURATION [没|没有 TAIL+] (了) => $2 $1                                      
 ຍັງ ບໍ່|ບໍ່ໄດ້|ບໍ່ທັນ ໄດ້? (v&!mental&!ແມ່ນ|ສຸກ|ແຫ້ງ|ແລ້ວ|end) => $1 $2=没+adv        # ຍັງບໍ່ມາ
 ຍັງບໍ່ທັນ|ບໍ່ທັນ ໄດ້ => $1                                                      # ຍັງບໍ່ທັນໄດ້
 ບໍ່ (ເຫັນ|ໄດ້ຍິນ|ໄດ້ຮັບ|ພົບ|ມີ) => $1=没
-(v OBJECT*) ບໍ່ທັນ (FINAL) => $1=来不及+closed
+(v OBJECT|adv&manner*) ບໍ່ທັນ (FINAL) => $1=来不及+closed
 ຢ່າ ຊິ|ສູ່ => $1
 ບໍ່|ບໍ່ຄ່ອຍ [adj|mental|aux&!ຄວນ TAIL|ຂອງ*] ປານໃດ|ຫຼາຍ|ເທົ່າໃດ (FINAL|conj) => $1=不太 $2  # ບໍ່ແພງປານໃດ
 ບໍ່ໄດ້ (NOUN) => $1=没拿到+v
@@ -74,7 +75,7 @@ DURATION [没|没有 TAIL+] (了) => $2 $1                                      
 (neg ANY*) ຈັກ ເທື່ອ|ໜ້ອຍ (FINAL) => $1=+part
 v [NOUN?] ບໍ່ໄດ້ ຈັກ ~clf|ຄົນ (FINAL) => $2 $4=一+num $5+clf 都 $1 $3=不了+closed
 [ຍັງ? neg&!part v* NOUN?] ຈັກ ~clf|ຄົນ (FINAL) => $2=一+num $3+clf 都 $1             # ບໍ່ໄດ້ຂາຍຈັກອັນ
-v [OBJECT*] ບໍ່ທັນ&closed => $3 $1 $2
+v [OBJECT|adv&manner*] ບໍ່ທັນ&closed => $3 $1 $2
 (START) ຍັງ (END) => $1=还没
 [neg&!part PREVERB* speech] ຫຍັງ PERSONAL (FINAL&!ບໍ່&!question) => $2 都+adv $1 $3+closed
 v [OBJECT*] ບໍ່ໄດ້ [num duration] (ແລ້ວ) => $4+closed $3=不能+closed $1 $2                 # ກິນບໍ່ໄດ້ສອງມື້ແລ້ວ

@@ -69,6 +69,7 @@ DURATION ກ່ອນ|ຜ່ານມາ|ທີ່ຜ່ານມາ => $1 @2=�
 (motion|ອອກ|ເລີ່ມ) ອີກ DURATION (FINAL) => $2 @1=后+time
 (ACTION&!motion) ຮອດ time => $1 @2+closed   # ເຮັດຮອດຫ້າໂມງ
 ກ່ອນ&time|ຫຼັງ&time|ກ່ອນອາຫານ|ຫຼັງອາຫານ|ກ່ອນນອນ DURATION => @1 $2
+(ໃຫ້ HUMAN) ຮອດ time (FINAL) => ,+conj $1=一直到+closed $2+closed
 
 == lo-zh nouns
 (v&!ຢູ່&!ມີ&!ວາງ&!ຈອດ&!ຕັ້ງ) place&n ຂ້າງໆ|ໃກ້ໆ|ທາງໜ້າ|ທາງຫຼັງ|ກົງກັນຂ້າມ (FINAL|ເບິ່ງ) => $2 的 @1   # ຮ້ານຂ້າງໆ

@@ -150,4 +150,14 @@ mod tests {
     fn reads_tae_before_a_negated_clause_as_but() {
         assert_chinese("ຂ້ອຍກິນແຕ່ແມ່ບໍ່ກິນ", "我吃，但是妈妈不吃");
     }
+
+    #[test]
+    fn reads_a_noun_before_eng_as_a_verb() {
+        assert_chinese("ລາວສານເອງ", "他自己编");
+    }
+
+    #[test]
+    fn reads_tae_in_a_relative_clause_as_from() {
+        assert_chinese("ຄົນທີ່ມາແຕ່ຈີນຊິຊື້", "从中国来的人会买");
+    }
 }
