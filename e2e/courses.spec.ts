@@ -141,7 +141,9 @@ test('a lesson resumes at the position that the seek bar chose, and the seek add
   await pressButton(page, 'Back');
   await openLesson(page);
 
-  expect(await readPosition(page, 'video')).toBeGreaterThan(middleSec - 2);
+  await expect
+    .poll(() => readPosition(page, 'video'))
+    .toBeGreaterThan(middleSec - 2);
   const [{watchedSec}] = await readRecords(page, 'videoProgress');
   expect(watchedSec).toBeLessThan(middleSec / 2);
 });

@@ -89,6 +89,7 @@ export class QuizPage {
   async continueQuiz() {
     await this.getButton('quiz.continue').click();
     await this.feedback.waitFor({state: 'detached'});
+    await this.result.or(this.page.getByTestId('step-title')).waitFor();
   }
 
   /** Drags a line from the Lao card at `index` to its meaning. */

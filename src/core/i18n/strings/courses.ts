@@ -60,7 +60,7 @@ export const courses = {
   },
   nextWord: {zh: '下一个', en: 'Next', lo: 'ຕໍ່ໄປ'},
   note: {zh: '用法', en: 'Usage', lo: 'ວິທີໃຊ້'},
-  noteCaption: {zh: '和汉语比一比', en: 'Tips', lo: 'ຂໍ້ຄວນຮູ້'},
+  noteCaption: {zh: '小贴士', en: 'Tips', lo: 'ຂໍ້ຄວນຮູ້'},
   offlineCatalogue: {
     zh: '现在没有网络，已下载的课程照常能学。',
     en: 'You’re offline. Downloaded courses still work.',

@@ -23,7 +23,7 @@ export const downloads = {
   failure_interrupted: {
     zh: '下载中断了，重试会接着下载。',
     en: 'It was interrupted. Retry picks up where it stopped.',
-    lo: 'ການດາວໂຫຼດຢຸດກາງຄັນ. ລອງໃໝ່ເພື່ອໂຫຼດຕໍ່.',
+    lo: 'ການດາວໂຫຼດຢຸດກາງຄັນ. ລອງໃໝ່ເພື່ອສືບຕໍ່.',
   },
   failure_noSpace: {
     zh: '手机空间不足，需要 {{size}}。',
@@ -41,7 +41,7 @@ export const downloads = {
     lo: 'ກຳລັງດາວໂຫຼດ',
   },
   state_failed: {zh: '下载失败', en: 'Download failed', lo: 'ດາວໂຫຼດບໍ່ສຳເລັດ'},
-  state_none: {zh: '离线课程包', en: 'Study offline', lo: 'ຮຽນໂດຍບໍ່ໃຊ້ເນັດ'},
+  state_none: {zh: '离线课程包', en: 'Study offline', lo: 'ຮຽນອອບລາຍ'},
   state_queued: {zh: '等待下载', en: 'Waiting to download', lo: 'ລໍຖ້າດາວໂຫຼດ'},
   state_ready: {
     zh: '已下载，可离线学习',

@@ -9,7 +9,7 @@ export const favourites = {
   },
   emptyTitle: {zh: '还没有收藏', en: 'No favourites yet', lo: 'ຍັງບໍ່ມີລາຍການທີ່ມັກ'},
   filter_all: {zh: '全部', en: 'All', lo: 'ທັງໝົດ'},
-  filter_phrase: {zh: '短语', en: 'Phrases', lo: 'ປະໂຫຍກ'},
+  filter_phrase: {zh: '短语', en: 'Phrases', lo: 'ວະລີ'},
   filter_translation: {zh: '翻译', en: 'Translations', lo: 'ຄຳແປ'},
   filter_word: {zh: '单词', en: 'Words', lo: 'ຄຳສັບ'},
   openDictionary: {zh: '去查词典', en: 'Open the dictionary', lo: 'ໄປຊອກຄຳສັບ'},

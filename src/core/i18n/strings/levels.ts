@@ -13,7 +13,7 @@ export const levels = {
     lo: 'ຕອບຖືກອີກ {{number}} ຂໍ້ ກໍຈະຜ່ານດ່ານ',
   },
   answersToNextStar: {
-    zh: '再答对 {{number}} 题就能拿到 {{stars}} 颗星',
+    zh: '再答对 {{number}} 题就有 {{stars}} 颗星',
     en: 'Get {{number}} more right for {{stars}} stars.',
     lo: 'ຕອບຖືກອີກ {{number}} ຂໍ້ ຈະໄດ້ {{stars}} ດາວ',
   },

@@ -1,7 +1,7 @@
 import type {StringTable} from '../stringTable';
 
 export const progress = {
-  bestStreak: {zh: '最长连续', en: 'Best streak', lo: 'ຕິດຕໍ່ກັນດົນສຸດ'},
+  bestStreak: {zh: '最长连续', en: 'Best streak', lo: 'ສະຖິຕິສູງສຸດ'},
   courseStars: {
     zh: '各课程的星星',
     en: 'Stars by course',
@@ -15,12 +15,12 @@ export const progress = {
     lo: '{{day}}: ບັນລຸເປົ້າໝາຍແລ້ວ',
   },
   decrease: {zh: '减少{{name}}', en: 'Decrease {{name}}', lo: 'ຫຼຸດ{{name}}'},
-  dueWords: {zh: '待复习', en: 'Words due', lo: 'ຄຳທີ່ຕ້ອງທວນ'},
+  dueWords: {zh: '待复习', en: 'Words due', lo: 'ຄຳລໍທວນ'},
   emptyAction: {zh: '去学习', en: 'Start learning', lo: 'ໄປຮຽນ'},
   emptyHint: {
     zh: '看过的视频、闯过的关和做过的练习都会记在这里。',
     en: 'Lessons, levels and practice sessions are listed here.',
-    lo: 'ວິດີໂອ, ດ່ານ ແລະ ບົດຝຶກທີ່ຮຽນແລ້ວຈະຢູ່ບ່ອນນີ້.',
+    lo: 'ວິດີໂອ, ດ່ານ ແລະ ບົດຝຶກທີ່ຮຽນແລ້ວຈະຢູ່ນີ້.',
   },
   emptyTitle: {zh: '还没有学习记录', en: 'No study yet', lo: 'ຍັງບໍ່ມີປະຫວັດການຮຽນ'},
   event_level: {zh: '闯关', en: 'Level', lo: 'ຜ່ານດ່ານ'},

@@ -18,9 +18,9 @@ export const quiz = {
     lo: 'ລຶບຕົວສຸດທ້າຍ',
   },
   extraLetters: {
-    zh: '多了：{{letters}}',
-    en: 'Not needed: {{letters}}',
-    lo: 'ເກີນ: {{letters}}',
+    zh: '多了：',
+    en: 'Not needed:',
+    lo: 'ເກີນ:',
   },
   faceDownCard: {
     zh: '第 {{number}} 张牌',
@@ -62,9 +62,9 @@ export const quiz = {
     lo: 'ຄຳທີ່ຈັບຄູ່ຜິດ:',
   },
   missingLetters: {
-    zh: '少了：{{letters}}',
-    en: 'Missing: {{letters}}',
-    lo: 'ຂາດ: {{letters}}',
+    zh: '少了：',
+    en: 'Missing:',
+    lo: 'ຂາດ:',
   },
   newWord: {zh: '学个新词', en: 'A new word', lo: 'ຄຳສັບໃໝ່'},
   noSpeech: {

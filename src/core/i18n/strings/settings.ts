@@ -9,7 +9,7 @@ export const settings = {
   sampleLetter: {zh: '字', en: 'A', lo: 'ກ'},
   start: {zh: '开始使用', en: 'Get started', lo: 'ເລີ່ມໃຊ້'},
   theme: {zh: '主题', en: 'Theme', lo: 'ສີຂອງແອັບ'},
-  theme_ink: {zh: '墨色·高对比', en: 'Ink, high contrast', lo: 'ນ້ຳມຶກ ຄົມຊັດສູງ'},
+  theme_ink: {zh: '墨色·高对比', en: 'Ink, high contrast', lo: 'ມຶກ ຄົມຊັດ'},
   theme_jade: {zh: '翡翠', en: 'Jade', lo: 'ຢົກ'},
   theme_sun: {zh: '暖阳', en: 'Sun', lo: 'ຕາເວັນ'},
   title: {zh: '设置', en: 'Settings', lo: 'ຕັ້ງຄ່າ'},

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
-import {Icon, type IconName, RaisedPressable, Text} from '@ui/components';
-import {createStyleHook, radius, spacing} from '@ui/theme';
+import {IconCircle, type IconName, RaisedPressable, Text} from '@ui/components';
+import {spacing, useIsSingleColumn} from '@ui/theme';
 
 interface ActivityTileProps {
   icon: IconName;
@@ -20,18 +20,22 @@ export function ActivityTile({
   isAccented = false,
   onPress,
 }: ActivityTileProps): ReactElement {
-  const styles = useStyles();
+  const isSingleColumn = useIsSingleColumn();
   return (
     <RaisedPressable
-      contentStyle={styles.content}
+      contentStyle={[styles.content, isSingleColumn && styles.wideContent]}
       onPress={onPress}
       style={styles.tile}
     >
-      <View style={[styles.iconCircle, isAccented && styles.accentCircle]}>
-        <Icon name={icon} color={isAccented ? 'onAccent' : 'primary'} />
-      </View>
-      <View style={styles.texts}>
-        <Text size={15} isBold>
+      <IconCircle
+        name={icon}
+        diameter={42}
+        size={24}
+        color={isAccented ? 'onAccent' : 'primary'}
+        backgroundColor={isAccented ? 'accent' : 'primarySoft'}
+      />
+      <View style={[styles.texts, isSingleColumn && styles.inlineTexts]}>
+        <Text size={15} isBold style={styles.title}>
           {title}
         </Text>
         <Text variant="caption" color="textMuted">
@@ -42,7 +46,7 @@ export function ActivityTile({
   );
 }
 
-const useStyles = createStyleHook(({colors}) => ({
+const styles = StyleSheet.create({
   tile: {flexGrow: 1},
   content: {
     alignItems: 'center',
@@ -52,11 +56,18 @@ const useStyles = createStyleHook(({colors}) => ({
     paddingRight: spacing.xs,
     paddingVertical: 10,
   },
-  iconCircle: {
-    backgroundColor: colors.primarySoft,
-    borderRadius: radius.pill,
-    padding: 9,
+  wideContent: {
+    gap: spacing.md,
+    paddingRight: spacing.md,
+    paddingVertical: spacing.sm,
   },
-  accentCircle: {backgroundColor: colors.accent},
+  title: {maxWidth: '100%'},
   texts: {flex: 1},
-}));
+  inlineTexts: {
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+});

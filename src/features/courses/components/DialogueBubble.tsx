@@ -59,7 +59,11 @@ export function DialogueBubble({
 
 const useStyles = createStyleHook(({colors}) => ({
   row: {flexDirection: 'row', gap: spacing.sm, paddingBottom: spacing.md},
-  actions: {flexDirection: 'row', justifyContent: 'space-between'},
+  actions: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
   mirroredRow: {flexDirection: 'row-reverse'},
   bubble: {flex: 1, gap: spacing.sm, padding: spacing.md},
   inlineBubble: {alignItems: 'center', flexDirection: 'row'},

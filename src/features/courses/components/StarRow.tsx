@@ -21,7 +21,7 @@ export function Star({isEarned, size}: StarProps): ReactElement {
     <Svg width={size} height={size} viewBox="0 0 24 24">
       <Path
         d={STAR_PATH}
-        fill={isEarned ? colors.accent : colors.border}
+        fill={isEarned ? colors.accent : colors.surfaceMuted}
         stroke={isEarned ? colors.accentShadow : colors.border}
         strokeLinejoin="round"
         strokeWidth={1.6}

@@ -6,6 +6,7 @@ import {createLaoUtterance, PlayButton, VoiceTag} from '@features/audio';
 import {SyllableTones} from '@features/dictionary';
 import {FavouriteButton} from '@features/favourites';
 import {
+  ActionBar,
   HeroCard,
   IllustrationTile,
   isIllustrationName,
@@ -57,12 +58,15 @@ export function WordDetails({word, onPlay}: WordDetailsProps): ReactElement {
             />
           )}
         </View>
-        <View style={styles.actions}>
-          <PlayButton
-            utterance={utterance}
-            variant="labelled"
-            onPress={onPlay}
-          />
+        <ActionBar
+          mainAction={
+            <PlayButton
+              utterance={utterance}
+              variant="labelled"
+              onPress={onPlay}
+            />
+          }
+        >
           <PlayButton
             utterance={utterance}
             speed="slow"
@@ -77,7 +81,7 @@ export function WordDetails({word, onPlay}: WordDetailsProps): ReactElement {
             }}
             variant="hero"
           />
-        </View>
+        </ActionBar>
         <VoiceTag utterance={utterance} tone="hero" />
       </HeroCard>
       {word.teaches && <TeachingPointCard point={word.teaches} />}
@@ -99,10 +103,4 @@ const styles = StyleSheet.create({
   hero: {paddingTop: spacing.sm},
   meaningRow: {alignItems: 'center', flexDirection: 'row', gap: spacing.sm},
   meaning: {flex: 1},
-  actions: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-  },
 });

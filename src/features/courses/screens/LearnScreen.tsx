@@ -11,7 +11,7 @@ import {useCatalogueRefresh} from '../logic/useCatalogueRefresh';
 
 export function LearnScreen(): ReactElement {
   const {t} = useTranslation();
-  // With large text, a fixed goal card would leave little room for the catalogue.
+  // With large text, a fixed goal card would leave little room, and a last one would be screens away.
   const isSingleColumn = useIsSingleColumn();
   useCatalogueRefresh();
   return (
@@ -24,8 +24,8 @@ export function LearnScreen(): ReactElement {
       footer={!isSingleColumn && <GoalCard />}
     >
       <ContinueCard />
-      <Catalogue />
       {isSingleColumn && <GoalCard />}
+      <Catalogue />
     </Screen>
   );
 }

@@ -227,7 +227,7 @@ describe('spell', () => {
     await pressTiles('ສະບາຍດ');
     await pressButton('Check');
 
-    expect(screen.getByText('Missing: ◌ີ')).toBeOnTheScreen();
+    expect(screen.getByTestId('explanation')).toHaveTextContent('Missing:◌ີ');
   });
 
   it('takes back the letter of a tile that is pressed again', async () => {

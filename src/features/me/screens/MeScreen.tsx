@@ -6,17 +6,20 @@ import {DownloadsMenuRow} from '@features/downloads';
 import {useFavourites} from '@features/favourites';
 import {GoalMenuRow, StreakCard} from '@features/progress';
 import {CardList, MenuRow, Screen, TabTopBar} from '@ui/components';
+import {useIsSingleColumn} from '@ui/theme';
 
 import {StudyTotals} from '../components/StudyTotals';
 
 export function MeScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  // With large text the totals come last, so that the menu starts on the first screen.
+  const isSingleColumn = useIsSingleColumn();
   const favouriteCount = useFavourites(state => state.favourites.length);
   return (
     <Screen header={<TabTopBar title={t('common.tabMe')} />}>
       <StreakCard />
-      <StudyTotals />
+      {!isSingleColumn && <StudyTotals />}
       <CardList>
         <MenuRow
           icon="favorite"
@@ -47,6 +50,7 @@ export function MeScreen(): ReactElement {
           onPress={() => navigation.navigate('About')}
         />
       </CardList>
+      {isSingleColumn && <StudyTotals />}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {RoundButton, Text} from '@ui/components';
+import {useIsSingleColumn} from '@ui/theme';
 
 interface StepperProps {
   /** Names the value for screen readers. */
@@ -21,6 +22,7 @@ export function Stepper({
   onStep,
 }: StepperProps): ReactElement {
   const {t} = useTranslation();
+  const isSingleColumn = useIsSingleColumn();
   return (
     <View style={styles.row}>
       <RoundButton
@@ -33,7 +35,7 @@ export function Stepper({
       <Text
         aria-live="polite"
         variant="title"
-        size={26}
+        size={isSingleColumn ? 20 : 26}
         align="center"
         style={styles.value}
       >

@@ -15,6 +15,7 @@ import {
 } from '@ui/theme';
 
 import {listSolutions, type Outcome, type Question} from '../logic/question';
+import {formatLetter} from '../logic/spelling';
 import {useSoundEffect} from '../logic/useQuizAudio';
 import {VerdictIcon} from './ChoiceCard';
 import {Gloss} from './Gloss';
@@ -40,7 +41,7 @@ export function FeedbackPanel({
   const {colors} = useTheme();
   const {bottom} = useSafeAreaInsets();
   const isSingleColumn = useIsSingleColumn();
-  const {isCorrect, explanation} = outcome;
+  const {isCorrect, explanation, explainedLetters} = outcome;
   const tone = TONE_COLORS[isCorrect ? 'success' : 'danger'];
   const title = t(isCorrect ? 'quiz.correct' : 'quiz.wrong');
   const solutions = listSolutions(question, outcome);
@@ -66,7 +67,7 @@ export function FeedbackPanel({
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}
       >
-        <View style={styles.header}>
+        <View style={styles.row}>
           <VerdictIcon isCorrect={isCorrect} size={30} />
           <Text
             variant={isSingleColumn ? 'subheading' : 'heading'}
@@ -85,9 +86,21 @@ export function FeedbackPanel({
           )}
         </View>
         {explanation ? (
-          <Text size={isSingleColumn ? 15 : 18} isBold color={tone.content}>
-            {explanation}
-          </Text>
+          <View style={styles.row} testID="explanation">
+            <Text
+              size={isSingleColumn ? 15 : 18}
+              isBold
+              color={tone.content}
+              style={styles.explanation}
+            >
+              {explanation}
+            </Text>
+            {explainedLetters?.map((letter, index) => (
+              <Text key={index} variant="heading" color={tone.content}>
+                {formatLetter(letter)}
+              </Text>
+            ))}
+          </View>
         ) : null}
         {solutions.map(solution => (
           <PromptRow key={solution.lao} text={solution}>
@@ -109,12 +122,13 @@ const styles = StyleSheet.create({
     padding: SCREEN_GUTTER,
   },
   content: {gap: spacing.xs},
-  header: {
+  row: {
     alignItems: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.sm,
   },
   title: {flexGrow: 1},
+  explanation: {maxWidth: '100%'},
   combo: {alignSelf: 'center'},
 });

@@ -7,6 +7,7 @@ import {
   Button,
   Card,
   CircularProgress,
+  FixedSizeText,
   Text,
   useShowToast,
 } from '@ui/components';
@@ -89,9 +90,9 @@ export function PronunciationReport({
           label={t('quiz.pronunciationScore', {score})}
           size={112}
         >
-          <Text variant="title" testID="pronunciation-score">
+          <FixedSizeText size={34} testID="pronunciation-score">
             {String(score)}
-          </Text>
+          </FixedSizeText>
         </CircularProgress>
         <View style={styles.row}>
           {target.segments.map((segment, index) => (

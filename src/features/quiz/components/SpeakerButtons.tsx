@@ -54,7 +54,7 @@ export function SpeakerButtons({
         onPress={() => playUtterance(utterance, 'slow')}
         surfaceColors={{face: 'surfaceMuted', shadow: 'border'}}
       >
-        <Illustration name="turtle" size={30} />
+        <Illustration name="turtle" size={36} />
       </RaisedPressable>
     </View>
   );

@@ -2,8 +2,14 @@ import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import Animated, {FadeInRight} from 'react-native-reanimated';
 
-import {listContentStyle, Text} from '@ui/components';
-import {durationMs, SCREEN_GUTTER, spacing, useIsSingleColumn} from '@ui/theme';
+import {getTopFadeStyle, listContentStyle, Text} from '@ui/components';
+import {
+  durationMs,
+  SCREEN_GUTTER,
+  spacing,
+  useIsSingleColumn,
+  useTheme,
+} from '@ui/theme';
 
 interface StepLayoutProps {
   title: string;
@@ -18,6 +24,7 @@ export function StepLayout({
   children,
   actions,
 }: StepLayoutProps): ReactElement {
+  const {colors} = useTheme();
   const isSingleColumn = useIsSingleColumn();
   return (
     <Animated.View
@@ -35,7 +42,11 @@ export function StepLayout({
         </Text>
         {children}
       </ScrollView>
-      {actions ? <View style={styles.actions}>{actions}</View> : null}
+      {actions ? (
+        <View style={[styles.actions, getTopFadeStyle(colors.background)]}>
+          {actions}
+        </View>
+      ) : null}
     </Animated.View>
   );
 }

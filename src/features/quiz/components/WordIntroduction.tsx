@@ -21,10 +21,12 @@ export function WordIntroduction({
 }: WordIntroductionProps): ReactElement {
   const {t} = useTranslation();
   const {example, teaches} = word;
-  const exampleSpans = example?.segments.map<TextSpan>(segment => ({
-    text: `${segment} `,
-    color: segment.includes(word.lao) ? 'primary' : 'text',
-  }));
+  const exampleSpans = example?.segments.flatMap<TextSpan>(text => [
+    text.includes(word.lao)
+      ? {text, color: 'primary', backgroundColor: 'primarySoft'}
+      : {text},
+    {text: ' '},
+  ]);
   useAutoplay(word);
   return (
     <StepLayout

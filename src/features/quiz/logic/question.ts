@@ -67,6 +67,8 @@ export interface Outcome {
   wordAnswers: WordAnswer[];
   /** Interface text that says why, such as the missing mark. */
   explanation?: string;
+  /** Follow the explanation as their own text: after another script, a mark can slip off its dotted circle. */
+  explainedLetters?: string[];
 }
 
 /** A board is one question, which is correct when none of its words was mistaken. */

@@ -9,7 +9,7 @@ import {
   TracingPad,
 } from '@features/handwriting';
 import {Button, Card, convertToPercent} from '@ui/components';
-import {spacing} from '@ui/theme';
+import {spacing, useIsSingleColumn} from '@ui/theme';
 
 import {AnswerMotion} from '../components/AnswerMotion';
 import {Gloss} from '../components/Gloss';
@@ -25,6 +25,7 @@ export function HandwriteQuestion({
   onAnswer,
 }: QuestionProps<'handwrite'>): ReactElement {
   const {t} = useTranslation();
+  const isSingleColumn = useIsSingleColumn();
   const [strokes, setStrokes] = useState<Stroke[]>([]);
   const {word, letter} = question;
   useAutoplay(word);
@@ -41,6 +42,15 @@ export function HandwriteQuestion({
     });
   };
 
+  // With large text the prompt comes last, so that the canvas and its buttons need no scrolling.
+  const prompt = (
+    <Card style={styles.prompt}>
+      <PromptRow text={word} pictureWord={word}>
+        <Gloss text={word} />
+      </PromptRow>
+    </Card>
+  );
+
   return (
     <StepLayout
       title={t('quiz.prompt_handwrite', {letter})}
@@ -54,11 +64,7 @@ export function HandwriteQuestion({
         )
       }
     >
-      <Card style={styles.prompt}>
-        <PromptRow text={word} pictureWord={word}>
-          <Gloss text={word} />
-        </PromptRow>
-      </Card>
+      {!isSingleColumn && prompt}
       <AnswerMotion isCorrect={outcome?.isCorrect}>
         <TracingPad
           letter={letter}
@@ -67,6 +73,7 @@ export function HandwriteQuestion({
           isDisabled={Boolean(outcome)}
         />
       </AnswerMotion>
+      {isSingleColumn && prompt}
     </StepLayout>
   );
 }

@@ -10,12 +10,8 @@ import {LetterTile, type TileStatus} from '../components/LetterTile';
 import {PromptRow} from '../components/PromptRow';
 import {SpellingField} from '../components/SpellingField';
 import {StepLayout} from '../components/StepLayout';
-import {gradeWord} from '../logic/question';
-import {
-  checkSpelling,
-  formatLetter,
-  type SpellingCheck,
-} from '../logic/spelling';
+import {gradeWord, type Outcome} from '../logic/question';
+import {checkSpelling, type SpellingCheck} from '../logic/spelling';
 import {useMeaning} from '../logic/useMeaning';
 import {useAutoplay} from '../logic/useQuizAudio';
 import type {QuestionProps} from './questionProps';
@@ -23,15 +19,16 @@ import type {QuestionProps} from './questionProps';
 function explainMistake(
   t: TFunction,
   {missingLetters, extraLetters}: SpellingCheck,
-): string {
-  const formatLetters = (letters: string[]): string =>
-    letters.map(formatLetter).join('  ');
+): Pick<Outcome, 'explanation' | 'explainedLetters'> {
   if (missingLetters.length > 0) {
-    return t('quiz.missingLetters', {letters: formatLetters(missingLetters)});
+    return {
+      explanation: t('quiz.missingLetters'),
+      explainedLetters: missingLetters,
+    };
   }
   return extraLetters.length > 0
-    ? t('quiz.extraLetters', {letters: formatLetters(extraLetters)})
-    : t('quiz.wrongOrder');
+    ? {explanation: t('quiz.extraLetters'), explainedLetters: extraLetters}
+    : {explanation: t('quiz.wrongOrder')};
 }
 
 export function SpellQuestion({
@@ -76,7 +73,7 @@ export function SpellQuestion({
   const submitSpelling = (): void => {
     onAnswer({
       ...gradeWord(word, check.isCorrect),
-      explanation: check.isCorrect ? undefined : explainMistake(t, check),
+      ...(!check.isCorrect && explainMistake(t, check)),
     });
   };
 

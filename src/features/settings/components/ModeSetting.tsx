@@ -1,9 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {ChoiceChips, type IconName, TitledCard} from '@ui/components';
+import {Icon, type IconName, TitledCard} from '@ui/components';
 
 import {COLOR_MODES, type ColorMode, useSettings} from '../logic/settingsStore';
+import {ChoiceTiles} from './ChoiceTiles';
 
 const ICONS: Record<ColorMode, IconName> = {
   day: 'light-mode',
@@ -16,11 +17,11 @@ export function ModeSetting(): ReactElement {
   const {mode, changeSetting} = useSettings(state => state);
   return (
     <TitledCard icon="routine" title={t('settings.mode')}>
-      <ChoiceChips
+      <ChoiceTiles
         choices={COLOR_MODES.map(value => ({
           value,
           label: t(`settings.mode_${value}`),
-          icon: ICONS[value],
+          picture: <Icon name={ICONS[value]} size={28} color="primary" />,
         }))}
         selectedValue={mode}
         onSelect={value => changeSetting('mode', value)}

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {Button, HeroCard, IllustrationTile, Screen, Text} from '@ui/components';
-import {spacing} from '@ui/theme';
+import {spacing, useIsSingleColumn} from '@ui/theme';
 
 import {FontScaleSetting} from '../components/FontScaleSetting';
 import {LanguageSetting} from '../components/LanguageSetting';
@@ -12,6 +12,7 @@ import {useSettings} from '../logic/settingsStore';
 export function WelcomeScreen(): ReactElement {
   const {t} = useTranslation();
   const changeSetting = useSettings(state => state.changeSetting);
+  const isSingleColumn = useIsSingleColumn();
   return (
     <Screen
       footer={
@@ -24,13 +25,13 @@ export function WelcomeScreen(): ReactElement {
       <HeroCard style={styles.hero}>
         <IllustrationTile
           name="elephant"
-          size={128}
+          size={isSingleColumn ? 72 : 128}
           backgroundColor="accent"
           isRound
         />
         <Text
           accessibilityRole="header"
-          variant="title"
+          variant={isSingleColumn ? 'heading' : 'title'}
           color="onHero"
           align="center"
         >

@@ -95,7 +95,7 @@ const useStyles = createStyleHook(({colors, fontScale}) => ({
   // Digits differ in width, which would make the track jitter.
   time: {minWidth: 32 * fontScale},
   touchTarget: {flex: 1, height: TOUCH_TARGET, justifyContent: 'center'},
-  track: {backgroundColor: colors.border, borderRadius: radius.pill},
+  track: {backgroundColor: colors.surfaceMuted, borderRadius: radius.pill},
   fill: {
     backgroundColor: colors.primary,
     borderRadius: radius.pill,

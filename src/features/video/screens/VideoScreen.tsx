@@ -31,7 +31,7 @@ function LessonPlayer(lesson: Lesson): ReactElement {
   const {course, unit, video} = lesson;
   const header = (
     <TopBar title={getTitles(unit)[language]}>
-      {!isSingleColumn && (
+      {!isSingleColumn && !player.hasFailed && (
         <Tag
           label={t(`audio.voice_${video.voice}`)}
           tone="neutral"
