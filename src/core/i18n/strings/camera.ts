@@ -69,7 +69,7 @@ export const camera = {
   unavailableHint: {
     zh: '可能有别的应用正在使用相机。也可以从相册选择照片。',
     en: 'Another app may be using it. You can also choose a photo.',
-    lo: 'ອາດມີແອັບອື່ນໃຊ້ກ້ອງຢູ່. ເຈົ້າເລືອກຮູບທີ່ມີແລ້ວກໍໄດ້.',
+    lo: 'ອາດມີແອັບອື່ນໃຊ້ກ້ອງຢູ່. ລອງເລືອກຮູບແທນ.',
   },
   unavailableTitle: {
     zh: '相机打不开',

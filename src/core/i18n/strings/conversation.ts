@@ -35,7 +35,7 @@ export const conversation = {
   phrasesOnly: {
     zh: '能听懂日常用语',
     en: 'Knows everyday phrases',
-    lo: 'ຟັງອອກສະເພາະປະໂຫຍກທົ່ວໄປ',
+    lo: 'ເຂົ້າໃຈປະໂຫຍກທົ່ວໄປ',
   },
   recognizing: {zh: '正在识别', en: 'Recognising', lo: 'ກຳລັງຖອດສຽງ'},
   replay: {zh: '重播上一句', en: 'Replay the last turn', lo: 'ຟັງຄືນ'},

@@ -48,12 +48,8 @@ function PendingTurnStatus({
           style={styles.progressLabel}
         >{`${label}…`}</Text>
       </View>
-      {!isSingleColumn && (
-        <>
-          <Skeleton height={32} width="80%" color={skeletonColor} />
-          <Skeleton height={20} width="55%" color={skeletonColor} />
-        </>
-      )}
+      <Skeleton height={32} width="80%" color={skeletonColor} />
+      <Skeleton height={20} width="55%" color={skeletonColor} />
     </>
   );
 

@@ -83,7 +83,8 @@ export function TurnView({
           {isListener ? turn.source : target}
         </Text>
       </View>
-      {isLatest && (
+      {/* A recording's meter or notice takes the space of the tags. */}
+      {isLatest && !isMicrophoneReserved && (
         <View style={[styles.row, styles.tags]}>
           <Tag
             label={t(`translate.method_${turn.translationMethod}`)}
