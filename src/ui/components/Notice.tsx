@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {radius, spacing, useTheme} from '@ui/theme';
+import {BORDER_WIDTH, radius, spacing, useTheme} from '@ui/theme';
 
 import {Button} from './Button';
 import {Icon, type IconName} from './Icon';
@@ -23,13 +23,15 @@ export function Notice({
   tone = 'accent',
   action,
 }: NoticeProps): ReactElement {
-  const {colors} = useTheme();
+  const {colors, isNight} = useTheme();
   const {background, content} = TONE_COLORS[tone];
+  // The dark accent fill is indistinct on the other dark surfaces, so an outline replaces it.
+  const surfaceStyle =
+    isNight && tone === 'accent'
+      ? {backgroundColor: colors.surface, borderColor: colors.accentShadow}
+      : {backgroundColor: colors[background], borderColor: colors[background]};
   return (
-    <View
-      aria-live="polite"
-      style={[styles.notice, {backgroundColor: colors[background]}]}
-    >
+    <View aria-live="polite" style={[styles.notice, surfaceStyle]}>
       <View style={styles.row}>
         <Icon name={icon} size={20} color={content} />
         <Text variant="caption" color={content} style={styles.message}>
@@ -42,7 +44,12 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
-  notice: {borderRadius: radius.tile, gap: spacing.sm, padding: spacing.md},
+  notice: {
+    borderRadius: radius.tile,
+    borderWidth: BORDER_WIDTH,
+    gap: spacing.sm,
+    padding: spacing.md - BORDER_WIDTH,
+  },
   row: {alignItems: 'center', flexDirection: 'row', gap: spacing.sm},
   message: {flex: 1},
 });

@@ -20,8 +20,8 @@ export const dictionary = {
   },
   noResultsHint: {
     zh: '试试中文、拼音、老挝语、注音或英文。',
-    en: 'Try Chinese, pinyin, Lao, its romanisation or English.',
-    lo: 'ລອງພິມເປັນພາສາລາວ, ຈີນ, ພິນອິນ ຫຼື ອັງກິດ.',
+    en: 'Search in Chinese, pinyin, Lao, romanised Lao or English.',
+    lo: 'ລອງພິມລາວ, ຈີນ, ພິນອິນ ຫຼື ອັງກິດ.',
   },
   noResultsTitle: {zh: '没有找到这个词', en: 'No matching word', lo: 'ບໍ່ພົບຄຳນີ້'},
   otherSenses: {

@@ -66,8 +66,8 @@ export const translate = {
   },
   untranslatedHint: {
     zh: '请检查拼写，或换一种简单的说法。',
-    en: 'Check the spelling, or say it in simpler words.',
-    lo: 'ກວດເບິ່ງການສະກົດ ຫຼື ລອງໃຊ້ຄຳທີ່ງ່າຍກວ່າ.',
+    en: 'Check the spelling, or use simpler words.',
+    lo: 'ກວດການສະກົດ ຫຼື ໃຊ້ຄຳທີ່ງ່າຍກວ່າ.',
   },
   untranslatedTitle: {
     zh: '暂时译不出这句话',

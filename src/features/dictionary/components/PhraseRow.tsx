@@ -3,8 +3,9 @@ import type {ReactElement} from 'react';
 
 import {SpokenPairRow} from '@features/audio';
 import {FavouriteButton} from '@features/favourites';
-import {CardList, SectionTitle} from '@ui/components';
+import {CardList, SectionTitle, Text} from '@ui/components';
 import type {Phrase} from '@core/api';
+import {useUiLanguage} from '@core/i18n';
 import {type Direction, selectSides, type TextPair} from '@core/text';
 
 interface PhraseRowProps {
@@ -20,10 +21,18 @@ export function PhraseRow({
   onSelect,
 }: PhraseRowProps): ReactElement {
   const navigation = useNavigation();
+  const isEnglishShown = useUiLanguage() === 'en';
   const pair = selectSides(direction, phrase);
   return (
     <SpokenPairRow
       {...pair}
+      footnote={
+        isEnglishShown && (
+          <Text variant="caption" color="textMuted">
+            {phrase.en}
+          </Text>
+        )
+      }
       onPress={() =>
         onSelect ? onSelect(pair) : navigation.navigate('FullScreenText', pair)
       }

@@ -38,6 +38,7 @@ export function FullScreenTextScreen({
           <RoundButton
             icon="edit"
             label={t('translate.edit')}
+            style={styles.editButton}
             variant="raised"
             onPress={() => openTab('Translate', {text: source, direction})}
           />
@@ -79,6 +80,7 @@ export function FullScreenTextScreen({
 }
 
 const styles = StyleSheet.create({
+  editButton: {marginRight: 6},
   card: {flexGrow: 1},
   texts: {flexGrow: 1, gap: spacing.lg, justifyContent: 'center'},
   flipped: {transform: [{rotate: '180deg'}]},
