@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 
-import {type ColorName, useTheme} from '@ui/theme';
+import type {ColorName} from '@ui/theme';
 import type {CourseCategory, CourseSummary} from '@core/api';
 
-import {IllustrationTile, isIllustrationName} from './Illustration';
+import {CategoryTile, isIllustrationName} from './Illustration';
 
 const CATEGORY_COLORS: Record<CourseCategory, ColorName> = {
   travel: 'primarySoft',
@@ -21,17 +21,15 @@ export function CoursePicture({
   course,
   size,
 }: CoursePictureProps): ReactElement {
-  const {isNight} = useTheme();
   return (
-    <IllustrationTile
+    <CategoryTile
       name={
         isIllustrationName(course.illustration)
           ? course.illustration
           : 'open-book'
       }
       size={size}
-      // Some illustrations are dark, so the tile stays light at night.
-      backgroundColor={isNight ? 'text' : CATEGORY_COLORS[course.category]}
+      backgroundColor={CATEGORY_COLORS[course.category]}
     />
   );
 }

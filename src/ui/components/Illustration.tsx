@@ -60,6 +60,20 @@ export function IllustrationTile({
   );
 }
 
+/** The picture of a course, topic or tool. Some illustrations are dark, so its tile is light at night. */
+export function CategoryTile({
+  backgroundColor,
+  ...illustrationProps
+}: IllustrationProps & {backgroundColor: ColorName}): ReactElement {
+  const {isNight} = useTheme();
+  return (
+    <IllustrationTile
+      {...illustrationProps}
+      backgroundColor={isNight ? 'text' : backgroundColor}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   tile: {alignItems: 'center', justifyContent: 'center'},
 });

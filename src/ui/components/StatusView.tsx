@@ -102,7 +102,7 @@ export function StatusView({
 }
 
 const styles = StyleSheet.create({
-  container: {alignItems: 'center'},
+  container: {alignItems: 'center', paddingVertical: spacing.xs},
   fullHeight: {
     padding: spacing.sm,
     flexGrow: 1,

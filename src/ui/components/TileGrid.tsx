@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {type ColorName, spacing, useIsSingleColumn} from '@ui/theme';
 
-import {type IllustrationName, IllustrationTile} from './Illustration';
+import {CategoryTile, type IllustrationName} from './Illustration';
 import {RaisedPressable} from './RaisedPressable';
 import {Text} from './Text';
 
@@ -52,7 +52,7 @@ export function LinkTile({
       onPress={onPress}
       style={styles.tile}
     >
-      <IllustrationTile
+      <CategoryTile
         name={illustration}
         size={54}
         backgroundColor={illustrationBackground}

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {HeroCard, IllustrationTile, Text} from '@ui/components';
+import {CategoryTile, HeroCard, Text} from '@ui/components';
 import {depth, spacing} from '@ui/theme';
 import type {PhraseTopic} from '@core/dictionary';
 
@@ -21,7 +21,7 @@ export function TopicSummary({
   const [illustration, background] = TOPIC_ARTWORK[topic];
   return (
     <HeroCard style={styles.card}>
-      <IllustrationTile
+      <CategoryTile
         name={illustration}
         size={54}
         backgroundColor={background}
