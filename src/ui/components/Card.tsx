@@ -119,7 +119,7 @@ const useStyles = createStyleHook(({colors}) => ({
     overflow: 'hidden',
     pointerEvents: 'none',
   },
-  decoration: {opacity: 0.1, position: 'absolute', right: -28, top: -32},
+  decoration: {opacity: 0.07, position: 'absolute', right: -28, top: -32},
   segment: {
     backgroundColor: colors.surface,
     borderColor: colors.border,

@@ -78,7 +78,7 @@ const useStyles = createStyleHook(({colors}) => ({
     justifyContent: 'center',
     minHeight: TOUCH_TARGET - 2 * spacing.xs,
     minWidth: TOUCH_TARGET,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
   },
   selectedChip: {backgroundColor: colors.primary, borderColor: colors.primary},
   label: {flexShrink: 1},

@@ -9,11 +9,9 @@ export type FontScale = (typeof FONT_SCALES)[number];
 type Palette = typeof palettes.jade.day;
 
 interface Colors extends Palette {
-  /** The one primary-coloured card of a screen. */
+  /** The one primary-coloured card of a screen. Its chips and buttons use `heroOverlay`. */
   hero: string;
   heroShadow: string;
-  /** Chips and buttons that lie on the hero card. */
-  heroOverlay: string;
   onHero: string;
   scrim: string;
 }
@@ -37,7 +35,6 @@ export function createTheme(
       ...palette,
       hero: isNight ? palette.primarySoft : palette.primary,
       heroShadow: isNight ? palette.border : palette.primaryShadow,
-      heroOverlay: '#FFFFFF1F',
       onHero: isNight ? palette.text : palette.onPrimary,
       scrim: '#0000008C',
     },
