@@ -97,6 +97,7 @@ export const CAMERA_SCENES: Scene[] = [
       await openSavedMenuRow(page, t);
       await page.getByTestId('photo-thumbnail').click();
       await page.getByTestId('block-box').first().waitFor();
+      await page.getByText(t('camera.accuracyHint')).scrollIntoViewIfNeeded();
     },
   },
 ];

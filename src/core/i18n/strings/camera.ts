@@ -27,7 +27,7 @@ export const camera = {
     lo: 'ໃຫ້ຂໍ້ຄວາມຢູ່ໃນກອບ',
   },
   noTextHint: {
-    zh: '靠近一点，拿稳手机，在光线好的地方再拍一次。',
+    zh: '靠近一点，拿稳手机，在亮处再拍。',
     en: 'Move closer, hold the phone steady and make sure there is enough light.',
     lo: 'ຫຍັບເຂົ້າໃກ້, ຖືໂທລະສັບໃຫ້ນິ້ງ ແລະ ຖ່າຍໃນບ່ອນທີ່ແຈ້ງ.',
   },
@@ -37,7 +37,7 @@ export const camera = {
     en: 'Edit in Translate',
     lo: 'ແກ້ໄຂໃນໜ້າແປ',
   },
-  overlay: {zh: '图上显示译文', en: 'Translate on photo', lo: 'ແປເທິງຮູບ'},
+  overlay: {zh: '图上显示译文', en: 'Text overlay', lo: 'ແປເທິງຮູບ'},
   photoFailed: {
     zh: '没能打开这张照片',
     en: 'Couldn’t open that photo',
@@ -67,7 +67,7 @@ export const camera = {
   takePhoto: {zh: '按下快门', en: 'Take photo', lo: 'ຖ່າຍຮູບ'},
   torch: {zh: '手电筒', en: 'Torch', lo: 'ໄຟສາຍ'},
   unavailableHint: {
-    zh: '可能有别的应用正在使用相机。也可以从相册选择照片。',
+    zh: '相机可能被占用，也可以从相册选择。',
     en: 'Another app may be using it. You can also choose a photo.',
     lo: 'ອາດມີແອັບອື່ນໃຊ້ກ້ອງຢູ່. ລອງເລືອກຮູບແທນ.',
   },
@@ -81,7 +81,7 @@ export const camera = {
     en: 'Can’t translate this text',
     lo: 'ແປຂໍ້ຄວາມນີ້ບໍ່ໄດ້',
   },
-  uploading: {zh: '正在发送照片…', en: 'Sending the photo…', lo: 'ກຳລັງສົ່ງຮູບ…'},
+  uploading: {zh: '正在发送照片…', en: 'Sending photo…', lo: 'ກຳລັງສົ່ງຮູບ…'},
   zoomIn: {zh: '放大', en: 'Zoom in', lo: 'ຂະຫຍາຍ'},
   zoomOut: {zh: '缩小', en: 'Zoom out', lo: 'ຫຍໍ້'},
 } satisfies StringTable;

@@ -20,7 +20,7 @@ export const conversation = {
   noSpeechHint: {
     zh: '请靠近一点再说，或点键盘按钮输入。',
     en: 'Move closer and say it again, or use the keyboard button.',
-    lo: 'ຫຍັບເຂົ້າໃກ້ແລ້ວເວົ້າໃໝ່ ຫຼື ກົດປຸ່ມແປ້ນພິມ.',
+    lo: 'ເວົ້າໃກ້ໆອີກເທື່ອ ຫຼື ກົດປຸ່ມແປ້ນພິມ.',
   },
   offlineHint: {
     zh: '点键盘按钮选常用语，没有网络也能翻译。',

@@ -2,7 +2,7 @@ import type {StringTable} from '../stringTable';
 
 export const permissions = {
   message_camera: {
-    zh: '在系统设置里允许使用相机，就能拍下菜单、路牌和文件来翻译。',
+    zh: '在设置里允许使用相机，就能拍照翻译。',
     en: 'Allow the camera in Settings to translate menus, signs and papers.',
     lo: 'ອະນຸຍາດໃຫ້ໃຊ້ກ້ອງໃນການຕັ້ງຄ່າ ເພື່ອແປເມນູ, ປ້າຍ ແລະ ເອກະສານ.',
   },

@@ -170,7 +170,7 @@ describe('result', () => {
 
   it('draws the translations over the photo', async () => {
     await translatePhoto();
-    await pressControl('Translate on photo', 'switch');
+    await pressControl('Text overlay', 'switch');
 
     expect(screen.getByRole('button', {name: 'Text 1'})).toHaveTextContent(
       BLOCK.targetText,
