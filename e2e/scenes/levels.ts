@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 import type {TFunction} from 'i18next';
 
 import type {QuestionType} from '../../src/core/api';
@@ -31,6 +31,7 @@ function createLevelScene(
       await overrideQuestionType(page, courseId, type);
       await openCourse(page, t, courseId);
       await playLevel(await openLevel(page, t, courseId), page, t);
+      await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
     },
   };
 }

@@ -121,6 +121,16 @@ export const ME_SCENES: Scene[] = [
     enterState: openMenuItem('progress.title'),
   },
   {
+    name: 'progress-calendar',
+    records: RECORDS,
+    async enterState(page, t) {
+      await openMenuItem('progress.title')(page, t);
+      await page
+        .getByText(t('progress.legendStudied'))
+        .scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'progress-weak-words',
     records: RECORDS,
     async enterState(page, t) {

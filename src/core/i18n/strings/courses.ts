@@ -97,7 +97,7 @@ export const courses = {
     lo: 'ຕອນນີ້ບໍ່ມີເນັດ ຈຶ່ງມີແຕ່ບົດທຳອິດ. ເຊື່ອມຕໍ່ເນັດເພື່ອເບິ່ງທັງໝົດ.',
   },
   studyCards: {zh: '用卡片学习', en: 'Study as cards', lo: 'ຮຽນດ້ວຍບັດຄຳ'},
-  teaches: {zh: '这个词教你', en: 'This word teaches', lo: 'ຄຳນີ້ສອນ'},
+  teaches: {zh: '这个词教你', en: 'Teaches', lo: 'ຄຳນີ້ສອນ'},
   teaches_final: {zh: '尾辅音', en: 'Final consonant', lo: 'ຕົວສະກົດ'},
   teaches_numeral: {zh: '老挝数字', en: 'Lao numeral', lo: 'ຕົວເລກລາວ'},
   teaches_vowel: {zh: '元音', en: 'Vowel', lo: 'ສະຫຼະ'},

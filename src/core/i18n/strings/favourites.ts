@@ -12,7 +12,7 @@ export const favourites = {
   filter_phrase: {zh: '短语', en: 'Phrases', lo: 'ວະລີ'},
   filter_translation: {zh: '翻译', en: 'Translations', lo: 'ຄຳແປ'},
   filter_word: {zh: '单词', en: 'Words', lo: 'ຄຳສັບ'},
-  openDictionary: {zh: '去查词典', en: 'Open the dictionary', lo: 'ໄປຊອກຄຳສັບ'},
+  openDictionary: {zh: '去查词典', en: 'Find a word', lo: 'ໄປຊອກຄຳສັບ'},
   remove: {
     zh: '取消收藏',
     en: 'Remove from favourites',

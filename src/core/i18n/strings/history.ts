@@ -12,7 +12,7 @@ export const history = {
     en: 'Clear all history?',
     lo: 'ລຶບປະຫວັດທັງໝົດບໍ່?',
   },
-  emptyAction: {zh: '去翻译', en: 'Start translating', lo: 'ໄປແປພາສາ'},
+  emptyAction: {zh: '去翻译', en: 'Translate now', lo: 'ໄປແປພາສາ'},
   emptyHint: {
     zh: '翻译过的内容会保存在这里，没有网络也能查看。',
     en: 'Your translations are kept here, and open without a connection.',

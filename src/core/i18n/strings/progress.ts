@@ -29,7 +29,7 @@ export const progress = {
   event_word: {zh: '学单词', en: 'Words', lo: 'ຮຽນຄຳສັບ'},
   goalHint: {
     zh: '每天学一点，连续天数就会增加。',
-    en: 'Meet it each day to grow your streak.',
+    en: 'Reach your goal each day to build a streak.',
     lo: 'ຮຽນມື້ລະໜ້ອຍ ເພື່ອເພີ່ມມື້ຮຽນຕິດຕໍ່ກັນ.',
   },
   goalMet: {
@@ -41,9 +41,9 @@ export const progress = {
   legendMet: {zh: '完成目标', en: 'Goal met', lo: 'ຮອດເປົ້າໝາຍ'},
   legendStudied: {zh: '学过', en: 'Studied', lo: 'ໄດ້ຮຽນ'},
   minutes: {
-    zh: '{{minutes}} 分钟',
-    en: '{{minutes}} min',
-    lo: '{{minutes}} ນາທີ',
+    zh: '{{minutes}}\u00A0分钟',
+    en: '{{minutes}}\u00A0min',
+    lo: '{{minutes}}\u00A0ນາທີ',
   },
   minutesLeft_one: {
     zh: '还差 {{count}} 分钟',

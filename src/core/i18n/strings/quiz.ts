@@ -58,7 +58,7 @@ export const quiz = {
   },
   mismatched: {
     zh: '刚才配错的词：',
-    en: 'Mismatched along the way:',
+    en: 'You mixed up:',
     lo: 'ຄຳທີ່ຈັບຄູ່ຜິດ:',
   },
   missingLetters: {
@@ -92,7 +92,7 @@ export const quiz = {
   },
   prompt_listenPick: {
     zh: '选出你听到的词',
-    en: 'Pick the word you hear',
+    en: 'Pick what you hear',
     lo: 'ເລືອກຄຳທີ່ໄດ້ຍິນ',
   },
   prompt_match: {

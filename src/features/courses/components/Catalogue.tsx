@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {Notice, Skeleton, StatusView, Text, TileGrid} from '@ui/components';
-import {radius, spacing, useIsSingleColumn, useTextScale} from '@ui/theme';
+import {radius, spacing, useIsSingleColumn} from '@ui/theme';
 
 import {
   arrangeCatalogue,
@@ -11,17 +11,11 @@ import {
   countCourses,
 } from '../logic/arrangeCatalogue';
 import {useCatalogue} from '../logic/catalogueStore';
+import {useColumnCount} from '../logic/useColumnCount';
 import {CourseTile} from './CourseTile';
 import {CourseUnavailable} from './CourseUnavailable';
 
 const SKELETON_TILE_COUNT = 4;
-/** Below this window width, in dp at a font scale of 1, a long title breaks inside a half-width tile. */
-const MIN_TWO_TILE_WIDTH = 336;
-
-function useColumnCount(): number {
-  const {width} = useWindowDimensions();
-  return width / useTextScale() < MIN_TWO_TILE_WIDTH ? 1 : 2;
-}
 
 function CategoryRow({groups}: {groups: CategoryGroup[]}): ReactElement {
   const {t} = useTranslation();

@@ -12,6 +12,8 @@ import {
 } from '@ui/components';
 import {spacing, useIsSingleColumn, useTheme} from '@ui/theme';
 
+import {useColumnCount} from '../logic/useColumnCount';
+
 interface SuggestionCardProps {
   tagLabel: string;
   tagIcon?: IconName;
@@ -27,6 +29,7 @@ export function SuggestionCard({
   action,
 }: SuggestionCardProps): ReactElement {
   const {fontScale} = useTheme();
+  const mascotSize = useColumnCount() === 1 ? 72 : 108 / fontScale;
   const isSingleColumn = useIsSingleColumn();
   return (
     <HeroCard style={styles.card}>
@@ -42,9 +45,7 @@ export function SuggestionCard({
           style={!isSingleColumn && styles.button}
         />
       </View>
-      {!isSingleColumn && (
-        <Illustration name="elephant" size={108 / fontScale} />
-      )}
+      {!isSingleColumn && <Illustration name="elephant" size={mascotSize} />}
     </HeroCard>
   );
 }

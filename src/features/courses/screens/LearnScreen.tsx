@@ -3,16 +3,16 @@ import {useTranslation} from 'react-i18next';
 
 import {GoalCard, StreakBadge} from '@features/progress';
 import {Screen, TabTopBar} from '@ui/components';
-import {useIsSingleColumn} from '@ui/theme';
 
 import {Catalogue} from '../components/Catalogue';
 import {ContinueCard} from '../components/ContinueCard';
 import {useCatalogueRefresh} from '../logic/useCatalogueRefresh';
+import {useColumnCount} from '../logic/useColumnCount';
 
 export function LearnScreen(): ReactElement {
   const {t} = useTranslation();
   // With large text, a fixed goal card would leave little room, and a last one would be screens away.
-  const isSingleColumn = useIsSingleColumn();
+  const isSingleColumn = useColumnCount() === 1;
   useCatalogueRefresh();
   return (
     <Screen
@@ -24,7 +24,7 @@ export function LearnScreen(): ReactElement {
       footer={!isSingleColumn && <GoalCard />}
     >
       <ContinueCard />
-      {isSingleColumn && <GoalCard />}
+      {isSingleColumn && <GoalCard isStacked />}
       <Catalogue />
     </Screen>
   );

@@ -31,7 +31,8 @@ export function FavouritesScreen(): ReactElement {
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const [filter, setFilter] = useState<Filter>('all');
-  const favourites = useFavourites(state => state.favourites).filter(
+  const allFavourites = useFavourites(state => state.favourites);
+  const favourites = allFavourites.filter(
     ({kind}) => filter === 'all' || kind === filter,
   );
 
@@ -70,14 +71,16 @@ export function FavouritesScreen(): ReactElement {
         contentContainerStyle={listContentStyle}
         data={favourites}
         ListHeaderComponent={
-          <ChoiceChips
-            choices={FILTERS.map(value => ({
-              value,
-              label: t(`favourites.filter_${value}`),
-            }))}
-            selectedValue={filter}
-            onSelect={setFilter}
-          />
+          allFavourites.length > 0 ? (
+            <ChoiceChips
+              choices={FILTERS.map(value => ({
+                value,
+                label: t(`favourites.filter_${value}`),
+              }))}
+              selectedValue={filter}
+              onSelect={setFilter}
+            />
+          ) : null
         }
         ListHeaderComponentStyle={styles.filters}
         renderItem={({item: favourite, index}) => (

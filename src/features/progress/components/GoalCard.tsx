@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {Button, Card, FlatPressable, Text} from '@ui/components';
 import {
@@ -9,25 +9,34 @@ import {
   createStyleHook,
   radius,
   spacing,
-  useIsSingleColumn,
+  useTextScale,
 } from '@ui/theme';
 
 import {useDueWordCount} from '../logic/useDueWordCount';
 import {GoalRing, useGoalCaption} from './GoalRing';
 
+/** Below this window width, in dp at a font scale of 1, the button's icon makes the title wrap. */
+const MIN_ICON_WINDOW_WIDTH = 384;
+
+interface GoalCardProps {
+  /** Puts the button below the ring. */
+  isStacked?: boolean;
+}
+
 /** Today's goal ring, which opens Progress, and the Practice button with the number of due words. */
-export function GoalCard(): ReactElement {
+export function GoalCard({isStacked = false}: GoalCardProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const isSingleColumn = useIsSingleColumn();
+  const hasIconSpace =
+    useWindowDimensions().width / useTextScale() >= MIN_ICON_WINDOW_WIDTH;
   const caption = useGoalCaption();
   const dueCount = useDueWordCount();
   return (
-    <Card style={[styles.card, !isSingleColumn && styles.row]}>
+    <Card style={[styles.card, !isStacked && styles.row]}>
       <FlatPressable
         onPress={() => navigation.navigate('Progress')}
-        style={[styles.row, !isSingleColumn && styles.fill]}
+        style={[styles.row, !isStacked && styles.fill]}
       >
         <GoalRing />
         <View style={styles.fill}>
@@ -39,7 +48,7 @@ export function GoalCard(): ReactElement {
       </FlatPressable>
       <View>
         <Button
-          icon="bolt"
+          icon={isStacked || hasIconSpace ? 'bolt' : undefined}
           label={t('progress.practice')}
           isCompact
           onPress={() => navigation.navigate('Practice')}

@@ -11,7 +11,7 @@ import {
   Text,
   useShowToast,
 } from '@ui/components';
-import {radius, spacing, useTheme} from '@ui/theme';
+import {radius, spacing, useIsSingleColumn, useTheme} from '@ui/theme';
 import {useServices} from '@core/services';
 
 import {
@@ -32,6 +32,7 @@ function MarkedSegment({
 }): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const isSingleColumn = useIsSingleColumn();
   return (
     <View
       accessible
@@ -45,7 +46,7 @@ function MarkedSegment({
       ]}
     >
       <Text
-        variant="heading"
+        variant={isSingleColumn ? 'subheading' : 'heading'}
         color={isCorrect ? 'success' : 'danger'}
         style={styles.segmentText}
       >
@@ -146,7 +147,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.xs,
     maxWidth: '100%',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
   },
   segmentText: {flexShrink: 1},

@@ -12,6 +12,7 @@ import {useSettings} from '../logic/settingsStore';
 export function WelcomeScreen(): ReactElement {
   const {t} = useTranslation();
   const changeSetting = useSettings(state => state.changeSetting);
+  // A shorter hero keeps the text size control in view when large text is chosen.
   const isSingleColumn = useIsSingleColumn();
   return (
     <Screen
@@ -23,12 +24,14 @@ export function WelcomeScreen(): ReactElement {
       }
     >
       <HeroCard style={styles.hero}>
-        <IllustrationTile
-          name="elephant"
-          size={isSingleColumn ? 72 : 128}
-          backgroundColor="accent"
-          isRound
-        />
+        {!isSingleColumn && (
+          <IllustrationTile
+            name="elephant"
+            size={128}
+            backgroundColor="accent"
+            isRound
+          />
+        )}
         <Text
           accessibilityRole="header"
           variant={isSingleColumn ? 'heading' : 'title'}
@@ -37,9 +40,11 @@ export function WelcomeScreen(): ReactElement {
         >
           {t('settings.welcomeTitle')}
         </Text>
-        <Text color="onHero" align="center">
-          {t('settings.welcomeHint')}
-        </Text>
+        {!isSingleColumn && (
+          <Text color="onHero" align="center">
+            {t('settings.welcomeHint')}
+          </Text>
+        )}
       </HeroCard>
       <LanguageSetting />
       <FontScaleSetting />
@@ -53,6 +58,5 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     marginTop: spacing.md,
-    paddingVertical: spacing.xl,
   },
 });
