@@ -79,7 +79,7 @@ export const courses = {
   playDialogue: {zh: '播放整段对话', en: 'Play all', lo: 'ຟັງທັງໝົດ'},
   preparing: {zh: '视频准备中', en: 'Preparing videos', lo: 'ກຳລັງກຽມວິດີໂອ'},
   preparingHint: {
-    zh: '视频和课程包还在准备，单词和关卡现在就能学。',
+    zh: '视频和课程包还在准备，可以先学单词、闯关。',
     en: 'Videos and the download are still being prepared. Words and levels are ready now.',
     lo: 'ວິດີໂອ ແລະ ຊຸດດາວໂຫຼດກຳລັງກະກຽມ. ຄຳສັບ ແລະ ດ່ານຮຽນໄດ້ເລີຍ.',
   },

@@ -10,11 +10,11 @@ export const downloads = {
   deleteTitle: {zh: '删除课程包？', en: 'Delete this download?', lo: 'ລຶບຊຸດນີ້ບໍ່?'},
   download: {zh: '下载', en: 'Download', lo: 'ດາວໂຫຼດ'},
   emptyHint: {
-    zh: '下载课程后，没有网络也能听单词、看视频、闯关。',
+    zh: '下载课程后，离线也能看视频、闯关。',
     en: 'Download a course to use its words, videos and levels offline.',
     lo: 'ດາວໂຫຼດຫຼັກສູດ ເພື່ອຮຽນຄຳສັບ, ວິດີໂອ ແລະ ດ່ານ ໂດຍບໍ່ໃຊ້ເນັດ.',
   },
-  emptyTitle: {zh: '还没有下载', en: 'No downloads yet', lo: 'ຍັງບໍ່ມີການດາວໂຫຼດ'},
+  emptyTitle: {zh: '还没有下载', en: 'No downloads yet', lo: 'ຍັງບໍ່ໄດ້ດາວໂຫຼດ'},
   failure_corrupt: {
     zh: '文件已损坏，请重新下载。',
     en: 'The file was damaged. Try again.',

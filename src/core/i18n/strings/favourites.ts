@@ -3,7 +3,7 @@ import type {StringTable} from '../stringTable';
 export const favourites = {
   add: {zh: '收藏', en: 'Add to favourites', lo: 'ເພີ່ມໃສ່ລາຍການທີ່ມັກ'},
   emptyHint: {
-    zh: '点一下单词或翻译旁的爱心，没有网络也能随时查看。',
+    zh: '点一下单词或翻译旁的爱心，离线也能查看。',
     en: 'Tap the heart beside a word or translation to keep it, even offline.',
     lo: 'ແຕະຮູບຫົວໃຈຂ້າງຄຳສັບ ຫຼື ຄຳແປ ເພື່ອເກັບໄວ້ເບິ່ງຕອນບໍ່ມີເນັດ.',
   },

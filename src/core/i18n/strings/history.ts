@@ -14,7 +14,7 @@ export const history = {
   },
   emptyAction: {zh: '去翻译', en: 'Translate now', lo: 'ໄປແປພາສາ'},
   emptyHint: {
-    zh: '翻译过的内容会保存在这里，没有网络也能查看。',
+    zh: '翻译会保存在这里，离线也能查看。',
     en: 'Your translations are kept here, and open without a connection.',
     lo: 'ຄຳແປຂອງເຈົ້າຈະເກັບໄວ້ບ່ອນນີ້ ແລະ ເປີດໄດ້ໂດຍບໍ່ໃຊ້ເນັດ.',
   },

@@ -18,7 +18,7 @@ export const progress = {
   dueWords: {zh: '待复习', en: 'Words due', lo: 'ຄຳລໍທວນ'},
   emptyAction: {zh: '去学习', en: 'Start learning', lo: 'ໄປຮຽນ'},
   emptyHint: {
-    zh: '看过的视频、闯过的关和做过的练习都会记在这里。',
+    zh: '视频课、闯关和练习都会记在这里。',
     en: 'Lessons, levels and practice sessions are listed here.',
     lo: 'ວິດີໂອ, ດ່ານ ແລະ ບົດຝຶກທີ່ຮຽນແລ້ວຈະຢູ່ນີ້.',
   },
@@ -107,7 +107,7 @@ export const progress = {
     en: '{{days}}-day streak',
     lo: '{{days}} ມື້ຕິດຕໍ່ກັນ',
   },
-  streakStart: {zh: '今天开始学吧', en: 'Start a streak', lo: 'ເລີ່ມຮຽນມື້ນີ້ເລີຍ'},
+  streakStart: {zh: '今天开始学吧', en: 'Start a streak', lo: 'ເລີ່ມຮຽນມື້ນີ້'},
   title: {zh: '学习进度', en: 'Progress', lo: 'ຜົນການຮຽນ'},
   todayGoal: {zh: '今日目标', en: 'Today’s goal', lo: 'ເປົ້າໝາຍມື້ນີ້'},
   totalMinutes: {zh: '分钟', en: 'Minutes', lo: 'ນາທີ'},

@@ -13,7 +13,7 @@ import {
   StatusView,
   TopBar,
 } from '@ui/components';
-import {spacing} from '@ui/theme';
+import {spacing, useIsSingleColumn} from '@ui/theme';
 import {useOpenTab} from '@core/navigation';
 
 import {FavouriteButton} from '../components/FavouriteButton';
@@ -32,6 +32,8 @@ export function FavouritesScreen(): ReactElement {
   const openTab = useOpenTab();
   const [filter, setFilter] = useState<Filter>('all');
   const allFavourites = useFavourites(state => state.favourites);
+  // With large text, filters would push the action of an empty list off the screen.
+  const hasFilters = !useIsSingleColumn() || allFavourites.length > 0;
   const favourites = allFavourites.filter(
     ({kind}) => filter === 'all' || kind === filter,
   );
@@ -71,7 +73,7 @@ export function FavouritesScreen(): ReactElement {
         contentContainerStyle={listContentStyle}
         data={favourites}
         ListHeaderComponent={
-          allFavourites.length > 0 ? (
+          hasFilters ? (
             <ChoiceChips
               choices={FILTERS.map(value => ({
                 value,

@@ -62,13 +62,18 @@ export function StreakCard(): ReactElement {
               <View
                 style={[
                   styles.mark,
+                  isSingleColumn && styles.narrowMark,
                   date === today && styles.todayMark,
                   isMet && styles.metMark,
                 ]}
               >
                 {isMet && <Icon name="check" size={20} color="onAccent" />}
               </View>
-              <Text variant="caption" color="onHero">
+              <Text
+                variant="caption"
+                size={isSingleColumn ? 12 : 14}
+                color="onHero"
+              >
                 {day}
               </Text>
             </View>
@@ -93,6 +98,7 @@ const useStyles = createStyleHook(({colors}) => ({
     justifyContent: 'center',
     width: 34,
   },
+  narrowMark: {height: 30, width: 30},
   todayMark: {borderColor: colors.accent, borderWidth: BORDER_WIDTH},
   metMark: {backgroundColor: colors.accent},
 }));
