@@ -20,7 +20,7 @@ export function highlightMatch(text: string, query: string): TextSpan[] {
     {
       text: text.slice(start, end),
       color: 'primary',
-      backgroundColor: 'accentSoft',
+      backgroundColor: 'primarySoft',
     },
     {text: text.slice(end)},
   ];
