@@ -31,5 +31,10 @@ export const CREDITS: Credit[] = [
     names: 'gcin-voice, female voice (ChionMeilin, Chu Lo)',
     licence: 'CC BY 3.0',
   },
+  {
+    names:
+      'Asterisk core sounds (Allison Smith, June Wallack, Carlo Flora, Maxim Topal)',
+    licence: 'CC BY-SA 3.0; CC BY 3.0',
+  },
   {names: 'FFmpeg', licence: 'GPL-2.0-or-later'},
 ];
