@@ -84,6 +84,8 @@ module.exports = {
         'import/no-cycle': ['error', {ignoreExternal: true}],
         'import/no-restricted-paths': ['error', {zones: LAYER_ZONES}],
         'react-native/no-color-literals': 'error',
+        // A browser draws text outside <Text>, but a phone reports an error.
+        'react-native/no-raw-text': 'error',
       },
     },
     {

@@ -4,6 +4,7 @@ import type {components} from './generated/schema';
 export type ApiSchemas = components['schemas'];
 export type TranslateRequest = ApiSchemas['TranslateRequest'];
 export type TranslateResponse = ApiSchemas['TranslateResponse'];
+export type TranslationMethod = TranslateResponse['translationMethod'];
 export type AlignedToken = TranslateResponse['tokens'][number];
 export type Phrase = TranslateResponse['phrases'][number];
 type AudioRequest = Pick<ApiSchemas['AudioRequest'], 'language' | 'text'>;

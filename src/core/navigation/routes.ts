@@ -1,6 +1,7 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
+import type {TranslationMethod} from '@core/api';
 import type {PhraseTopic} from '@core/dictionary';
 import type {Direction} from '@core/text';
 
@@ -29,7 +30,12 @@ export type RootStackParamList = {
   DictionaryEntry: {entryId: string};
   Downloads: undefined;
   Favourites: undefined;
-  FullScreenText: {direction: Direction; source: string; target: string};
+  FullScreenText: {
+    direction: Direction;
+    source: string;
+    target: string;
+    translationMethod?: TranslationMethod;
+  };
   History: undefined;
   LevelPlay: {courseId: string; levelId: string};
   PhraseTopic: {topic: PhraseTopic};

@@ -219,6 +219,16 @@ describe('result actions', () => {
     expect(clipboard.copyText).toHaveBeenCalledWith(CANNED.target);
   });
 
+  it('marks a machine translation that is shown full screen', async () => {
+    await renderWithApi();
+    await typeText(NEW_SENTENCE);
+
+    await pressControl('Show full screen');
+
+    expect(screen.queryByLabelText('Text to translate')).toBeNull();
+    expect(screen.getByText('Machine translation')).toBeVisible();
+  });
+
   it('shares the translation as text', async () => {
     const {share} = await renderWithApi();
     await typeText(NEW_SENTENCE);

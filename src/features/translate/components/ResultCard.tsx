@@ -10,9 +10,7 @@ import {
   ActionBar,
   CopyButton,
   HeroCard,
-  type IconName,
   RoundButton,
-  Tag,
   Text,
 } from '@ui/components';
 import {spacing, useIsSingleColumn} from '@ui/theme';
@@ -20,15 +18,10 @@ import {getTargetLanguage} from '@core/text';
 
 import {markUnknownWords} from '../logic/markUnknownWords';
 import type {TranslationResult} from '../logic/useLiveTranslation';
+import {MethodTag} from './MethodTag';
 import {WordChips} from './WordChips';
 
 const MAX_TITLE_LENGTH = 48;
-
-const METHOD_ICONS: Record<TranslationResult['translationMethod'], IconName> = {
-  phrasebook: 'menu-book',
-  dictionary: 'dictionary',
-  rules: 'extension',
-};
 
 interface ResultCardProps {
   result: TranslationResult;
@@ -45,7 +38,6 @@ export function ResultCard({result, onUse}: ResultCardProps): ReactElement {
   const isTall = useIsSingleColumn() || target.length > MAX_TITLE_LENGTH;
   const wordDetails = (
     <View style={[styles.details, isTall && styles.trailingDetails]}>
-      {' '}
       <Text color="onHero" isPhonetic>
         {roman}
       </Text>
@@ -56,11 +48,7 @@ export function ResultCard({result, onUse}: ResultCardProps): ReactElement {
   return (
     <HeroCard style={styles.card} testID="result-card">
       <View style={styles.tags}>
-        <Tag
-          icon={METHOD_ICONS[translationMethod]}
-          label={t(`translate.method_${translationMethod}`)}
-          tone="hero"
-        />
+        <MethodTag method={translationMethod} />
         <VoiceTag utterance={utterance} tone="hero" />
       </View>
       <Text
@@ -101,7 +89,12 @@ export function ResultCard({result, onUse}: ResultCardProps): ReactElement {
           label={t('translate.fullScreen')}
           variant="hero"
           onPress={() =>
-            navigation.navigate('FullScreenText', {direction, source, target})
+            navigation.navigate('FullScreenText', {
+              direction,
+              source,
+              target,
+              translationMethod,
+            })
           }
         />
       </ActionBar>

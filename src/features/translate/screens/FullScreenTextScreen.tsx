@@ -17,6 +17,8 @@ import {spacing, useIsSingleColumn} from '@ui/theme';
 import {type RootScreenProps, useOpenTab} from '@core/navigation';
 import {getTargetLanguage} from '@core/text';
 
+import {MethodTag} from '../components/MethodTag';
+
 const MAX_DISPLAY_LENGTH = 60;
 
 /** One translation in large type, to show to another person. */
@@ -26,7 +28,7 @@ export function FullScreenTextScreen({
   const {t} = useTranslation();
   const openTab = useOpenTab();
   const [isFlipped, setIsFlipped] = useState(false);
-  const {direction, source, target} = route.params;
+  const {direction, source, target, translationMethod} = route.params;
   const fitsDisplaySize =
     !useIsSingleColumn() && target.length <= MAX_DISPLAY_LENGTH;
   const utterance = {language: getTargetLanguage(direction), text: target};
@@ -61,7 +63,10 @@ export function FullScreenTextScreen({
       }
     >
       <HeroCard style={styles.card}>
-        <VoiceTag utterance={utterance} tone="hero" />
+        <View style={styles.tags}>
+          {translationMethod && <MethodTag method={translationMethod} />}
+          <VoiceTag utterance={utterance} tone="hero" />
+        </View>
         <View style={[styles.texts, isFlipped && styles.flipped]}>
           <Text
             variant={fitsDisplaySize ? 'display' : 'title'}
@@ -82,6 +87,7 @@ export function FullScreenTextScreen({
 const styles = StyleSheet.create({
   editButton: {marginRight: 6},
   card: {flexGrow: 1},
+  tags: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   texts: {flexGrow: 1, gap: spacing.lg, justifyContent: 'center'},
   flipped: {transform: [{rotate: '180deg'}]},
 });
