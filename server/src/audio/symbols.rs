@@ -20,14 +20,25 @@ const UNIT_SYMBOLS: &[SymbolRow] = &[
     ("mg", "毫克", "ມິນລີກຣາມ"),
     ("ml", "毫升", "ມິນລີລິດ"),
     ("mL", "毫升", "ມິນລີລິດ"),
+    ("KG", "公斤", "ກິໂລ"),
+    ("MG", "毫克", "ມິນລີກຣາມ"),
+    ("ML", "毫升", "ມິນລີລິດ"),
+    ("L", "升", "ລິດ"),
+    ("mcg", "微克", "ໄມໂຄຣກຣາມ"),
+    // The micro sign, and the Greek letter that keyboards also give for it.
+    ("\u{b5}g", "微克", "ໄມໂຄຣກຣາມ"),
+    ("\u{3bc}g", "微克", "ໄມໂຄຣກຣາມ"),
     ("km", "公里", "ກິໂລແມັດ"),
     ("m", "米", "ແມັດ"),
     ("cm", "厘米", "ຊັງຕີແມັດ"),
     ("mm", "毫米", "ມິນລີແມັດ"),
     ("°C", "度", "ອົງສາ"),
     ("℃", "度", "ອົງສາ"),
-    ("°", "度", "ອົງສາ"),
+    DEGREE,
 ];
+
+const DEGREE: SymbolRow = ("°", "度", "ອົງສາ");
+const BELOW_ZERO: SymbolRow = ("-", "零下", "ລົບ");
 
 /// Both languages say the currency after the amount: ¥18 becomes 18元.
 pub fn spell_out_symbols(text: &str, language: Language) -> String {
@@ -36,7 +47,12 @@ pub fn spell_out_symbols(text: &str, language: Language) -> String {
     while let Some((before, amount, after)) = split_at_amount(rest) {
         let (currency, before) = strip_preceding_sign(before, language).unwrap_or(("", before));
         let (unit, after) = strip_following_symbol(after, language).unwrap_or(("", after));
-        output.extend([before, amount, currency, unit]);
+        // The hyphen of 2°C-8°C directly follows an amount, and makes a range.
+        let is_range = !output.is_empty() && before.trim_start() == "-";
+        let (sign, before) = strip_minus_sign(before, unit, language)
+            .filter(|_| !is_range)
+            .unwrap_or(("", before));
+        output.extend([before, sign, amount, currency, unit]);
         rest = after;
     }
     output + rest
@@ -60,6 +76,16 @@ fn strip_preceding_sign(text: &str, language: Language) -> Option<(&'static str,
     CURRENCY_SIGNS.iter().find_map(|row @ (sign, ..)| {
         Some((get_word(row, language), text.trim_end().strip_suffix(sign)?))
     })
+}
+
+/// Before anything but a temperature, a hyphen is more often a dash or a bullet.
+fn strip_minus_sign<'a>(
+    text: &'a str,
+    unit: &str,
+    language: Language,
+) -> Option<(&'static str, &'a str)> {
+    let rest = text.strip_suffix(['-', '−'])?;
+    (unit == get_word(&DEGREE, language)).then_some((get_word(&BELOW_ZERO, language), rest))
 }
 
 fn strip_following_symbol(text: &str, language: Language) -> Option<(&'static str, &str)> {

@@ -36,6 +36,21 @@ fn a_unit_symbol_after_an_amount_is_read_as_a_word() {
 }
 
 #[test]
+fn the_units_on_medicine_packaging_are_read_as_words() {
+    assert_same_speech(Zh, "50µg，500MG", "五十微克,五百毫克");
+}
+
+#[test]
+fn a_temperature_below_zero_keeps_its_sign() {
+    assert_same_speech(Zh, "-18°C", "零下十八度");
+}
+
+#[test]
+fn the_hyphen_between_two_temperatures_is_not_a_sign() {
+    assert_same_speech(Zh, "3°C-8°C", "三度-八度");
+}
+
+#[test]
 fn a_word_that_starts_like_a_unit_symbol_is_kept() {
     assert_same_speech(Lo, "5 mango", "ຫ້າ mango");
 }
