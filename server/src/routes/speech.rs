@@ -65,7 +65,7 @@ async fn recognize_speech(
     form: UploadForm<MAX_AUDIO_BYTES>,
 ) -> Result<Json<Recognition>, ApiError> {
     let request = SpeechRequest::from_form(&form)?;
-    let permit = state.job_queue.acquire().await?;
+    let mut permit = state.job_queue.acquire().await?;
     let samples = decode_audio(&request.audio, SAMPLE_RATE, MAX_AUDIO_DURATION).await?;
     let clip = permit.run_blocking(|| Clip::new(samples)).await;
     if !clip.has_speech() {
@@ -74,6 +74,8 @@ async fn recognize_speech(
     if request.expected_text.is_none()
         && let Some(server) = state.config.get_dictation_server(request.language)
     {
+        // Waiting for another server uses no core here.
+        drop(permit);
         match server
             .transcribe_speech(request.language, &clip.samples)
             .await
@@ -81,6 +83,7 @@ async fn recognize_speech(
             Ok(text) => return Ok(Json(Recognition::from_text(text))),
             Err(error) => tracing::warn!("using the built-in recogniser: {error:#}"),
         }
+        permit = state.job_queue.acquire().await?;
     }
     Ok(Json(
         match_known_phrases(&state, &permit, request, clip).await?,
