@@ -4,6 +4,9 @@
 use crate::language::Language;
 use crate::text::numbers::{Number, parse_numerals, spell_number};
 
+/// Two before a measure word, twenty, and a final one, with the digits that they stand for.
+const IRREGULAR_NUMERALS: [(&str, &str); 3] = [("两", "二"), ("ຊາວ", "ສອງສິບ"), ("ເອັດ", "ໜຶ່ງ")];
+
 /// The commonest is first, and a longer one precedes its own prefix.
 fn list_negations(language: Language) -> &'static [&'static str] {
     match language {
@@ -64,8 +67,11 @@ fn replace_digits(language: Language, word: &str) -> Vec<String> {
     let digits: Vec<_> = (1..=10)
         .map(|value| spell_number(Number::from_integer(value), language))
         .collect();
-    // Before a measure word, two is 两.
-    let word = word.replace('两', "二");
+    let word = IRREGULAR_NUMERALS
+        .iter()
+        .fold(word.to_owned(), |word, (irregular, regular)| {
+            word.replace(irregular, regular)
+        });
     let mut results = Vec::new();
     for digit in digits.iter().filter(|digit| word.contains(*digit)) {
         let others = digits.iter().filter(|other| *other != digit);
@@ -147,6 +153,14 @@ mod tests {
         assert!(contains_text(
             &list_number_variants(Zh, &split_words("吃 两 片")),
             "吃三片"
+        ));
+    }
+
+    #[test]
+    fn generates_thirty_for_the_irregular_twenty() {
+        assert!(contains_text(
+            &list_number_variants(Lo, &split_words("ຊາວ ພັນ")),
+            "ສາມສິບພັນ"
         ));
     }
 }
