@@ -19,6 +19,7 @@ mod memory_limit;
 mod photo;
 mod recordings;
 mod speech;
+mod speech_templates;
 mod support;
 mod teacher_videos;
 mod translate;

@@ -15,6 +15,9 @@ use tokio::sync::Mutex;
 
 use super::{TestApp, read_json, wait_until};
 
+pub const LAO_PHRASE: &str = "ຫ້ອງນ້ຳຢູ່ໃສ?";
+pub const UNLISTED_SENTENCE: &str = "ມື້ອື່ນຂ້ອຍຢາກໄປໂຮງຮຽນ";
+
 /// The tests share one template cache, which only the first of them has to fill.
 static TEMPLATE_BUILD_LOCK: Mutex<()> = Mutex::const_new(());
 
