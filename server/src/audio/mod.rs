@@ -22,10 +22,12 @@ pub use resampling::resample;
 pub use synthesizer::Synthesizer;
 pub use utterance::Utterance;
 pub use voice::{SpeechRate, Voice, VoiceSettings};
-pub use waveform::{measure_rms, trim_silence};
+pub use waveform::{measure_rms, parse_pcm_s16le, trim_silence};
 
 /// The sample rate of synthesised speech and of every encoded clip, in hertz.
 pub const SAMPLE_RATE: u32 = 22_050;
+
+pub const SEMITONES_PER_OCTAVE: f32 = 12.0;
 
 pub const REQUIRED_PROGRAMS: [&str; 2] = [codec::PROGRAM, espeak::PROGRAM];
 

@@ -15,7 +15,7 @@ use self::pulse::{Pulse, SOURCE_PERIOD};
 use self::unit::SyllableUnit;
 use super::espeak::{EspeakLanguage, synthesize_items};
 use super::waveform::{count_samples, fade_out};
-use super::{SAMPLE_RATE, SpeechRate, Voice};
+use super::{SAMPLE_RATE, SEMITONES_PER_OCTAVE, SpeechRate, Voice};
 use crate::phonology::LaoSyllable;
 use crate::priority::run_at_low_priority;
 
@@ -30,7 +30,6 @@ const MONOTONE_SHAN: EspeakLanguage = EspeakLanguage {
 
 const MALE_BASE_PITCH_HZ: f32 = 135.0;
 const FEMALE_BASE_PITCH_HZ: f32 = 225.0;
-const SEMITONES_PER_OCTAVE: f32 = 12.0;
 /// The time constant with which pitch follows its target, so that tones glide into each other.
 const PITCH_GLIDE_LENGTH: usize = count_samples(18);
 const FINAL_FADE_LENGTH: usize = count_samples(25);
@@ -71,7 +70,7 @@ impl LaoInventory {
             let unit = &self.units[&format_phonemes(syllable)];
             let prosody = Prosody::for_syllable(phrase, index, rate);
             track.write_voiceless(prosody.closure_length, &unit.onset_noise);
-            track.write_voiced(&unit.pulses, &prosody, self.base_pitch_hz);
+            track.write_voiced(unit.split_pulses(syllable), &prosody, self.base_pitch_hz);
         }
         fade_out(&mut track.samples, FINAL_FADE_LENGTH);
         track.samples
@@ -97,22 +96,30 @@ impl Track {
         self.cursor += noise.len();
     }
 
-    fn write_voiced(&mut self, pulses: &[Pulse], prosody: &Prosody, base_pitch_hz: f32) {
-        let length = ((pulses.len() * SOURCE_PERIOD) as f32 * prosody.duration_scale) as usize;
-        let mut elapsed = 0;
-        while elapsed < length {
-            let target = prosody.interpolate_pitch(elapsed as f32 / length as f32);
-            let semitones = self.pitch_semitones.get_or_insert(target);
-            let pitch_hz = base_pitch_hz * (*semitones / SEMITONES_PER_OCTAVE).exp2();
-            let period = (SAMPLE_RATE as f32 / pitch_hz).round();
-            *semitones += (target - *semitones) * period / PITCH_GLIDE_LENGTH as f32;
-
-            // The gain keeps power constant as the pulse rate changes.
-            let gain = (period / SOURCE_PERIOD as f32).sqrt();
-            self.mix_at_cursor(&pulses[elapsed * pulses.len() / length], gain);
-            self.cursor += period as usize;
-            elapsed += period as usize;
+    /// Stretches the pulses of the onset, the vowel and the coda each to its own length.
+    fn write_voiced(&mut self, parts: [&[Pulse]; 3], prosody: &Prosody, base_pitch_hz: f32) {
+        let start = self.cursor;
+        let total_length: usize = prosody.voiced_lengths.iter().sum();
+        let mut part_start = start;
+        for (pulses, length) in parts.into_iter().zip(prosody.voiced_lengths) {
+            while !pulses.is_empty() && self.cursor < part_start + length {
+                let pulse = &pulses[self.cursor.saturating_sub(part_start) * pulses.len() / length];
+                let progress = (self.cursor - start) as f32 / total_length as f32;
+                self.write_pulse(pulse, prosody.interpolate_pitch(progress), base_pitch_hz);
+            }
+            part_start += length;
         }
+    }
+
+    fn write_pulse(&mut self, pulse: &Pulse, target_semitones: f32, base_pitch_hz: f32) {
+        let semitones = self.pitch_semitones.get_or_insert(target_semitones);
+        let pitch_hz = base_pitch_hz * (*semitones / SEMITONES_PER_OCTAVE).exp2();
+        let period = (SAMPLE_RATE as f32 / pitch_hz).round();
+        *semitones += (target_semitones - *semitones) * period / PITCH_GLIDE_LENGTH as f32;
+
+        // The gain keeps power constant as the pulse rate changes.
+        self.mix_at_cursor(pulse, (period / SOURCE_PERIOD as f32).sqrt());
+        self.cursor += period as usize;
     }
 
     fn mix_at_cursor(&mut self, sound: &[f32], gain: f32) {

@@ -24,6 +24,11 @@ pub fn has_carrier_vowel(phonemes: &str) -> bool {
     phonemes.trim_start_matches('[').starts_with(CARRIER_VOWEL)
 }
 
+pub fn is_voiced_onset(consonant: Consonant) -> bool {
+    use Consonant::{B, D, L, M, N, Ng, Ny, W, Y};
+    matches!(consonant, B | D | L | M | N | Ng | Ny | W | Y)
+}
+
 fn format_consonant(consonant: Consonant) -> &'static str {
     match consonant {
         Consonant::K => "k",

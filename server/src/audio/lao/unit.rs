@@ -2,9 +2,10 @@
 
 use itertools::Itertools;
 
-use super::phonemes::has_carrier_vowel;
+use super::phonemes::{has_carrier_vowel, is_voiced_onset};
 use super::pulse::{Pulse, SOURCE_PERIOD, extract_pulse};
 use crate::audio::waveform::{count_samples, measure_correlation, measure_rms, normalize_loudness};
+use crate::phonology::{Coda, Consonant, LaoSyllable};
 
 const CARRIER_VOWEL_LENGTH: usize = count_samples(32);
 const MAX_NOISE_LENGTH: usize = count_samples(95);
@@ -12,11 +13,15 @@ const MAX_NOISE_LENGTH: usize = count_samples(95);
 const MIN_NOISE_RMS: f32 = 0.02;
 /// The correlation between consecutive periods above which they are voiced.
 const VOICING_THRESHOLD: f32 = 0.7;
+// The periods that espeak-ng gives a consonant. A glide includes its transition from the vowel.
+const VOICED_STOP_PULSE_COUNT: usize = 6;
+const SONORANT_PULSE_COUNT: usize = 8;
+const FINAL_GLIDE_PULSE_COUNT: usize = 11;
 
 pub struct SyllableUnit {
     /// The burst, friction or aspiration before voicing starts.
     pub onset_noise: Vec<f32>,
-    pub pulses: Vec<Pulse>,
+    pulses: Vec<Pulse>,
 }
 
 impl SyllableUnit {
@@ -41,6 +46,23 @@ impl SyllableUnit {
                 .map(|(period, next_period)| extract_pulse(period, next_period))
                 .collect(),
         }
+    }
+
+    /// Returns the pulses of the onset, the vowel and the coda. A voiceless consonant has none.
+    pub fn split_pulses(&self, syllable: &LaoSyllable) -> [&[Pulse]; 3] {
+        let onset_count = match syllable.onset.consonant {
+            Consonant::B | Consonant::D => VOICED_STOP_PULSE_COUNT,
+            consonant if is_voiced_onset(consonant) => SONORANT_PULSE_COUNT,
+            _ => 0,
+        };
+        let coda_count = match syllable.coda {
+            Some(Coda::M | Coda::N | Coda::Ng) => SONORANT_PULSE_COUNT,
+            Some(Coda::Y | Coda::W) => FINAL_GLIDE_PULSE_COUNT,
+            Some(Coda::P | Coda::T | Coda::K) | None => 0,
+        };
+        let (onset, rime) = self.pulses.split_at(onset_count.min(self.pulses.len()));
+        let (vowel, coda) = rime.split_at(rime.len().saturating_sub(coda_count));
+        [onset, vowel, coda]
     }
 }
 
