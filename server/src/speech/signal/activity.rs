@@ -7,6 +7,7 @@ use std::ops::Range;
 
 use itertools::Itertools;
 
+use super::spectrum::apply_pre_emphasis;
 use super::{HOP_LENGTH, track_pitch};
 use crate::audio::measure_rms;
 use crate::statistics::{calculate_median, calculate_quantile};
@@ -21,8 +22,13 @@ const MIN_PROMINENCE_DB: f32 = 5.0;
 const VOWEL_RANGE_DB: f32 = 22.0;
 /// A creaky or steeply falling vowel has no measurable pitch, and is found by this range instead.
 const UNPITCHED_VOWEL_RANGE_DB: f32 = 10.0;
-/// The range for the consonants around the vowels.
+/// The range for a consonant before the first vowel.
 const CONSONANT_RANGE_DB: f32 = 32.0;
+/// The same range at high frequencies. Noise suppression leaves little of /s/ or an aspiration.
+const FRICATIVE_RANGE_DB: f32 = 48.0;
+const MIN_FRICATIVE_PROMINENCE_DB: f32 = 8.0;
+/// The range at the end. Neither language has a final fricative, so what follows is reverberation.
+const DECAY_RANGE_DB: f32 = 22.0;
 const MAX_CONSONANT_FRAMES: usize = 22;
 /// From the end of one vowel to the start of the next.
 const MIN_PAUSE_FRAMES: usize = 50;
@@ -85,16 +91,33 @@ fn find_speech_frames(samples: &[f32]) -> Vec<Range<usize>> {
     let mut regions = group_vowels([vowels.as_slice(), &loud_runs].concat(), levels.len());
     regions.retain(|region| vowels.iter().any(|vowel| region.contains(&vowel.start)));
 
-    let threshold = (peak_level - CONSONANT_RANGE_DB)
-        .max(measure_noise_level(&levels, &regions) + MIN_PROMINENCE_DB);
-    let trim_region = |region: Range<usize>| {
-        let (first, last) = region
-            .filter(|&frame| levels[frame] > threshold)
-            .minmax()
-            .into_option()?;
+    trim_regions(&regions, samples, &levels, peak_level)
+}
+
+/// Cuts each region to its first consonant and the decay of its last vowel.
+fn trim_regions(
+    regions: &[Range<usize>],
+    samples: &[f32],
+    levels: &[f32],
+    peak_level: f32,
+) -> Vec<Range<usize>> {
+    let high_frequency_levels = measure_levels(&apply_pre_emphasis(samples));
+    let fricative_level = (peak_level - FRICATIVE_RANGE_DB)
+        .max(measure_noise_level(&high_frequency_levels, regions) + MIN_FRICATIVE_PROMINENCE_DB);
+    let audible_level = measure_noise_level(levels, regions) + MIN_PROMINENCE_DB;
+    let is_within_range =
+        |frame: usize, range_db: f32| levels[frame] > audible_level.max(peak_level - range_db);
+    let trim_region = |region: &Range<usize>| {
+        let first = region.clone().find(|&frame| {
+            is_within_range(frame, CONSONANT_RANGE_DB)
+                || high_frequency_levels[frame] > fricative_level
+        })?;
+        let last = region
+            .clone()
+            .rfind(|&frame| is_within_range(frame, DECAY_RANGE_DB))?;
         Some(first..last + 1)
     };
-    regions.into_iter().filter_map(trim_region).collect()
+    regions.iter().filter_map(trim_region).collect()
 }
 
 /// Returns the level of the 20 ms around each frame, in dBFS.
@@ -213,6 +236,30 @@ mod tests {
                 create_syllable()
             ]),
             [4]
+        );
+    }
+
+    #[test]
+    fn keeps_a_faint_fricative_before_a_vowel() {
+        assert_eq!(
+            measure_segments(&[
+                create_silence(1.0),
+                create_noise(0.1, 0.002),
+                create_syllable()
+            ]),
+            [4]
+        );
+    }
+
+    #[test]
+    fn trims_the_reverberation_after_a_vowel() {
+        assert_eq!(
+            measure_segments(&[
+                create_syllable(),
+                create_noise(0.2, 0.015),
+                create_silence(1.0)
+            ]),
+            [3]
         );
     }
 

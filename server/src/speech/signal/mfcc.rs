@@ -1,23 +1,23 @@
 //! Mel-frequency cepstral coefficients, with the parameters that the phone model was trained on.
 
 use std::f32::consts::PI;
+use std::ops::Range;
 
-use ndarray::{Array1, Array2, Axis};
+use ndarray::{Array2, Axis};
 
-use super::SAMPLE_RATE;
-use super::spectrum::{compute_power_spectrogram, create_hamming_window};
+use super::spectrum::{
+    apply_pre_emphasis, compute_power_spectrogram, create_hamming_window,
+    create_triangular_filters, list_mel_edges,
+};
 
 pub const CEPSTRUM_LENGTH: usize = 13;
 /// The cepstrum, its velocity and its acceleration.
 pub const STREAM_COUNT: usize = 3;
 
-const PRE_EMPHASIS: f32 = 0.97;
 const WINDOW_LENGTH: usize = 410;
 const FFT_LENGTH: usize = 512;
 const FILTER_COUNT: usize = 25;
-const LOWEST_FREQUENCY_HZ: f32 = 130.0;
-const HIGHEST_FREQUENCY_HZ: f32 = 6800.0;
-const MEL_BREAK_FREQUENCY_HZ: f32 = 700.0;
+const FREQUENCY_RANGE_HZ: Range<f32> = 130.0..6800.0;
 const LIFTER_LENGTH: f32 = 22.0;
 /// Relative to the highest energy. Keeps the logarithm of digital silence finite.
 const ENERGY_FLOOR: f32 = 1e-8;
@@ -26,12 +26,8 @@ const ENERGY_FLOOR: f32 = 1e-8;
 ///
 /// A `warp_factor` above 1 moves the filters up, which compensates for a short vocal tract.
 pub fn compute_mfcc_streams(samples: &[f32], warp_factor: f32) -> [Array2<f32>; STREAM_COUNT] {
-    let emphasized: Vec<f32> = samples
-        .array_windows()
-        .map(|[previous, sample]| sample - PRE_EMPHASIS * previous)
-        .collect();
     let spectrogram = compute_power_spectrogram(
-        &emphasized,
+        &apply_pre_emphasis(samples),
         &create_hamming_window(WINDOW_LENGTH),
         FFT_LENGTH,
     );
@@ -50,24 +46,9 @@ pub fn compute_mfcc_streams(samples: &[f32], warp_factor: f32) -> [Array2<f32>; 
     [cepstra, velocity, acceleration]
 }
 
-/// Returns triangular filters of unit area, as a matrix of bins by filters.
 fn create_mel_filters(warp_factor: f32) -> Array2<f32> {
-    let convert_to_mel = |frequency: f32| (frequency / MEL_BREAK_FREQUENCY_HZ).ln_1p();
-    let edges = Array1::linspace(
-        convert_to_mel(LOWEST_FREQUENCY_HZ),
-        convert_to_mel(HIGHEST_FREQUENCY_HZ),
-        FILTER_COUNT + 2,
-    )
-    .mapv(|mel| mel.exp_m1() * MEL_BREAK_FREQUENCY_HZ * warp_factor);
-    Array2::from_shape_fn((FFT_LENGTH / 2 + 1, FILTER_COUNT), |(bin, filter)| {
-        let frequency = bin as f32 * SAMPLE_RATE as f32 / FFT_LENGTH as f32;
-        let (low, center, high) = (edges[filter], edges[filter + 1], edges[filter + 2]);
-        let height = f32::min(
-            (frequency - low) / (center - low),
-            (high - frequency) / (high - center),
-        );
-        height.max(0.0) * 2.0 / (high - low)
-    })
+    let edges_hz = list_mel_edges(FREQUENCY_RANGE_HZ, FILTER_COUNT) * warp_factor;
+    create_triangular_filters(&edges_hz, FFT_LENGTH)
 }
 
 /// Returns the orthonormal DCT-II with sinusoidal liftering, as filters by coefficients.

@@ -1,6 +1,7 @@
 //! Signal processing that needs no model. Every analysis has one frame for each 10 ms.
 
 mod activity;
+mod bands;
 mod mfcc;
 mod pitch;
 mod spectrum;
@@ -8,6 +9,7 @@ mod spectrum;
 pub mod test_signals;
 
 pub use activity::Clip;
+pub use bands::{BAND_COUNT, MIN_BAND_LEVEL, compute_band_levels};
 pub use mfcc::{CEPSTRUM_LENGTH, STREAM_COUNT, compute_mfcc_streams};
 pub use pitch::track_pitch;
 

@@ -8,6 +8,7 @@ use realfft::RealFftPlanner;
 
 use super::SAMPLE_RATE;
 use super::spectrum::{compute_power_spectrogram, create_hann_window};
+use crate::audio::SEMITONES_PER_OCTAVE;
 use crate::statistics::{calculate_median, find_best};
 
 const WINDOW_LENGTH: usize = 640;
@@ -22,9 +23,8 @@ const QUIET_ENERGY_FRACTION: f32 = 0.001;
 /// Every multiple of a period correlates as well as the period, so higher pitches get a bonus.
 const BONUS_PER_SEMITONE: f32 = 0.005;
 /// A pitch further than this from the speaker's median is likely an octave error.
-const USUAL_RANGE_SEMITONES: f32 = 5.0;
+const USUAL_RANGE_SEMITONES: f32 = 8.0;
 const OUTLIER_PENALTY_PER_SEMITONE: f32 = 0.05;
-const SEMITONES_PER_OCTAVE: f32 = 12.0;
 
 /// Returns the pitch of each frame in semitones above 1 Hz, or `None` where it is unvoiced.
 pub fn track_pitch(samples: &[f32]) -> Vec<Option<f32>> {
@@ -33,7 +33,7 @@ pub fn track_pitch(samples: &[f32]) -> Vec<Option<f32>> {
     let median = calculate_median(estimates.into_iter().flatten());
     select_pitches(&correlations, |pitch| {
         let excess = ((pitch - median).abs() - USUAL_RANGE_SEMITONES).max(0.0);
-        -excess * OUTLIER_PENALTY_PER_SEMITONE
+        pitch * BONUS_PER_SEMITONE - excess * OUTLIER_PENALTY_PER_SEMITONE
     })
 }
 
@@ -113,6 +113,13 @@ mod tests {
                 "{pitch_hz} Hz"
             );
         }
+    }
+
+    #[test]
+    fn the_end_of_a_rising_tone_is_not_an_octave_error() {
+        let pitch = track_pitch(&[create_vowel(0.5, 200.0), create_vowel(0.1, 320.0)].concat())[55];
+
+        assert!((pitch.unwrap() - convert_to_semitones(320.0)).abs() < 0.3);
     }
 
     #[test]
