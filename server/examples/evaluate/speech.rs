@@ -187,7 +187,7 @@ impl Corpus {
 }
 
 fn is_within_top(ranking: &Ranking, target: &Candidate, rank_count: usize) -> bool {
-    let meanings = ranking.matches.iter().map(|found| &found.entry.meaning);
+    let meanings = ranking.matches.iter().map(|matched| &matched.entry.meaning);
     meanings
         .unique()
         .take(rank_count)

@@ -11,7 +11,7 @@ pub mod templates;
 mod vocabulary;
 
 pub use dictation::DictationServer;
-pub use recognition::{Recognition, RecognitionStatus};
+pub use recognition::Recognition;
 pub use recognizer::Recognizer;
 pub use service::{SpeechService, run_template_builder};
 pub use signal::{Clip, SAMPLE_RATE};

@@ -12,7 +12,7 @@ use crate::language::Language;
 use crate::speech::Recognition;
 use crate::statistics::calculate_mean;
 
-/// No correct match was further away than this.
+/// Correct matches in a quiet room stay below 0.66; the rest is for noise.
 pub const MAX_DISTANCE: f32 = 0.76;
 
 const RIVAL_COUNT: usize = 10;
@@ -24,15 +24,16 @@ const MAX_MARGIN: f32 = 0.3;
 const DEFICIT_WINDOW_FRAMES: usize = 22;
 
 // A logistic regression of whether the best match is correct.
-const INTERCEPT: f32 = -1.6;
-const NEAREST_MARGIN_WEIGHT: f32 = 16.0;
-const MEAN_MARGIN_WEIGHT: f32 = 14.5;
-const DEFICIT_WEIGHT: f32 = -7.5;
-const LOG_SYLLABLE_COUNT_WEIGHT: f32 = 1.6;
+const INTERCEPT: f32 = -1.65;
+const NEAREST_MARGIN_WEIGHT: f32 = 13.6;
+const MEAN_MARGIN_WEIGHT: f32 = 15.8;
+const DEFICIT_WEIGHT: f32 = -9.5;
+const LOG_SYLLABLE_COUNT_WEIGHT: f32 = 0.84;
+const MONOSYLLABLE_WEIGHT: f32 = -0.67;
 
-const LAO_CONFIDENCE_THRESHOLD: f32 = 0.45;
+const LAO_CONFIDENCE_THRESHOLD: f32 = 0.5;
 /// Mandarin has more words that sound almost the same.
-const CHINESE_CONFIDENCE_THRESHOLD: f32 = 1.65;
+const CHINESE_CONFIDENCE_THRESHOLD: f32 = 1.3;
 const MIN_ALTERNATIVE_CONFIDENCE: f32 = -4.5;
 /// The thresholds hold for a list of this length. A shorter one has more distant rivals.
 const CALIBRATED_CANDIDATE_COUNT: f32 = 3000.0;
@@ -57,7 +58,7 @@ pub fn decide_recognition(ranking: &Ranking) -> Recognition {
     let meanings = ranking
         .matches
         .iter()
-        .unique_by(|found| &found.entry.meaning)
+        .unique_by(|matched| &matched.entry.meaning)
         .collect_vec();
     let Some((best, rivals)) = meanings.split_first() else {
         return Recognition::from_alternatives([]);
@@ -73,7 +74,7 @@ pub fn decide_recognition(ranking: &Ranking) -> Recognition {
     {
         return Recognition::from_text(best.entry.text.clone());
     }
-    Recognition::from_alternatives(meanings.iter().map(|found| found.entry.text.clone()))
+    Recognition::from_alternatives(meanings.iter().map(|matched| matched.entry.text.clone()))
 }
 
 impl Evidence {
@@ -98,6 +99,7 @@ impl Evidence {
             + MEAN_MARGIN_WEIGHT * calculate_mean(self.margins)
             + DEFICIT_WEIGHT * self.worst_deficit
             + LOG_SYLLABLE_COUNT_WEIGHT * (self.syllable_count as f32).ln()
+            + MONOSYLLABLE_WEIGHT * f32::from(self.syllable_count == 1)
     }
 }
 
@@ -159,7 +161,7 @@ mod tests {
     use super::*;
 
     const CLEAR_PHRASE: Evidence = Evidence {
-        margins: [0.08; RIVAL_COUNT],
+        margins: [0.11; RIVAL_COUNT],
         worst_deficit: 0.2,
         syllable_count: 4,
     };
@@ -188,6 +190,14 @@ mod tests {
     fn a_phrase_with_one_mismatched_syllable_is_not_confident() {
         assert!(!is_confident(&Evidence {
             worst_deficit: 0.6,
+            ..CLEAR_PHRASE
+        }));
+    }
+
+    #[test]
+    fn a_single_syllable_needs_a_wider_margin_than_a_phrase() {
+        assert!(!is_confident(&Evidence {
+            syllable_count: 1,
             ..CLEAR_PHRASE
         }));
     }

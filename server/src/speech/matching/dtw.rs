@@ -76,7 +76,7 @@ mod tests {
     use super::*;
 
     /// Each sound is one of three orthogonal vectors.
-    fn warp(template: &[usize], query: &[usize]) -> Warping {
+    fn warp_sequences(template: &[usize], query: &[usize]) -> Warping {
         let encode = |sounds: &[usize]| {
             Array2::from_shape_fn((sounds.len(), 3), |(frame, axis)| {
                 f32::from(sounds[frame] == axis)
@@ -87,13 +87,16 @@ mod tests {
 
     #[test]
     fn equal_sequences_have_no_distance() {
-        assert_eq!(warp(&[0, 1, 2], &[0, 1, 2]).calculate_distance(), 0.0);
+        assert_eq!(
+            warp_sequences(&[0, 1, 2], &[0, 1, 2]).calculate_distance(),
+            0.0
+        );
     }
 
     #[test]
     fn a_slower_sequence_is_nearer_than_a_reordered_one() {
-        let slower = warp(&[0, 1, 2], &[0, 0, 1, 1, 2, 2]);
-        let reordered = warp(&[0, 1, 2], &[0, 2, 1]);
+        let slower = warp_sequences(&[0, 1, 2], &[0, 0, 1, 1, 2, 2]);
+        let reordered = warp_sequences(&[0, 1, 2], &[0, 2, 1]);
 
         assert!(slower.calculate_distance() < reordered.calculate_distance());
     }
@@ -101,7 +104,7 @@ mod tests {
     #[test]
     fn the_path_pairs_equal_sounds() {
         assert_eq!(
-            warp(&[0, 0, 1], &[0, 1, 1]).trace_path(),
+            warp_sequences(&[0, 0, 1], &[0, 1, 1]).trace_path(),
             [(2, 2), (2, 1), (1, 0), (0, 0)]
         );
     }
@@ -109,7 +112,7 @@ mod tests {
     #[test]
     fn a_substituted_sound_shows_at_its_frame() {
         assert_eq!(
-            warp(&[0, 1, 0], &[0, 2, 0]).list_query_distances(),
+            warp_sequences(&[0, 1, 0], &[0, 2, 0]).list_query_distances(),
             [0.0, 1.0, 0.0]
         );
     }

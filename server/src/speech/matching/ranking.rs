@@ -24,7 +24,7 @@ const WARP_FACTORS: [f32; 3] = [0.96, 1.06, 1.16];
 /// The warp factor is chosen on this many of the best candidates.
 const WARP_TRIAL_COUNT: usize = 5;
 /// Template distance for each nat of phone cost.
-const PHONE_COST_WEIGHT: f32 = 0.04;
+const PHONE_COST_WEIGHT: f32 = 0.03;
 
 /// A stretch of speech, analysed for both scorers.
 pub struct Query<'a> {

@@ -30,8 +30,8 @@ pub fn verify_expected_text(ranking: &Ranking, expected: &Candidate) -> Recognit
     };
     ranking
         .score_candidate(expected)
-        .filter(|found| found.distance <= MAX_DISTANCE.min(list_distance + bonus))
-        .and_then(|found| transcribe_heard_words(ranking, &found))
+        .filter(|matched| matched.distance <= MAX_DISTANCE.min(list_distance + bonus))
+        .and_then(|matched| transcribe_heard_words(ranking, &matched))
         .map_or(list_result, Recognition::from_text)
 }
 

@@ -227,7 +227,7 @@ fn transcribe_pinyin_final(letters: &str) -> &'static str {
 mod tests {
     use super::*;
 
-    fn transcribe(word: &str) -> String {
+    fn transcribe_text(word: &str) -> String {
         transcribe_words(&[word.to_owned()])
             .iter()
             .map(|phone| phone.name)
@@ -236,27 +236,33 @@ mod tests {
 
     #[test]
     fn aspiration_separates_lao_stops() {
-        assert_eq!([transcribe("ປາ"), transcribe("ພາ")], ["B AA", "P AA"]);
+        assert_eq!([transcribe_text("ປາ"), transcribe("ພາ")], ["B AA", "P AA"]);
     }
 
     #[test]
     fn a_lao_vowel_and_glide_become_a_diphthong() {
-        assert_eq!(transcribe("ຄວາຍ"), "K W AY");
+        assert_eq!(transcribe_text("ຄວາຍ"), "K W AY");
     }
 
     #[test]
     fn pinyin_u_is_fronted_after_a_palatal() {
-        assert_eq!([transcribe("去"), transcribe("出")], ["CH Y UW", "CH UW"]);
+        assert_eq!(
+            [transcribe_text("去"), transcribe("出")],
+            ["CH Y UW", "CH UW"]
+        );
     }
 
     #[test]
     fn a_pinyin_glide_is_not_doubled() {
-        assert_eq!([transcribe("盐"), transcribe("我")], ["Y EH N", "W AO"]);
+        assert_eq!(
+            [transcribe_text("盐"), transcribe("我")],
+            ["Y EH N", "W AO"]
+        );
     }
 
     #[test]
     fn latin_letters_match_any_speech() {
-        assert_eq!(transcribe("X光"), "+SPN+ G W AA NG");
+        assert_eq!(transcribe_text("X光"), "+SPN+ G W AA NG");
     }
 
     #[test]

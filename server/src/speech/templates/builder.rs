@@ -1,5 +1,6 @@
 //! Turns vocabulary entries into candidates, from the cache where it can.
 
+use std::slice;
 use std::sync::Arc;
 
 use anyhow::Result;
@@ -21,7 +22,7 @@ const BATCH_SIZE: usize = 250;
 // Syllables that were recorded alone are far slower than a spoken sentence, so a template is
 // accelerated to at most this duration.
 const MAX_BASE_SECONDS: f32 = 0.45;
-const MAX_SECONDS_PER_SYLLABLE: f32 = 0.19;
+const MAX_SECONDS_PER_SYLLABLE: f32 = 0.23;
 
 /// A text that the recogniser can hear.
 pub struct Candidate {
@@ -126,7 +127,10 @@ impl CandidateBuilder {
                 .collect();
             if let Some(recording) = &sources[index].recording {
                 let clip = recording.decode_samples(audio::SAMPLE_RATE).await?;
-                templates.push(self.create_template(&entry, clip).await?);
+                templates.extend(
+                    self.create_templates(slice::from_ref(&entry), vec![clip])
+                        .await?,
+                );
             }
             candidates.push(Candidate { entry, templates });
         }
@@ -138,23 +142,25 @@ impl CandidateBuilder {
         voice: &TemplateVoice,
         entries: &[VocabularyEntry],
     ) -> Result<Vec<Template>> {
-        let mut templates = Vec::new();
-        for (entry, clip) in entries.iter().zip(voice.synthesize_entries(entries).await?) {
-            templates.push(self.create_template(entry, clip).await?);
-        }
-        Ok(templates)
+        self.create_templates(entries, voice.synthesize_entries(entries).await?)
+            .await
     }
 
-    async fn create_template(&self, entry: &VocabularyEntry, clip: Vec<f32>) -> Result<Template> {
-        let max_seconds =
-            MAX_BASE_SECONDS + MAX_SECONDS_PER_SYLLABLE * entry.utterance.count_syllables() as f32;
+    async fn create_templates(
+        &self,
+        entries: &[VocabularyEntry],
+        clips: Vec<Vec<f32>>,
+    ) -> Result<Vec<Template>> {
+        let syllable_counts: Vec<_> = entries
+            .iter()
+            .map(|entry| entry.utterance.count_syllables())
+            .collect();
         let embedder = Arc::clone(&self.embedder);
         run_at_low_priority(move || {
-            let speech = prepare_speech(&clip);
-            let speed = (speech.len() as f32 / SAMPLE_RATE as f32 / max_seconds).max(1.0);
-            Ok(Template::from_features(&extract_features(
-                &embedder, &speech, speed,
-            )?))
+            let pairs = clips.into_iter().zip(syllable_counts);
+            pairs
+                .map(|(clip, syllable_count)| create_template(&embedder, &clip, syllable_count))
+                .collect()
         })
         .await
     }
@@ -170,6 +176,15 @@ impl CandidateBuilder {
             tracing::warn!("cannot cache speech templates: {error}");
         }
     }
+}
+
+fn create_template(embedder: &Embedder, clip: &[f32], syllable_count: usize) -> Result<Template> {
+    let speech = prepare_speech(clip);
+    let max_seconds = MAX_BASE_SECONDS + MAX_SECONDS_PER_SYLLABLE * syllable_count as f32;
+    let speed = (speech.len() as f32 / SAMPLE_RATE as f32 / max_seconds).max(1.0);
+    Ok(Template::from_features(&extract_features(
+        embedder, &speech, speed,
+    )?))
 }
 
 /// Returns the candidates that are in `cache`, and the sources of those that are not.

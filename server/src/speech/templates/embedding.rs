@@ -60,7 +60,7 @@ impl Embedder {
     /// Returns a row of `EMBEDDING_LENGTH` values for each 40 ms of `samples`, as if they were
     /// spoken `speed` times as fast.
     pub fn embed_speech(&self, samples: &[f32], speed: f32) -> Result<Array2<f32>> {
-        // The layers are too small to gain from threads, and the global pool is busy with photos.
+        // The layers are too small to gain from threads.
         let options =
             RunOptions::default().with_thread_pool(Some(Arc::new(ThreadPool::with_num_threads(1))));
         let input = create_input(&self.compute_mel_powers(samples, options.clone())?, speed);
