@@ -236,7 +236,7 @@ mod tests {
 
     #[test]
     fn aspiration_separates_lao_stops() {
-        assert_eq!([transcribe_text("ປາ"), transcribe("ພາ")], ["B AA", "P AA"]);
+        assert_eq!([transcribe_text("ປາ"), transcribe_text("ພາ")], ["B AA", "P AA"]);
     }
 
     #[test]
@@ -247,7 +247,7 @@ mod tests {
     #[test]
     fn pinyin_u_is_fronted_after_a_palatal() {
         assert_eq!(
-            [transcribe_text("去"), transcribe("出")],
+            [transcribe_text("去"), transcribe_text("出")],
             ["CH Y UW", "CH UW"]
         );
     }
@@ -255,7 +255,7 @@ mod tests {
     #[test]
     fn a_pinyin_glide_is_not_doubled() {
         assert_eq!(
-            [transcribe_text("盐"), transcribe("我")],
+            [transcribe_text("盐"), transcribe_text("我")],
             ["Y EH N", "W AO"]
         );
     }
