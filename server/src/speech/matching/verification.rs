@@ -38,23 +38,44 @@ pub fn verify_expected_text(ranking: &Ranking, expected: &Candidate) -> Recognit
 /// Returns `None` when no word was heard.
 fn transcribe_heard_words(ranking: &Ranking, expected: &Match) -> Option<String> {
     let deficits = measure_deficits(ranking, expected);
-    let is_heard = |&word_index: &usize| {
-        let frames = expected
-            .alignment
-            .word_indices
-            .iter()
-            .positions(|&index| index == Some(word_index));
-        calculate_mean(frames.map(|frame| deficits[frame])) <= MAX_WORD_DEFICIT
-    };
     let words = &expected.entry.words;
+    let select_deficits = |word_index: usize| {
+        let word_indices = expected.alignment.word_indices.iter();
+        let frames = word_indices.positions(|&index| index == Some(word_index));
+        frames.map(|frame| deficits[frame]).collect_vec()
+    };
+    let deficits_by_word = (0..words.len()).map(select_deficits).collect_vec();
     let heard_words = (0..words.len())
-        .filter(is_heard)
+        .filter(|&index| is_word_heard(&deficits_by_word, index))
         .map(|index| words[index].as_str())
         .collect_vec();
     if heard_words.len() == words.len() {
         return Some(expected.entry.text.clone());
     }
     (!heard_words.is_empty()).then(|| heard_words.join(" "))
+}
+
+/// The alignment can stretch a word over part of a replaced neighbour, so the mismatched frames
+/// next to a worse word do not count, up to half of the word.
+fn is_word_heard(deficits_by_word: &[Vec<f32>], index: usize) -> bool {
+    let measure_mean = |deficits: &[f32]| calculate_mean(deficits.iter().copied());
+    let deficits = deficits_by_word[index].as_slice();
+    let is_worse = |offset: isize| {
+        let neighbor = deficits_by_word.get(index.wrapping_add_signed(offset));
+        neighbor.is_some_and(|neighbor| measure_mean(neighbor) > measure_mean(deficits))
+    };
+    let is_mismatched = |deficit: &&f32| **deficit > MAX_WORD_DEFICIT;
+    let mut own_deficits = deficits;
+    while is_worse(-1) && own_deficits.first().filter(is_mismatched).is_some() {
+        own_deficits.split_off_first();
+    }
+    while is_worse(1) && own_deficits.last().filter(is_mismatched).is_some() {
+        own_deficits.split_off_last();
+    }
+    if 2 * own_deficits.len() < deficits.len() {
+        own_deficits = deficits;
+    }
+    measure_mean(own_deficits) <= MAX_WORD_DEFICIT
 }
 
 /// A long sentence has few rivals of its length, so each frame is also compared with the rest of
@@ -66,4 +87,32 @@ fn measure_deficits(ranking: &Ranking, expected: &Match) -> Vec<f32> {
         .zip(ranking.list_frame_deficits(expected))
         .map(|(distance, deficit)| deficit.max(distance - reference))
         .collect()
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    const REPLACED_WORD: [f32; 3] = [1.0; 3];
+
+    #[test]
+    fn a_word_stretched_over_a_replaced_neighbor_is_heard() {
+        let deficits = [vec![0.2, 0.2, 0.2, 0.9, 0.9], REPLACED_WORD.to_vec()];
+
+        assert!(is_word_heard(&deficits, 0));
+    }
+
+    #[test]
+    fn the_same_mismatch_beside_a_matching_word_is_not_heard() {
+        let deficits = [vec![0.2, 0.2, 0.2, 0.9, 0.9], vec![0.1; 3]];
+
+        assert!(!is_word_heard(&deficits, 0));
+    }
+
+    #[test]
+    fn the_better_of_two_replaced_words_is_not_heard() {
+        let deficits = [REPLACED_WORD.to_vec(), vec![0.8, 0.8, 0.8, 0.2]];
+
+        assert!(!is_word_heard(&deficits, 1));
+    }
 }

@@ -236,7 +236,10 @@ mod tests {
 
     #[test]
     fn aspiration_separates_lao_stops() {
-        assert_eq!([transcribe_text("ປາ"), transcribe_text("ພາ")], ["B AA", "P AA"]);
+        assert_eq!(
+            [transcribe_text("ປາ"), transcribe_text("ພາ")],
+            ["B AA", "P AA"]
+        );
     }
 
     #[test]
