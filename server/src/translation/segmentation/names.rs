@@ -5,7 +5,7 @@ use crate::text::script::is_lao;
 
 /// Words that Chinese also uses for their sound alone.
 const TRANSLITERATION_CHARACTERS: &str = "马西克拉加布提皮顿米达卡塔根瓦沙雷金约托戴";
-const MAX_LAO_SYLLABLE_LENGTH: usize = 4;
+const MAX_LAO_NAME_SYLLABLE_LENGTH: usize = 4;
 
 /// Extends each unknown word among `words`, the segments of `text`, over the syllables beside it.
 pub fn merge_name_syllables<'a>(words: &[Word<'a>], text: &'a str) -> Vec<Word<'a>> {
@@ -36,7 +36,7 @@ fn is_name_syllable(word: &Word) -> bool {
         WordKind::Known(headword) => {
             word.text.starts_with(is_lao)
                 && headword.corpus_count == 0
-                && word.text.chars().count() <= MAX_LAO_SYLLABLE_LENGTH
+                && word.text.chars().count() <= MAX_LAO_NAME_SYLLABLE_LENGTH
         }
         _ => word.is_unknown(),
     }
