@@ -7,7 +7,7 @@ use clap::Args;
 
 use crate::audio::DEFAULT_GCIN_VOICE_DIRECTORY;
 use crate::language::Language;
-use crate::speech::{DEFAULT_PHONE_MODEL_DIRECTORY, DictationServer};
+use crate::speech::DictationServer;
 
 // The default directories are relative to `server/` as the working directory.
 #[derive(Clone, Args)]
@@ -51,10 +51,6 @@ pub struct Config {
     /// Speech embedding models
     #[arg(long, env, global = true, default_value = "models/speech")]
     pub speech_model_directory: PathBuf,
-
-    /// The US English acoustic model of PocketSphinx
-    #[arg(long, env, global = true, default_value = DEFAULT_PHONE_MODEL_DIRECTORY)]
-    pub phone_model_directory: PathBuf,
 
     /// A sherpa-onnx server for free Chinese speech, such as ws://127.0.0.1:6006
     #[arg(long, env, global = true)]

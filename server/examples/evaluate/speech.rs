@@ -22,8 +22,9 @@ use serde::Deserialize;
 use crate::dataset::Dataset;
 
 /// Directories of clips with a `manifest.tsv`. Those that are absent are skipped.
-const CORPORA: [(&str, Language); 3] = [
+const CORPORA: [(&str, Language); 4] = [
     ("lao-phrases", Language::Lo),
+    ("lao-southern", Language::Lo),
     ("lao-words", Language::Lo),
     ("mandarin", Language::Zh),
 ];
@@ -142,10 +143,10 @@ impl Corpus {
         let mut short_list = random.choose_multiple(others.iter().cloned(), SHORT_LIST_LENGTH - 1);
         short_list.push(Arc::clone(target));
 
-        let turn = recognizer.analyze_clip(clip)?;
-        let short_ranking = turn.whole.rank_candidates(language, &short_list);
-        let ranking = turn.whole.rank_candidates(language, &self.candidates);
-        let listed = turn.recognize_phrases(language, &self.candidates);
+        let turn = recognizer.analyze_clip(language, clip)?;
+        let short_ranking = turn.whole.rank_candidates(&short_list);
+        let ranking = turn.whole.rank_candidates(&self.candidates);
+        let listed = turn.recognize_phrases(&self.candidates);
         let mut outcomes = vec![
             ("top-1 among 500", is_within_top(&short_ranking, target, 1)),
             ("top-3 among 500", is_within_top(&short_ranking, target, 3)),
@@ -165,7 +166,7 @@ impl Corpus {
             ),
             (
                 "outside the list: confident",
-                turn.recognize_phrases(language, &others).is_recognized(),
+                turn.recognize_phrases(&others).is_recognized(),
             ),
             (
                 "expectedText: correct speech passes",

@@ -18,6 +18,7 @@ pub use codec::{
     DecodeError, create_ffmpeg_command, decode_audio, decode_audio_file, encode_m4a,
     encode_m4a_batch,
 };
+pub use espeak::parse_espeak_wav;
 pub use resampling::resample;
 pub use synthesizer::Synthesizer;
 pub use utterance::Utterance;

@@ -14,7 +14,7 @@ use super::{SpeechRate, Voice, VoiceSettings};
 use crate::priority::run_at_low_priority;
 
 /// Increment when a change alters the sound, so that cached clips and templates are rebuilt.
-const SYNTHESIS_VERSION: u32 = 2;
+const SYNTHESIS_VERSION: u32 = 3;
 /// Reads names and abbreviations in Latin letters.
 const ENGLISH: EspeakLanguage = EspeakLanguage {
     settings: "language en",

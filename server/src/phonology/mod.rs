@@ -4,8 +4,8 @@ mod lao;
 mod mandarin;
 
 pub use lao::{
-    Coda, Consonant, ConsonantClass, LaoSyllable, LaoTone, Onset, Vowel, VowelQuality,
-    get_consonant_class, is_lao_letter, parse_lao_syllables, romanize_lao_syllable,
+    Coda, Consonant, ConsonantClass, LaoDialect, LaoSyllable, LaoTone, Onset, PitchContour, Vowel,
+    VowelQuality, get_consonant_class, is_lao_letter, parse_lao_syllables, romanize_lao_syllable,
     romanize_lao_word,
 };
 pub use mandarin::{

@@ -1,8 +1,9 @@
 //! Speech recognition. `docs/speech.md` explains its design.
 
+pub mod acoustics;
 mod dictation;
 pub mod matching;
-mod phones;
+pub mod phones;
 mod recognition;
 mod recognizer;
 mod service;
@@ -16,6 +17,3 @@ pub use recognizer::Recognizer;
 pub use service::{SpeechService, run_template_builder};
 pub use signal::{Clip, SAMPLE_RATE};
 pub use vocabulary::{VocabularyEntry, list_vocabulary};
-
-/// Where Debian's pocketsphinx-en-us package installs its acoustic model.
-pub const DEFAULT_PHONE_MODEL_DIRECTORY: &str = "/usr/share/pocketsphinx/model/en-us/en-us";

@@ -1,20 +1,17 @@
 //! The built-in recogniser: its models and the candidates that it can hear.
 
-use std::path::Path;
 use std::sync::Arc;
 
 use anyhow::Result;
 
+use super::acoustics::{Embedder, MODEL_FILES};
 use super::matching::{Query, Turn, verify_expected_text};
-use super::phones::{self, PhoneModel};
-use super::templates::{self, Candidate, CandidateBuilder, Embedder};
+use super::templates::{Candidate, CandidateBuilder};
 use super::{Clip, Recognition};
 use crate::audio;
 use crate::config::Config;
 use crate::language::Language;
 use crate::process::find_missing_programs;
-
-const PHONE_MODEL_PACKAGE: &str = "pocketsphinx-en-us";
 
 #[derive(Clone)]
 pub struct Recognizer {
@@ -22,21 +19,13 @@ pub struct Recognizer {
     /// In both languages.
     pub candidates: Arc<[Arc<Candidate>]>,
     embedder: Arc<Embedder>,
-    phone_model: Arc<PhoneModel>,
 }
 
 /// Returns the programs and models that the recogniser needs and that are absent.
 pub fn find_missing_prerequisites(config: &Config) -> Vec<String> {
-    let is_missing = |directory: &Path, file: &str| !directory.join(file).is_file();
     let mut missing = find_missing_programs(&audio::REQUIRED_PROGRAMS);
-    let embedding_files = templates::MODEL_FILES.into_iter().map(String::from);
-    missing.extend(embedding_files.filter(|file| is_missing(&config.speech_model_directory, file)));
-    if phones::MODEL_FILES
-        .iter()
-        .any(|file| is_missing(&config.phone_model_directory, file))
-    {
-        missing.push(PHONE_MODEL_PACKAGE.to_owned());
-    }
+    let model_files = MODEL_FILES.into_iter().map(String::from);
+    missing.extend(model_files.filter(|file| !config.speech_model_directory.join(file).is_file()));
     missing
 }
 
@@ -48,7 +37,6 @@ impl Recognizer {
             builder: CandidateBuilder::new(config, Arc::clone(&embedder)),
             candidates: Arc::default(),
             embedder,
-            phone_model: Arc::new(PhoneModel::load(&config.phone_model_directory)?),
         })
     }
 
@@ -59,22 +47,22 @@ impl Recognizer {
         }
     }
 
-    pub fn analyze_clip(&self, clip: &Clip) -> Result<Turn<'_>> {
+    pub fn analyze_clip(&self, language: Language, clip: &Clip) -> Result<Turn> {
         Turn::new(clip, |samples| {
-            Query::new(&self.embedder, &self.phone_model, samples)
+            Query::new(&self.embedder, language, samples)
         })
     }
 
     pub fn recognize_clip(&self, language: Language, clip: &Clip) -> Result<Recognition> {
         Ok(self
-            .analyze_clip(clip)?
-            .recognize_phrases(language, &self.candidates))
+            .analyze_clip(language, clip)?
+            .recognize_phrases(&self.candidates))
     }
 
     pub fn verify_clip(&self, expected: &Candidate, clip: &Clip) -> Result<Recognition> {
         let speech = clip.list_segments().concat();
-        let query = Query::new(&self.embedder, &self.phone_model, &speech)?;
-        let ranking = query.rank_candidates(expected.entry.language, &self.candidates);
+        let query = Query::new(&self.embedder, expected.entry.language, &speech)?;
+        let ranking = query.rank_candidates(&self.candidates);
         Ok(verify_expected_text(&ranking, expected))
     }
 }

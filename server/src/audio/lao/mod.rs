@@ -105,7 +105,11 @@ impl Track {
             while !pulses.is_empty() && self.cursor < part_start + length {
                 let pulse = &pulses[self.cursor.saturating_sub(part_start) * pulses.len() / length];
                 let progress = (self.cursor - start) as f32 / total_length as f32;
-                self.write_pulse(pulse, prosody.interpolate_pitch(progress), base_pitch_hz);
+                self.write_pulse(
+                    pulse,
+                    prosody.contour.interpolate_pitch(progress),
+                    base_pitch_hz,
+                );
             }
             part_start += length;
         }

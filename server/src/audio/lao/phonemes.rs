@@ -65,9 +65,9 @@ fn format_vowel(vowel: Vowel) -> &'static str {
         VowelQuality::Ae => ("E", "E::"),
         VowelQuality::A => ("a", "a::"),
         VowelQuality::Aw => ("O", "O::"),
-        VowelQuality::Ia => ("i|@-", "i|@"),
-        VowelQuality::Eua => ("i.|@-", "i.|@"),
-        VowelQuality::Ua => ("u|@-", "u|@"),
+        VowelQuality::Ia => ("i|a", "i|a"),
+        VowelQuality::Eua => ("i.|a", "i.|a"),
+        VowelQuality::Ua => ("u|a", "u|a"),
     };
     if vowel.is_long { long_form } else { short_form }
 }

@@ -1,4 +1,5 @@
 mod candidates;
+mod contour;
 mod letters;
 mod parser;
 mod romanization;
@@ -7,6 +8,7 @@ mod syllable;
 #[cfg(test)]
 mod tests;
 
+pub use contour::{LaoDialect, PitchContour};
 pub use letters::is_lao_letter;
 pub use parser::parse_lao_syllables;
 pub use romanization::{romanize_lao_syllable, romanize_lao_word};

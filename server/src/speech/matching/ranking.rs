@@ -9,9 +9,10 @@ use ndarray::{Array2, s};
 use super::dtw::Warping;
 use crate::language::Language;
 use crate::speech::VocabularyEntry;
-use crate::speech::phones::{PhoneAlignment, PhoneModel, PhoneScorer};
-use crate::speech::templates::{Candidate, EMBEDDING_STRIDE, Embedder, Template, extract_features};
-use crate::statistics::{calculate_mean, find_best};
+use crate::speech::acoustics::{EMBEDDING_STRIDE, Embedder};
+use crate::speech::phones::{PhoneAlignment, PhoneScorer};
+use crate::speech::templates::{Candidate, Template, extract_features};
+use crate::statistics::calculate_mean;
 
 /// The first pass, over the whole list, compares every second frame.
 const COARSE_FRAME_STEP: usize = 2;
@@ -19,17 +20,14 @@ const SHORTLIST_LENGTH: usize = 64;
 /// A template is compared only if its length is within these multiples of the query's.
 const MIN_LENGTH_RATIO: f32 = 0.33;
 const MAX_LENGTH_RATIO: f32 = 1.9;
-/// Vocal tracts from a tall man's to a small woman's.
-const WARP_FACTORS: [f32; 3] = [0.96, 1.06, 1.16];
-/// The warp factor is chosen on this many of the best candidates.
-const WARP_TRIAL_COUNT: usize = 5;
 /// Template distance for each nat of phone cost.
-const PHONE_COST_WEIGHT: f32 = 0.03;
+const PHONE_COST_WEIGHT: f32 = 0.06;
 
 /// A stretch of speech, analysed for both scorers.
-pub struct Query<'a> {
+pub struct Query {
+    pub(super) language: Language,
     features: Array2<f32>,
-    phone_scorers: [PhoneScorer<'a>; WARP_FACTORS.len()],
+    phone_scorer: PhoneScorer,
 }
 
 pub struct Ranking<'a> {
@@ -38,7 +36,7 @@ pub struct Ranking<'a> {
     /// The length of the list that `matches` were selected from.
     pub(super) candidate_count: usize,
     features: &'a Array2<f32>,
-    pub(super) phone_scorer: &'a PhoneScorer<'a>,
+    pub(super) phone_scorer: &'a PhoneScorer,
 }
 
 pub struct Match<'a> {
@@ -50,31 +48,27 @@ pub struct Match<'a> {
     pub(super) alignment: PhoneAlignment,
 }
 
-impl<'a> Query<'a> {
-    pub fn new(embedder: &Embedder, phone_model: &'a PhoneModel, samples: &[f32]) -> Result<Self> {
+impl Query {
+    pub fn new(embedder: &Embedder, language: Language, samples: &[f32]) -> Result<Self> {
         Ok(Self {
-            features: extract_features(embedder, samples, 1.0)?,
-            phone_scorers: WARP_FACTORS
-                .map(|factor| PhoneScorer::new(phone_model, samples, factor)),
+            language,
+            features: extract_features(embedder, language, samples, 1.0)?,
+            phone_scorer: PhoneScorer::new(embedder, samples)?,
         })
     }
 
-    pub fn rank_candidates(
-        &'a self,
-        language: Language,
-        candidates: &'a [Arc<Candidate>],
-    ) -> Ranking<'a> {
+    pub fn rank_candidates<'a>(&'a self, candidates: &'a [Arc<Candidate>]) -> Ranking<'a> {
         let candidates = candidates
             .iter()
             .map(Arc::as_ref)
-            .filter(|candidate| candidate.entry.language == language)
+            .filter(|candidate| candidate.entry.language == self.language)
             .collect_vec();
         let shortlist = self.select_shortlist(&candidates);
         let mut ranking = Ranking {
             matches: Vec::new(),
             candidate_count: candidates.len(),
             features: &self.features,
-            phone_scorer: self.select_phone_scorer(&shortlist),
+            phone_scorer: &self.phone_scorer,
         };
         ranking.matches = shortlist
             .into_iter()
@@ -84,7 +78,7 @@ impl<'a> Query<'a> {
         ranking
     }
 
-    fn select_shortlist(&self, candidates: &[&'a Candidate]) -> Vec<&'a Candidate> {
+    fn select_shortlist<'a>(&self, candidates: &[&'a Candidate]) -> Vec<&'a Candidate> {
         let coarse_features = self.features.slice(s![..;COARSE_FRAME_STEP, ..]).to_owned();
         let measure_distance = |template: &Template| {
             Warping::new(&template.to_features(COARSE_FRAME_STEP), &coarse_features)
@@ -109,16 +103,6 @@ impl<'a> Query<'a> {
             .take(SHORTLIST_LENGTH)
             .map(|(_, candidate)| candidate)
             .collect()
-    }
-
-    fn select_phone_scorer(&self, shortlist: &[&Candidate]) -> &PhoneScorer<'a> {
-        let measure_fit = |scorer: &&PhoneScorer| {
-            let trials = shortlist.iter().take(WARP_TRIAL_COUNT);
-            let alignments =
-                trials.filter_map(|candidate| scorer.align_words(&candidate.entry.words));
-            -calculate_mean(alignments.map(|alignment| alignment.calculate_cost()))
-        };
-        find_best(&self.phone_scorers, measure_fit).expect("WARP_FACTORS is not empty")
     }
 }
 

@@ -11,15 +11,15 @@ use crate::language::Language;
 use crate::speech::templates::Candidate;
 use crate::speech::{Clip, Recognition};
 
-pub struct Turn<'a> {
+pub struct Turn {
     /// All the speech, without its pauses.
-    pub whole: Query<'a>,
+    pub whole: Query,
     /// The stretches between pauses; empty when there is no pause.
-    parts: Vec<Query<'a>>,
+    parts: Vec<Query>,
 }
 
-impl<'a> Turn<'a> {
-    pub fn new(clip: &Clip, create_query: impl Fn(&[f32]) -> Result<Query<'a>>) -> Result<Self> {
+impl Turn {
+    pub fn new(clip: &Clip, create_query: impl Fn(&[f32]) -> Result<Query>) -> Result<Self> {
         let mut segments = clip.list_segments();
         let whole = create_query(&segments.concat())?;
         if segments.len() == 1 {
@@ -32,14 +32,12 @@ impl<'a> Turn<'a> {
     }
 
     /// A pause either separates two phrases or is a hesitation inside one, so both are tried.
-    pub fn recognize_phrases(
-        &self,
-        language: Language,
-        candidates: &[Arc<Candidate>],
-    ) -> Recognition {
-        let recognize =
-            |query: &Query| decide_recognition(&query.rank_candidates(language, candidates));
-        let joined = join_parts(language, &self.parts.iter().map(recognize).collect_vec());
+    pub fn recognize_phrases(&self, candidates: &[Arc<Candidate>]) -> Recognition {
+        let recognize = |query: &Query| decide_recognition(&query.rank_candidates(candidates));
+        let joined = join_parts(
+            self.whole.language,
+            &self.parts.iter().map(recognize).collect_vec(),
+        );
         if joined.is_recognized() {
             return joined;
         }

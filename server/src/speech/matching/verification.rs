@@ -10,9 +10,9 @@ use crate::statistics::{calculate_mean, calculate_quantile};
 
 /// The prior for the expected text, as a distance. Among thousands of candidates, some always fit
 /// a short word slightly better by chance.
-const EXPECTATION_BONUS: f32 = 0.09;
+const EXPECTATION_BONUS: f32 = 0.15;
 /// A word with a higher mean deficit was omitted or replaced.
-const MAX_WORD_DEFICIT: f32 = 0.42;
+const MAX_WORD_DEFICIT: f32 = 0.55;
 /// The frames below this quantile of distance show how well the speaker can match.
 const REFERENCE_QUANTILE: f32 = 0.25;
 
@@ -93,25 +93,25 @@ fn measure_deficits(ranking: &Ranking, expected: &Match) -> Vec<f32> {
 mod tests {
     use super::*;
 
-    const REPLACED_WORD: [f32; 3] = [1.0; 3];
+    const REPLACED_WORD: [f32; 3] = [1.3; 3];
 
     #[test]
     fn a_word_stretched_over_a_replaced_neighbor_is_heard() {
-        let deficits = [vec![0.2, 0.2, 0.2, 0.9, 0.9], REPLACED_WORD.to_vec()];
+        let deficits = [vec![0.2, 0.2, 0.2, 1.2, 1.2], REPLACED_WORD.to_vec()];
 
         assert!(is_word_heard(&deficits, 0));
     }
 
     #[test]
     fn the_same_mismatch_beside_a_matching_word_is_not_heard() {
-        let deficits = [vec![0.2, 0.2, 0.2, 0.9, 0.9], vec![0.1; 3]];
+        let deficits = [vec![0.2, 0.2, 0.2, 1.2, 1.2], vec![0.1; 3]];
 
         assert!(!is_word_heard(&deficits, 0));
     }
 
     #[test]
     fn the_better_of_two_replaced_words_is_not_heard() {
-        let deficits = [REPLACED_WORD.to_vec(), vec![0.8, 0.8, 0.8, 0.2]];
+        let deficits = [REPLACED_WORD.to_vec(), vec![1.0, 1.0, 1.0, 0.2]];
 
         assert!(!is_word_heard(&deficits, 1));
     }

@@ -1,12 +1,16 @@
-//! Scores a text against a clip with the hidden Markov model of an English recogniser. Lao and
-//! Mandarin syllables are spelled in its phones, so any text can be scored without audio.
+//! Scores a text against a clip by its phones and, in Lao, its tones. It needs no template, so any
+//! text can be scored at once.
 
-mod acoustic_model;
-mod definition;
-mod model_file;
+mod classifier;
+mod phone;
 mod scorer;
+mod states;
+mod tones;
 mod transcription;
 mod viterbi;
 
-pub use acoustic_model::{MODEL_FILES, PhoneModel};
+pub use classifier::{CLASSIFIER_SHAPE, OUTPUT_GROUPS, OutputCosts, compute_log_softmax};
+pub use phone::Phone;
 pub use scorer::{PhoneAlignment, PhoneScorer};
+pub use states::{State, list_states};
+pub use transcription::transcribe_words;

@@ -2,7 +2,6 @@
 
 mod activity;
 mod bands;
-mod mfcc;
 mod pitch;
 mod spectrum;
 #[cfg(test)]
@@ -10,7 +9,6 @@ pub mod test_signals;
 
 pub use activity::Clip;
 pub use bands::{BAND_COUNT, MIN_BAND_LEVEL, compute_band_levels};
-pub use mfcc::{CEPSTRUM_LENGTH, STREAM_COUNT, compute_mfcc_streams};
 pub use pitch::track_pitch;
 
 /// The sample rate of all recognition, in hertz.

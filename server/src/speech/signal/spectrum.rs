@@ -45,11 +45,8 @@ pub fn create_triangular_filters(edges_hz: &Array1<f32>, fft_length: usize) -> A
 }
 
 pub fn create_hann_window(length: usize) -> Vec<f32> {
-    create_cosine_window(length, 0.5)
-}
-
-pub fn create_hamming_window(length: usize) -> Vec<f32> {
-    create_cosine_window(length, 0.54)
+    let angles = (0..length).map(|index| TAU * index as f32 / (length - 1) as f32);
+    angles.map(|angle| (1.0 - angle.cos()) / 2.0).collect()
 }
 
 /// Returns one row of `fft_length / 2 + 1` bins for each frame. Frame `i` is centred on sample
@@ -77,13 +74,6 @@ pub fn compute_power_spectrogram(
     }
     Array2::from_shape_vec((powers.len() / spectrum.len(), spectrum.len()), powers)
         .expect("every frame has the same number of bins")
-}
-
-fn create_cosine_window(length: usize, mean: f32) -> Vec<f32> {
-    let angles = (0..length).map(|index| TAU * index as f32 / (length - 1) as f32);
-    angles
-        .map(|angle| mean - (1.0 - mean) * angle.cos())
-        .collect()
 }
 
 #[cfg(test)]

@@ -7,7 +7,6 @@ use anyhow::Result;
 use futures_util::future::try_join_all;
 
 use super::cache::TemplateCache;
-use super::embedding::Embedder;
 use super::features::{FEATURE_FINGERPRINT, Template, extract_features};
 use super::voices::{TemplateVoice, prepare_speech};
 use crate::audio::recordings::{Recording, RecordingStore};
@@ -15,6 +14,7 @@ use crate::audio::{self, Synthesizer};
 use crate::config::Config;
 use crate::hashing::{hash_bytes, hash_value};
 use crate::priority::run_at_low_priority;
+use crate::speech::acoustics::Embedder;
 use crate::speech::{SAMPLE_RATE, VocabularyEntry};
 
 /// Bounds memory: the synthesised clips of a batch take about 100 MB.
@@ -98,6 +98,7 @@ impl CandidateBuilder {
             .await?;
         let cache_key = hash_value(&(
             FEATURE_FINGERPRINT.as_str(),
+            entry.language,
             self.voices.each_ref().map(TemplateVoice::get_fingerprint),
             // The pronunciation, unlike the text, also follows a corrected reading.
             format!("{:?}", entry.utterance),
@@ -151,15 +152,12 @@ impl CandidateBuilder {
         entries: &[VocabularyEntry],
         clips: Vec<Vec<f32>>,
     ) -> Result<Vec<Template>> {
-        let syllable_counts: Vec<_> = entries
-            .iter()
-            .map(|entry| entry.utterance.count_syllables())
-            .collect();
+        let entries = entries.to_vec();
         let embedder = Arc::clone(&self.embedder);
         run_at_low_priority(move || {
-            let pairs = clips.into_iter().zip(syllable_counts);
+            let pairs = clips.into_iter().zip(&entries);
             pairs
-                .map(|(clip, syllable_count)| create_template(&embedder, &clip, syllable_count))
+                .map(|(clip, entry)| create_template(&embedder, entry, &clip))
                 .collect()
         })
         .await
@@ -178,12 +176,16 @@ impl CandidateBuilder {
     }
 }
 
-fn create_template(embedder: &Embedder, clip: &[f32], syllable_count: usize) -> Result<Template> {
+fn create_template(embedder: &Embedder, entry: &VocabularyEntry, clip: &[f32]) -> Result<Template> {
+    let syllable_count = entry.utterance.count_syllables();
     let speech = prepare_speech(clip);
     let max_seconds = MAX_BASE_SECONDS + MAX_SECONDS_PER_SYLLABLE * syllable_count as f32;
     let speed = (speech.len() as f32 / SAMPLE_RATE as f32 / max_seconds).max(1.0);
     Ok(Template::from_features(&extract_features(
-        embedder, &speech, speed,
+        embedder,
+        entry.language,
+        &speech,
+        speed,
     )?))
 }
 

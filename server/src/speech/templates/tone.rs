@@ -1,5 +1,5 @@
-//! Features of the pitch contour. The embedding barely represents tone, which is all that
-//! separates 买 (buy) from 卖 (sell) and ໃກ້ (near) from ໄກ (far).
+//! Features of the pitch contour of Mandarin. The embedding barely represents tone, which is all that
+//! separates 买 (buy) from 卖 (sell).
 
 use ndarray::Array2;
 

@@ -15,18 +15,16 @@ pub struct TemplateVoice {
 }
 
 impl TemplateVoice {
+    pub fn new(synthesizer: Synthesizer, voice: Voice) -> Self {
+        Self { synthesizer, voice }
+    }
+
     /// Returns a male and a female voice. The female recordings of gcin-voice are cut short, so
     /// espeak-ng matches real speech far better than they do.
     pub fn create_pair(synthesizer: Synthesizer) -> [Self; 2] {
         [
-            Self {
-                synthesizer,
-                voice: Voice::Male,
-            },
-            Self {
-                synthesizer: Synthesizer::without_gcin_voice(),
-                voice: Voice::Female,
-            },
+            Self::new(synthesizer, Voice::Male),
+            Self::new(Synthesizer::without_gcin_voice(), Voice::Female),
         ]
     }
 

@@ -8,7 +8,6 @@ use champa_server::cli::import_content;
 use champa_server::config::Config;
 use champa_server::db::content::get_content_hash;
 use champa_server::server::Server;
-use champa_server::speech::DEFAULT_PHONE_MODEL_DIRECTORY;
 use champa_server::state::AppState;
 use reqwest::multipart::Form;
 use reqwest::{Client, Method, RequestBuilder, Response};
@@ -41,7 +40,6 @@ impl TestEnvironment {
             gcin_voice_directory: DEFAULT_GCIN_VOICE_DIRECTORY.into(),
             ocr_model_directory: directory.path().join("ocr"),
             speech_model_directory: directory.path().join("speech"),
-            phone_model_directory: DEFAULT_PHONE_MODEL_DIRECTORY.into(),
             dictation_url_zh: None,
             dictation_url_lo: None,
         };

@@ -22,10 +22,6 @@ export const CREDITS: Credit[] = [
     licence: 'Apache-2.0',
   },
   {names: 'axum, SQLx, jieba, RTen, resvg', licence: 'MIT'},
-  {
-    names: 'PocketSphinx acoustic model (CMU Sphinx, Alpha Cephei)',
-    licence: 'BSD-2-Clause',
-  },
   {names: 'eSpeak NG; gcin-voice (Edward Der-Hua Liu)', licence: 'GPL-3.0'},
   {
     names: 'gcin-voice, female voice (ChionMeilin, Chu Lo)',

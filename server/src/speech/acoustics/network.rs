@@ -1,14 +1,17 @@
-//! A network with one hidden layer. It keeps what tells phones apart, and drops what tells a
-//! person in a room from a synthetic voice.
+//! A network with one hidden layer. `examples/train_speech_networks` writes its weights.
 
 use itertools::chain;
 use ndarray::{Array1, Array2};
 
-pub const HIDDEN_LENGTH: usize = 384;
-pub const PROJECTED_LENGTH: usize = 62;
+#[derive(Clone, Copy)]
+pub struct NetworkShape {
+    pub input_length: usize,
+    pub hidden_length: usize,
+    pub output_length: usize,
+}
 
 #[derive(Debug, Clone, PartialEq)]
-pub struct Projection {
+pub struct Network {
     pub input_means: Array1<f32>,
     pub input_deviations: Array1<f32>,
     /// Inputs by hidden units.
@@ -17,20 +20,20 @@ pub struct Projection {
     pub output_weights: Array2<f32>,
 }
 
-impl Projection {
-    /// Reads the result of [`Self::to_bytes`]. Panics when `bytes` is too short for `input_length`.
-    pub fn from_bytes(bytes: &[u8], input_length: usize) -> Self {
+impl Network {
+    /// Reads the result of [`Self::to_bytes`]. Panics when `bytes` is too short for `shape`.
+    pub fn from_bytes(bytes: &[u8], shape: NetworkShape) -> Self {
         let mut values = bytes.as_chunks().0.iter().copied().map(f32::from_le_bytes);
         let mut read_value = || values.next().expect("bytes holds every weight");
         Self {
-            input_means: Array1::from_shape_simple_fn(input_length, &mut read_value),
-            input_deviations: Array1::from_shape_simple_fn(input_length, &mut read_value),
+            input_means: Array1::from_shape_simple_fn(shape.input_length, &mut read_value),
+            input_deviations: Array1::from_shape_simple_fn(shape.input_length, &mut read_value),
             hidden_weights: Array2::from_shape_simple_fn(
-                (input_length, HIDDEN_LENGTH),
+                (shape.input_length, shape.hidden_length),
                 &mut read_value,
             ),
             output_weights: Array2::from_shape_simple_fn(
-                (HIDDEN_LENGTH, PROJECTED_LENGTH),
+                (shape.hidden_length, shape.output_length),
                 &mut read_value,
             ),
         }
@@ -47,8 +50,8 @@ impl Projection {
         values.flat_map(|value| value.to_le_bytes()).collect()
     }
 
-    /// Returns a row of `PROJECTED_LENGTH` values for each row of `inputs`.
-    pub fn project_frames(&self, inputs: &Array2<f32>) -> Array2<f32> {
+    /// Returns a row of outputs for each row of `inputs`.
+    pub fn compute_outputs(&self, inputs: &Array2<f32>) -> Array2<f32> {
         self.compute_activations(&self.standardize_inputs(inputs))
             .dot(&self.output_weights)
     }
@@ -71,30 +74,32 @@ mod tests {
     use super::*;
 
     #[test]
-    fn its_bytes_restore_a_projection() {
-        let create_weight = |(row, column): (usize, usize)| (row * 1000 + column) as f32;
-        let projection = Projection {
+    fn its_bytes_restore_a_network() {
+        let create_weight = |(row, column): (usize, usize)| (row * 10 + column) as f32;
+        let network = Network {
             input_means: array![1.0, 2.0],
             input_deviations: array![3.0, 4.0],
-            hidden_weights: Array2::from_shape_fn((2, HIDDEN_LENGTH), create_weight),
-            output_weights: Array2::from_shape_fn((HIDDEN_LENGTH, PROJECTED_LENGTH), create_weight),
+            hidden_weights: Array2::from_shape_fn((2, 3), create_weight),
+            output_weights: Array2::from_shape_fn((3, 4), create_weight),
+        };
+        let shape = NetworkShape {
+            input_length: 2,
+            hidden_length: 3,
+            output_length: 4,
         };
 
-        assert_eq!(
-            Projection::from_bytes(&projection.to_bytes(), 2),
-            projection
-        );
+        assert_eq!(Network::from_bytes(&network.to_bytes(), shape), network);
     }
 
     #[test]
     fn a_hidden_unit_with_a_negative_sum_adds_nothing() {
-        let projection = Projection {
+        let network = Network {
             input_means: array![1.0],
             input_deviations: array![2.0],
             hidden_weights: array![[1.0, -1.0]],
             output_weights: array![[10.0], [100.0]],
         };
 
-        assert_eq!(projection.project_frames(&array![[5.0]]), array![[20.0]]);
+        assert_eq!(network.compute_outputs(&array![[5.0]]), array![[20.0]]);
     }
 }

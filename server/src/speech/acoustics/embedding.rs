@@ -122,7 +122,7 @@ fn create_input(mel_powers: &Array2<f32>, speed: f32) -> NdTensor<f32, 4> {
     )
 }
 
-fn change_speed(frames: &Array2<f32>, speed: f32) -> Array2<f32> {
+pub fn change_speed(frames: &Array2<f32>, speed: f32) -> Array2<f32> {
     let last_index = frames.nrows() - 1;
     let frame_count = (last_index as f32 / speed) as usize + 1;
     Array2::from_shape_fn((frame_count, frames.ncols()), |(frame, band)| {
