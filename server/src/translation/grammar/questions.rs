@@ -24,6 +24,16 @@ mod tests {
     }
 
     #[test]
+    fn omits_the_particle_that_softens_a_question_word() {
+        assert_chinese("ແມວຢູ່ໃສບໍ", "猫在哪里");
+    }
+
+    #[test]
+    fn keeps_the_particle_of_a_question_that_embeds_a_question_word() {
+        assert_chinese("ເຈົ້າຮູ້ວ່າແມວຢູ່ໃສບໍ່", "你知道猫在哪里吗");
+    }
+
+    #[test]
     fn moves_when_across_the_verb_phrase() {
         assert_equivalent("你什么时候卖车", "ເຈົ້າຂາຍລົດຕອນໃດ");
     }

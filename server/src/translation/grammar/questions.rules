@@ -51,6 +51,10 @@ PREDICATE|prep 不|没 same [!呢&!啊*] => $1 $4 $2=ບໍ່+part             
 (start|conj) [NOMINAL|time+] movable&wh (ANY* 才) => $2 $1
 
 == lo-zh words
+# After a question word, ບໍ່ only softens the question, unless it belongs to an outer verb.
+DIRECT = ANY&!ຮູ້&!ຮູ້ຈັກ&!ຈື່&!ເຫັນ&!speech&!ວ່າ&!ບໍ່&!ມີ&!ໄດ້
+(START DIRECT* ຢູ່|ຈາກ|ມາຈາກ|ແຕ່) ໃສ ບໍ່ (END) => $1                           # ຢູ່ໃສບໍ
+(START DIRECT*) ຢູ່ໃສ|ເທົ່າໃດ|ຕອນໃດ|ປານໃດ ບໍ່ (END) => $1                      # ເທົ່າໃດບໍ
 (START) ບໍ່ [v OBJECT*] ບໍ່ໄດ້ (FINAL|ບໍ່) => $1 $2 $3=不行+closed                   # ບໍ່ໄປບໍ່ໄດ້
 speech ວ່າ (ແນວໃດ|ຈັ່ງໃດ|ຫຍັງ) => $1
 ແລ້ວ? ຫຼື|ລະ ຍັງ (FINAL) => $3=了吗+part                                    # ແລ້ວຫຼືຍັງ
