@@ -3,7 +3,8 @@
 
 use strum::EnumIter;
 
-use super::{Coda, LaoSyllable, LaoTone};
+use super::syllable::is_checked_rime;
+use super::{LaoSyllable, LaoTone};
 
 const POINT_COUNT: usize = 5;
 /// Pitch drifts down through a phrase.
@@ -71,7 +72,7 @@ fn get_vientiane_points(tone: LaoTone) -> (Points, Points) {
 }
 
 fn get_southern_points(syllable: &LaoSyllable) -> (Points, Points) {
-    let is_checked = syllable.coda.map_or(!syllable.vowel.is_long, Coda::is_stop);
+    let is_checked = is_checked_rime(syllable.vowel, syllable.coda);
     match syllable.tone {
         LaoTone::LowRising => ([-0.9, -1.4, -1.0, 0.0, 1.0], [-1.1, -2.2, -1.9, -1.1, 1.5]),
         LaoTone::HighRising if is_checked => {

@@ -5,7 +5,7 @@ use utoipa::ToSchema;
 
 use super::letters::{DOTTED_CIRCLE, ToneMark};
 use super::syllable::VowelQuality::{A, Ae, Aw, E, Eu, Eua, I, Ia, O, Oe, U, Ua};
-use super::syllable::{Coda, Consonant, LaoTone, Vowel, VowelQuality};
+use super::syllable::{Coda, Consonant, LaoTone, Vowel, VowelQuality, is_checked_rime};
 use CodaRule::{Absent, Implied, Optional, Required};
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, Serialize, Deserialize, ToSchema)]
@@ -174,7 +174,7 @@ pub fn derive_tone(
     vowel: Vowel,
     coda: Option<Coda>,
 ) -> LaoTone {
-    let is_checked = coda.map_or(!vowel.is_long, Coda::is_stop);
+    let is_checked = is_checked_rime(vowel, coda);
     let is_low_class = class == ConsonantClass::Low;
     match tone_mark {
         Some(ToneMark::Ek) => LaoTone::MidLevel,

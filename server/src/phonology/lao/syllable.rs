@@ -83,6 +83,11 @@ pub enum Coda {
     W,
 }
 
+/// Whether a rime ends in a stop, which after a short open vowel is the glottal stop.
+pub(super) fn is_checked_rime(vowel: Vowel, coda: Option<Coda>) -> bool {
+    coda.map_or(!vowel.is_long, Coda::is_stop)
+}
+
 impl Coda {
     pub fn is_stop(self) -> bool {
         matches!(self, Self::P | Self::T | Self::K)
