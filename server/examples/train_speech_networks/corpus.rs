@@ -88,8 +88,8 @@ impl Sample {
             templates.push(compute_inputs(embedder, template, speed)?);
         }
         Ok(Self {
+            dense_query: compute_dense_inputs(embedder, &speech.query, &queries[0])?,
             queries,
-            dense_query: compute_dense_inputs(embedder, &speech.query)?,
             templates,
             states: list_states(&speech.phones),
         })

@@ -29,10 +29,14 @@ pub fn compute_inputs(embedder: &Embedder, samples: &[f32], speed: f32) -> Resul
 }
 
 /// Returns a row for each 10 ms, because a consonant can be shorter than the embedding's stride.
-/// Two passes, half a stride apart, give every second row, and the others are interpolated.
-pub fn compute_dense_inputs(embedder: &Embedder, samples: &[f32]) -> Result<Array2<f32>> {
+/// `first_pass` is the result of [`compute_inputs`] at speed 1. With a second pass half a stride
+/// later it gives every second row, and the others are interpolated.
+pub fn compute_dense_inputs(
+    embedder: &Embedder,
+    samples: &[f32],
+    first_pass: &Array2<f32>,
+) -> Result<Array2<f32>> {
     let offset = samples.len().min(HALF_STRIDE * HOP_LENGTH);
-    let first_pass = compute_inputs(embedder, samples, 1.0)?;
     let second_pass = compute_inputs(embedder, &samples[offset..], 1.0)?;
     let rows = first_pass.outer_iter().interleave(second_pass.outer_iter());
     let frames = stack(Axis(0), &rows.collect_vec())?;

@@ -9,7 +9,7 @@ use ndarray::{Array2, s};
 use super::dtw::Warping;
 use crate::language::Language;
 use crate::speech::VocabularyEntry;
-use crate::speech::acoustics::{EMBEDDING_STRIDE, Embedder};
+use crate::speech::acoustics::{EMBEDDING_STRIDE, Embedder, compute_dense_inputs, compute_inputs};
 use crate::speech::phones::{PhoneAlignment, PhoneScorer};
 use crate::speech::templates::{Candidate, Template, extract_features};
 use crate::statistics::calculate_mean;
@@ -50,10 +50,12 @@ pub struct Match<'a> {
 
 impl Query {
     pub fn new(embedder: &Embedder, language: Language, samples: &[f32]) -> Result<Self> {
+        let inputs = compute_inputs(embedder, samples, 1.0)?;
+        let dense_inputs = compute_dense_inputs(embedder, samples, &inputs)?;
         Ok(Self {
             language,
-            features: extract_features(embedder, language, samples, 1.0)?,
-            phone_scorer: PhoneScorer::new(embedder, samples)?,
+            features: extract_features(&inputs, language, samples, 1.0)?,
+            phone_scorer: PhoneScorer::new(&dense_inputs, samples),
         })
     }
 

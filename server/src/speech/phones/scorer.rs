@@ -1,13 +1,12 @@
 //! Aligns texts to one stretch of speech.
 
-use anyhow::Result;
 use itertools::Itertools;
+use ndarray::Array2;
 
 use super::classifier::{CLASSIFIER, OutputCosts};
 use super::states::list_states;
 use super::tones::calculate_tone_costs;
 use super::transcription::transcribe_words;
-use crate::speech::acoustics::{Embedder, compute_dense_inputs};
 use crate::speech::signal::track_pitch;
 use crate::statistics::calculate_mean;
 
@@ -30,14 +29,15 @@ impl PhoneAlignment {
 }
 
 impl PhoneScorer {
-    pub fn new(embedder: &Embedder, samples: &[f32]) -> Result<Self> {
-        let logits = CLASSIFIER.compute_outputs(&compute_dense_inputs(embedder, samples)?);
+    /// `dense_inputs` has a row for each 10 ms of `samples`.
+    pub fn new(dense_inputs: &Array2<f32>, samples: &[f32]) -> Self {
+        let logits = CLASSIFIER.compute_outputs(dense_inputs);
         let mut pitches = track_pitch(samples);
         pitches.resize(logits.nrows(), None);
-        Ok(Self {
+        Self {
             costs: OutputCosts::from_logits(&logits),
             pitches,
-        })
+        }
     }
 
     /// Returns `None` when `words` have no syllables, or more than the speech has time for.

@@ -61,17 +61,17 @@ fn accumulate_costs(states: &[StateCosts], frame_count: usize) -> Vec<Vec<f32>> 
 mod tests {
     use super::*;
 
-    fn create_required(costs: &[f32]) -> StateCosts {
+    fn create_required_state(costs: &[f32]) -> StateCosts {
         StateCosts {
             costs: costs.to_vec(),
             is_optional: false,
         }
     }
 
-    fn create_optional(costs: &[f32]) -> StateCosts {
+    fn create_optional_state(costs: &[f32]) -> StateCosts {
         StateCosts {
             is_optional: true,
-            ..create_required(costs)
+            ..create_required_state(costs)
         }
     }
 
@@ -80,10 +80,10 @@ mod tests {
         let silence = [0.0, 9.0, 9.0, 9.0, 0.0];
 
         let path = align_states(&[
-            create_optional(&silence),
-            create_required(&[9.0, 0.0, 0.0, 9.0, 9.0]),
-            create_required(&[9.0, 9.0, 9.0, 0.0, 9.0]),
-            create_optional(&silence),
+            create_optional_state(&silence),
+            create_required_state(&[9.0, 0.0, 0.0, 9.0, 9.0]),
+            create_required_state(&[9.0, 9.0, 9.0, 0.0, 9.0]),
+            create_optional_state(&silence),
         ]);
 
         assert_eq!(path.unwrap(), [0, 1, 1, 2, 3]);
@@ -92,11 +92,11 @@ mod tests {
     #[test]
     fn skips_the_optional_states_that_do_not_fit() {
         let path = align_states(&[
-            create_optional(&[9.0; 3]),
-            create_required(&[0.0, 0.0, 9.0]),
-            create_optional(&[9.0; 3]),
-            create_required(&[9.0, 9.0, 0.0]),
-            create_optional(&[9.0; 3]),
+            create_optional_state(&[9.0; 3]),
+            create_required_state(&[0.0, 0.0, 9.0]),
+            create_optional_state(&[9.0; 3]),
+            create_required_state(&[9.0, 9.0, 0.0]),
+            create_optional_state(&[9.0; 3]),
         ]);
 
         assert_eq!(path.unwrap(), [1, 1, 3]);
@@ -105,9 +105,9 @@ mod tests {
     #[test]
     fn passes_through_a_required_state_that_does_not_fit() {
         let path = align_states(&[
-            create_optional(&[0.0; 3]),
-            create_required(&[9.0, 8.0, 9.0]),
-            create_optional(&[0.0; 3]),
+            create_optional_state(&[0.0; 3]),
+            create_required_state(&[9.0, 8.0, 9.0]),
+            create_optional_state(&[0.0; 3]),
         ]);
 
         assert_eq!(path.unwrap(), [0, 1, 2]);
@@ -116,7 +116,7 @@ mod tests {
     #[test]
     fn fails_with_fewer_frames_than_required_states() {
         assert_eq!(
-            align_states(&[create_required(&[0.0]), create_required(&[0.0])]),
+            align_states(&[create_required_state(&[0.0]), create_required_state(&[0.0])]),
             None
         );
     }

@@ -14,7 +14,7 @@ use crate::audio::{self, Synthesizer};
 use crate::config::Config;
 use crate::hashing::{hash_bytes, hash_value};
 use crate::priority::run_at_low_priority;
-use crate::speech::acoustics::Embedder;
+use crate::speech::acoustics::{Embedder, compute_inputs};
 use crate::speech::{SAMPLE_RATE, VocabularyEntry};
 
 /// Bounds memory: the synthesised clips of a batch take about 100 MB.
@@ -181,8 +181,9 @@ fn create_template(embedder: &Embedder, entry: &VocabularyEntry, clip: &[f32]) -
     let speech = prepare_speech(clip);
     let max_seconds = MAX_BASE_SECONDS + MAX_SECONDS_PER_SYLLABLE * syllable_count as f32;
     let speed = (speech.len() as f32 / SAMPLE_RATE as f32 / max_seconds).max(1.0);
+    let inputs = compute_inputs(embedder, &speech, speed)?;
     Ok(Template::from_features(&extract_features(
-        embedder,
+        &inputs,
         entry.language,
         &speech,
         speed,

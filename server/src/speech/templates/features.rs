@@ -8,9 +8,7 @@ use ndarray::{Array2, Axis, concatenate};
 use super::tone::{TONE_FEATURE_COUNT, compute_tone_features};
 use crate::hashing::hash_bytes;
 use crate::language::Language;
-use crate::speech::acoustics::{
-    EMBEDDING_STRIDE, Embedder, INPUT_LENGTH, Network, NetworkShape, compute_inputs,
-};
+use crate::speech::acoustics::{EMBEDDING_STRIDE, INPUT_LENGTH, Network, NetworkShape};
 use crate::speech::signal::track_pitch;
 
 pub const PROJECTION_SHAPE: NetworkShape = NetworkShape {
@@ -68,13 +66,14 @@ impl Template {
 }
 
 /// Returns a unit vector for each 40 ms of `samples`, as if they were spoken `speed` times as fast.
+/// `inputs` were computed from `samples` at that speed.
 pub fn extract_features(
-    embedder: &Embedder,
+    inputs: &Array2<f32>,
     language: Language,
     samples: &[f32],
     speed: f32,
 ) -> Result<Array2<f32>> {
-    let mut phonetic = PROJECTION.compute_outputs(&compute_inputs(embedder, samples, speed)?);
+    let mut phonetic = PROJECTION.compute_outputs(inputs);
     let frame_count = phonetic.nrows();
     phonetic -= &(phonetic.sum_axis(Axis(0)) / (frame_count + MEAN_PRIOR_FRAMES) as f32);
 
