@@ -22,11 +22,13 @@ use serde::Deserialize;
 use crate::dataset::Dataset;
 
 /// Directories of clips with a `manifest.tsv`. Those that are absent are skipped.
-const CORPORA: [(&str, Language); 4] = [
+const CORPORA: [(&str, Language); 6] = [
     ("lao-phrases", Language::Lo),
     ("lao-southern", Language::Lo),
+    ("lao-unseen", Language::Lo),
     ("lao-words", Language::Lo),
     ("mandarin", Language::Zh),
+    ("mandarin-phrases", Language::Zh),
 ];
 const MAX_CLIP_DURATION: Duration = Duration::from_secs(35);
 const SHORT_LIST_LENGTH: usize = 500;

@@ -1,9 +1,11 @@
 //! Trains the phone classifier. The phones of each text are first spread evenly over its frames.
-//! Each round then trains a classifier, which aligns them better for the next.
+//! Each round then trains a smaller classifier, which aligns them better for the next.
 
-use champa_server::speech::acoustics::{EMBEDDING_STRIDE, Network};
+use champa_server::speech::acoustics::{
+    DENSE_STRIDE, EMBEDDING_STRIDE, INPUT_LENGTH, Network, NetworkShape,
+};
 use champa_server::speech::phones::{
-    CLASSIFIER_SHAPE, OUTPUT_GROUPS, OutputCosts, State, compute_log_softmax,
+    CLASSIFIER_SHAPE, OUTPUT_GROUPS, OutputCosts, State, compute_log_softmax, list_context_rows,
 };
 use champa_server::statistics::calculate_mean;
 use fastrand::Rng;
@@ -14,10 +16,16 @@ use rayon::prelude::*;
 use crate::corpus::{Corpus, Sample, keep_best_alignments};
 use crate::trainer::{BATCH_SIZE, Objective, create_random_network, train_network};
 
-const ALIGNMENT_ROUND_COUNT: usize = 7;
-/// A classifier that trains longer memorises the alignment that it should improve.
+/// An aligner reads no context, with which the boundaries of the phones would drift.
+const ALIGNER_SHAPE: NetworkShape = NetworkShape {
+    input_length: INPUT_LENGTH,
+    hidden_length: 256,
+    ..CLASSIFIER_SHAPE
+};
+const ALIGNMENT_ROUND_COUNT: usize = 5;
+/// An aligner that trains longer memorises the alignment that it should improve.
 const ALIGNMENT_STEP_COUNT: usize = 400;
-const FINAL_STEP_COUNT: usize = 3000;
+const FINAL_STEP_COUNT: usize = 5000;
 /// The silence at each end of a clip.
 const MARGIN_FRAMES: usize = 2;
 /// The count of an output that a corpus lacks.
@@ -44,21 +52,29 @@ struct Labels {
     log_counts: Array2<f32>,
 }
 
+struct Classification<'a> {
+    corpora: Vec<LabelledCorpus<'a>>,
+    has_context: bool,
+}
+
 pub fn train_classifier(corpora: &[Corpus]) -> Network {
     let mut random = Rng::with_seed(1);
-    let initial_network = create_random_network(CLASSIFIER_SHAPE, corpora, &mut random);
-    let mut run_round = |labelled: Vec<LabelledCorpus>, step_count: usize| {
-        let mut network = initial_network.clone();
-        let loss = train_network(&mut network, &labelled, step_count, &mut random);
-        println!("classifier loss after {step_count} steps: {loss:.2}");
-        network
+    let initial_aligner = create_random_network(ALIGNER_SHAPE, corpora, &mut random);
+    let mut objective = Classification {
+        corpora: label_corpora(corpora, create_flat_alignment),
+        has_context: false,
     };
-    let mut labelled = label_corpora(corpora, create_flat_alignment);
     for _ in 0..ALIGNMENT_ROUND_COUNT {
-        let network = run_round(labelled, ALIGNMENT_STEP_COUNT);
-        labelled = label_corpora(corpora, |sample| align_states(sample, &network));
+        let mut aligner = initial_aligner.clone();
+        let loss = train_network(&mut aligner, &objective, ALIGNMENT_STEP_COUNT, &mut random);
+        println!("aligner loss: {loss:.2}");
+        objective.corpora = label_corpora(corpora, |sample| align_states(sample, &aligner));
     }
-    run_round(labelled, FINAL_STEP_COUNT)
+    objective.has_context = true;
+    let mut classifier = create_random_network(CLASSIFIER_SHAPE, corpora, &mut random);
+    let loss = train_network(&mut classifier, &objective, FINAL_STEP_COUNT, &mut random);
+    println!("classifier loss: {loss:.2}");
+    classifier
 }
 
 /// Returns a cost of 0, and a state for each 10 ms.
@@ -69,7 +85,8 @@ fn create_flat_alignment(sample: &Sample) -> Option<(f32, Vec<State>)> {
         .filter(|state| !state.is_optional())
         .copied()
         .collect_vec();
-    let frame_count = sample.dense_query.nrows().saturating_sub(2 * MARGIN_FRAMES);
+    let frame_count =
+        ((sample.dense_query.nrows() - 1) * DENSE_STRIDE + 1).saturating_sub(2 * MARGIN_FRAMES);
     let silence = repeat_n(sample.states[0], MARGIN_FRAMES);
     let states = chain!(
         silence.clone(),
@@ -81,8 +98,8 @@ fn create_flat_alignment(sample: &Sample) -> Option<(f32, Vec<State>)> {
 
 /// Returns the mean cost, and a state for each 10 ms. The states of a phone share it equally,
 /// because over several rounds one of them would shrink to a single frame.
-fn align_states(sample: &Sample, network: &Network) -> Option<(f32, Vec<State>)> {
-    let costs = OutputCosts::from_logits(&network.compute_outputs(&sample.dense_query));
+fn align_states(sample: &Sample, aligner: &Network) -> Option<(f32, Vec<State>)> {
+    let costs = OutputCosts::from_dense_logits(&aligner.compute_outputs(&sample.dense_query));
     let (states, frame_costs) = costs.align_frames(&sample.states)?;
     let identify_phone = |state: &State| (state.syllable_index, state.part.map(|(phone, _)| phone));
     let equalized = states
@@ -107,7 +124,8 @@ fn label_corpora<'a>(
     let label_sample = |sample: &'a Sample| {
         let (cost, states) = align_sample(sample)?;
         let states = states.iter().step_by(EMBEDDING_STRIDE).enumerate();
-        let frames = states.map(|(frame, state)| LabelledFrame {
+        let known_states = states.filter(|(_, state)| state.part.is_some());
+        let frames = known_states.map(|(frame, state)| LabelledFrame {
             sample,
             frame,
             outputs: state.list_outputs(),
@@ -130,12 +148,13 @@ fn label_corpora<'a>(
     corpora.iter().map(label_corpus).collect()
 }
 
-impl Objective for Vec<LabelledCorpus<'_>> {
+impl Objective for Classification<'_> {
     const DROPOUT_RATE: f32 = 0.3;
     type Labels = Labels;
 
     fn sample_batch(&self, random: &mut Rng) -> (Vec<ArrayView1<'_, f32>>, Labels) {
         let corpora = self
+            .corpora
             .iter()
             .flat_map(|corpus| repeat_n(corpus, (BATCH_SIZE as f32 * corpus.share) as usize))
             .collect_vec();
@@ -147,7 +166,13 @@ impl Objective for Vec<LabelledCorpus<'_>> {
         let mut inputs = Vec::new();
         for (row, corpus) in corpora.into_iter().enumerate() {
             let labelled = &corpus.frames[random.usize(..corpus.frames.len())];
-            inputs.push(labelled.sample.choose_query_frame(labelled.frame, random));
+            let (sample, frame) = (labelled.sample, labelled.frame);
+            if self.has_context {
+                let frames = list_context_rows(frame, sample.queries[0].nrows(), EMBEDDING_STRIDE);
+                inputs.extend(sample.choose_query_frames(frames, random));
+            } else {
+                inputs.extend(sample.choose_query_frames([frame], random));
+            }
             labels.log_counts.row_mut(row).assign(&corpus.log_counts);
             for &output in &labelled.outputs {
                 labels.targets[[row, output]] = 1.0;

@@ -26,11 +26,11 @@ pub struct TranscribedSpeech {
     pub query: Vec<f32>,
     /// The same text in synthetic voices.
     pub templates: Vec<Vec<f32>>,
-    /// Grouped by syllable or by word. A pause may follow each group.
+    /// Grouped by syllable. An unknown syllable has none.
     pub phones: Vec<Vec<Phone>>,
 }
 
-/// The texts of one language and speaker.
+/// The texts of one language and source.
 pub struct Corpus {
     pub samples: Vec<Sample>,
     pub shares: BatchShares,
@@ -50,6 +50,15 @@ pub struct Sample {
     pub dense_query: Array2<f32>,
     pub templates: Vec<Array2<f32>>,
     pub states: Vec<State>,
+}
+
+impl BatchShares {
+    pub const fn new(projection: f32, classifier: f32) -> Self {
+        Self {
+            projection,
+            classifier,
+        }
+    }
 }
 
 impl Corpus {
@@ -95,11 +104,15 @@ impl Sample {
         })
     }
 
-    /// Returns the row at `frame` of a random copy of the query.
-    pub fn choose_query_frame(&self, frame: usize, random: &mut Rng) -> ArrayView1<'_, f32> {
+    /// Returns the rows at `frames` of a random copy of the query.
+    pub fn choose_query_frames<const N: usize>(
+        &self,
+        frames: [usize; N],
+        random: &mut Rng,
+    ) -> [ArrayView1<'_, f32>; N] {
         let query = &self.queries[random.usize(..self.queries.len())];
         // Rounding can leave a degraded copy one frame short.
-        query.row(frame.min(query.nrows() - 1))
+        frames.map(|frame| query.row(frame.min(query.nrows() - 1)))
     }
 }
 

@@ -1,78 +1,89 @@
-//! Trains the recogniser's two networks. `docs/speech.md` has the command. No evaluation recording
-//! is used.
+//! Trains the recogniser's two networks. `docs/speech.md` has the command and the data. No
+//! evaluation recording is used.
 
 mod classifier;
 mod corpus;
 mod degradation;
-mod ipa;
 mod projection;
-mod prompts;
+mod recordings;
+mod spelling;
 mod trainer;
 mod vocabulary;
 
 use std::fs;
-use std::path::PathBuf;
+use std::path::{Path, PathBuf};
 
-use anyhow::Result;
+use anyhow::{Context, Result};
+use champa_server::audio::Synthesizer;
 use champa_server::config::Config;
+use champa_server::content::read_content;
 use champa_server::speech::acoustics::Embedder;
+use champa_server::speech::templates::TemplateVoice;
+use champa_server::translation::Translator;
 use clap::Parser;
+use fastrand::Rng;
 
 use crate::classifier::train_classifier;
 use crate::corpus::{BatchShares, Corpus};
 use crate::projection::train_projection;
-use crate::prompts::{SPEAKERS, load_prompts};
+use crate::recordings::{Transcript, load_recordings};
+use crate::spelling::VietnameseDialect::{self, Northern, Southern};
+use crate::spelling::{ThaiLexicon, parse_jyutping, parse_vietnamese};
 use crate::vocabulary::VocabularySpeech;
 
 const PROJECTION_PATH: &str = "src/speech/templates/projection.bin";
 const CLASSIFIER_PATH: &str = "src/speech/phones/classifier.bin";
+const THAI_LEXICON_FILE: &str = "thai/lexicon.tsv";
 
-const PROMPT_SHARES: BatchShares = BatchShares {
-    projection: 0.132,
-    classifier: 0.11,
-};
-const CHINESE_SHARES: BatchShares = BatchShares {
-    projection: 0.24,
-    classifier: 0.05,
-};
-const SYLLABLE_SHARES: BatchShares = BatchShares {
-    projection: 0.0,
-    classifier: 0.11,
-};
-/// Lao has no human voice, so it only adds the sounds and sequences that the others lack.
-const LAO_SHARES: BatchShares = BatchShares {
-    projection: 0.1,
-    classifier: 0.18,
-};
+/// Directories in the data directory.
+const RECORDED_CORPORA: [(&str, Spelling, BatchShares); 6] = [
+    ("thai", Spelling::Thai, BatchShares::new(0.32, 0.36)),
+    (
+        "vietnamese-north",
+        Spelling::Vietnamese(Northern),
+        BatchShares::new(0.12, 0.11),
+    ),
+    (
+        "vietnamese-south",
+        Spelling::Vietnamese(Southern),
+        BatchShares::new(0.07, 0.06),
+    ),
+    (
+        "cantonese",
+        Spelling::Jyutping,
+        BatchShares::new(0.08, 0.09),
+    ),
+    ("mandarin", Spelling::Chinese, BatchShares::new(0.2, 0.18)),
+    (
+        "mandarin-syllables",
+        Spelling::Chinese,
+        BatchShares::new(0.08, 0.05),
+    ),
+];
+const SYLLABLE_SHARES: BatchShares = BatchShares::new(0.0, 0.03);
+const CHINESE_SHARES: BatchShares = BatchShares::new(0.08, 0.03);
+/// Lao has no human voice, so it only adds the sequences of sounds that the others lack.
+const LAO_SHARES: BatchShares = BatchShares::new(0.05, 0.06);
+
+enum Spelling {
+    Thai,
+    Vietnamese(VietnameseDialect),
+    Jyutping,
+    Chinese,
+}
 
 #[derive(Parser)]
 struct Arguments {
-    /// Holds `asterisk/sounds` and `doc` of the asterisk-core-sounds packages
-    #[arg(long, default_value = "/usr/share")]
-    share_directory: PathBuf,
+    /// Holds a directory for each set of recordings
+    data_directory: PathBuf,
     #[command(flatten)]
     config: Config,
 }
 
 #[tokio::main]
 async fn main() -> Result<()> {
-    let Arguments {
-        share_directory,
-        config,
-    } = Arguments::parse();
-    let embedder = Embedder::load(&config.speech_model_directory)?;
-    let mut corpora = Vec::new();
-    for speaker in &SPEAKERS {
-        let prompts = load_prompts(&share_directory, speaker).await?;
-        corpora.push(Corpus::new(&embedder, &prompts, PROMPT_SHARES)?);
-    }
-    let speech = VocabularySpeech::synthesize(&config).await?;
-    for syllables in &speech.syllables_by_speaker {
-        corpora.push(Corpus::new(&embedder, syllables, SYLLABLE_SHARES)?);
-    }
-    corpora.push(Corpus::new(&embedder, &speech.chinese, CHINESE_SHARES)?);
-    corpora.push(Corpus::new(&embedder, &speech.lao, LAO_SHARES)?);
-
+    let arguments = Arguments::parse();
+    let corpora = load_corpora(&arguments.data_directory, &arguments.config).await?;
     let (projection, classifier) =
         rayon::join(|| train_projection(&corpora), || train_classifier(&corpora));
     for (path, network) in [(PROJECTION_PATH, projection), (CLASSIFIER_PATH, classifier)] {
@@ -80,4 +91,39 @@ async fn main() -> Result<()> {
         println!("wrote {path}");
     }
     Ok(())
+}
+
+async fn load_corpora(data_directory: &Path, config: &Config) -> Result<Vec<Corpus>> {
+    let embedder = Embedder::load(&config.speech_model_directory)?;
+    let content = read_content(&config.content_directory)?;
+    let translator = Translator::new(&content.language);
+    let synthesizer = Synthesizer::new(&config.gcin_voice_directory);
+    let voices = TemplateVoice::create_pair(synthesizer.clone());
+    let lexicon_path = data_directory.join(THAI_LEXICON_FILE);
+    let thai_lexicon = fs::read_to_string(&lexicon_path)
+        .map(|table| ThaiLexicon::parse(&table))
+        .with_context(|| format!("cannot read {}", lexicon_path.display()))?;
+
+    let mut random = Rng::with_seed(1);
+    let mut corpora = Vec::new();
+    for (name, spelling, shares) in RECORDED_CORPORA {
+        let transcribe_text = |text: &str| {
+            let syllables = match spelling {
+                Spelling::Thai => thai_lexicon.parse_text(text),
+                Spelling::Vietnamese(dialect) => parse_vietnamese(text, dialect),
+                Spelling::Jyutping => vec![parse_jyutping(text)],
+                Spelling::Chinese => return Transcript::from_chinese(&translator, text),
+            };
+            Transcript::from_syllables(&syllables, &mut random)
+        };
+        let texts = load_recordings(&data_directory.join(name), &voices, transcribe_text).await?;
+        corpora.push(Corpus::new(&embedder, &texts, shares)?);
+    }
+    let speech = VocabularySpeech::synthesize(&content, &translator, synthesizer).await?;
+    for syllables in &speech.syllables_by_speaker {
+        corpora.push(Corpus::new(&embedder, syllables, SYLLABLE_SHARES)?);
+    }
+    corpora.push(Corpus::new(&embedder, &speech.chinese, CHINESE_SHARES)?);
+    corpora.push(Corpus::new(&embedder, &speech.lao, LAO_SHARES)?);
+    Ok(corpora)
 }

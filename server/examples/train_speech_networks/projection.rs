@@ -90,7 +90,7 @@ impl Objective for Vec<AlignedCorpus<'_>> {
         for corpus in self {
             for _ in 0..(BATCH_SIZE as f32 * corpus.share) as usize {
                 let pair = &corpus.pairs[random.usize(..corpus.pairs.len())];
-                queries.push(pair.sample.choose_query_frame(pair.query_frame, random));
+                queries.extend(pair.sample.choose_query_frames([pair.query_frame], random));
                 templates.push(pair.template.view());
             }
         }

@@ -5,7 +5,7 @@ use std::f32::consts::PI;
 use champa_server::speech::acoustics::{Network, NetworkShape};
 use fastrand::Rng;
 use itertools::Itertools;
-use ndarray::{Array2, ArrayView1, Axis, Zip, concatenate, stack};
+use ndarray::{Array1, Array2, ArrayView1, Axis, Zip, concatenate};
 
 use crate::corpus::Corpus;
 use crate::degradation::sample_range;
@@ -27,6 +27,7 @@ pub trait Objective {
     const DROPOUT_RATE: f32;
     type Labels;
 
+    /// An input of the network is one or more consecutive rows of the result.
     fn sample_batch(&self, random: &mut Rng) -> (Vec<ArrayView1<'_, f32>>, Self::Labels);
 
     /// Returns the loss, and its gradient for each output.
@@ -54,9 +55,12 @@ pub fn create_random_network(shape: NetworkShape, corpora: &[Corpus], random: &m
         let limit = (3.0 / shape.0 as f32).sqrt();
         Array2::from_shape_simple_fn(shape, || sample_range(random, -limit..limit))
     };
+    let repeat_for_context = |values: Array1<f32>| {
+        Array1::from_shape_fn(shape.input_length, |index| values[index % values.len()])
+    };
     Network {
-        input_means: inputs.mean_axis(Axis(0)).expect("inputs has a row"),
-        input_deviations: inputs.std_axis(Axis(0), 0.0) + MIN_DEVIATION,
+        input_means: repeat_for_context(inputs.mean_axis(Axis(0)).expect("inputs has a row")),
+        input_deviations: repeat_for_context(inputs.std_axis(Axis(0), 0.0) + MIN_DEVIATION),
         hidden_weights: create_weights((shape.input_length, shape.hidden_length)),
         output_weights: create_weights((shape.hidden_length, shape.output_length)),
     }
@@ -74,7 +78,12 @@ pub fn train_network<O: Objective>(
     let mut last_loss = f32::NAN;
     for step in 1..=step_count {
         let (frames, labels) = objective.sample_batch(random);
-        let frames = stack(Axis(0), &frames).expect("all frames have one length");
+        let values = concatenate(Axis(0), &frames).expect("a batch has a frame");
+        let input_length = network.input_means.len();
+        let shape = (values.len() / input_length, input_length);
+        let frames = values
+            .into_shape_with_order(shape)
+            .expect("a batch has whole inputs");
         let mut inputs = network.standardize_inputs(&frames);
         inputs.mapv_inplace(|value| {
             value * f32::from(random.f32() >= O::DROPOUT_RATE) / (1.0 - O::DROPOUT_RATE)

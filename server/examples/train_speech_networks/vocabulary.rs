@@ -4,11 +4,10 @@ use std::ops::RangeInclusive;
 
 use anyhow::Result;
 use champa_server::audio::{Synthesizer, Voice};
-use champa_server::config::Config;
-use champa_server::content::read_content;
+use champa_server::content::Content;
 use champa_server::language::Language;
 use champa_server::phonology::convert_to_pinyin;
-use champa_server::speech::phones::transcribe_words;
+use champa_server::speech::phones::{Phone, transcribe_words};
 use champa_server::speech::templates::{TemplateVoice, prepare_speech};
 use champa_server::speech::{VocabularyEntry, list_vocabulary};
 use champa_server::translation::Translator;
@@ -17,7 +16,7 @@ use itertools::Itertools;
 
 use crate::corpus::TranscribedSpeech;
 
-const TEXTS_PER_VOICE: usize = 1000;
+const TEXTS_PER_VOICE: usize = 700;
 /// Short texts align more reliably.
 const MAX_SYLLABLE_COUNT: usize = 4;
 const HAN_CHARACTERS: RangeInclusive<char> = '\u{4E00}'..='\u{9FA5}';
@@ -31,10 +30,12 @@ pub struct VocabularySpeech {
 }
 
 impl VocabularySpeech {
-    pub async fn synthesize(config: &Config) -> Result<Self> {
-        let content = read_content(&config.content_directory)?;
-        let translator = Translator::new(&content.language);
-        let entries = list_vocabulary(&translator, &content.language.phrases, &content.courses);
+    pub async fn synthesize(
+        content: &Content,
+        translator: &Translator,
+        synthesizer: Synthesizer,
+    ) -> Result<Self> {
+        let entries = list_vocabulary(translator, &content.language.phrases, &content.courses);
         let mut random = Rng::with_seed(1);
         let mut choose_entries = |language: Language| {
             let short_entries = entries.iter().filter(|entry| {
@@ -44,12 +45,11 @@ impl VocabularySpeech {
             random.choose_multiple(short_entries.cloned(), TEXTS_PER_VOICE)
         };
 
-        let synthesizer = Synthesizer::new(&config.gcin_voice_directory);
         let [male, female] = TemplateVoice::create_pair(synthesizer.clone());
         let recorded_female = TemplateVoice::new(synthesizer, Voice::Female);
         let mut lao = speak_entries(&choose_entries(Language::Lo), &male, Some(&female)).await?;
         lao.extend(speak_entries(&choose_entries(Language::Lo), &female, Some(&male)).await?);
-        let syllables = list_mandarin_syllables(&translator);
+        let syllables = list_mandarin_syllables(translator);
         Ok(Self {
             chinese: speak_entries(&choose_entries(Language::Zh), &male, Some(&female)).await?,
             syllables_by_speaker: [
@@ -84,10 +84,12 @@ async fn speak_entries(
     let create_speech = |(index, entry): (usize, &VocabularyEntry)| TranscribedSpeech {
         query: prepare_speech(&queries[index]),
         templates: Vec::from_iter(templates.get(index).map(|clip| prepare_speech(clip))),
-        phones: transcribe_words(&entry.words)
-            .into_iter()
-            .map(|syllable| syllable.phones)
-            .collect(),
+        phones: list_phones(entry),
     };
     Ok(entries.iter().enumerate().map(create_speech).collect_vec())
+}
+
+pub fn list_phones(entry: &VocabularyEntry) -> Vec<Vec<Phone>> {
+    let syllables = transcribe_words(&entry.words).into_iter();
+    syllables.map(|syllable| syllable.phones).collect()
 }

@@ -64,7 +64,7 @@ pub async fn synthesize_items(
         return Ok(FxHashMap::default());
     }
     let wav = run_espeak(&language.format_voice_file(voice), &items.join(",\n")).await?;
-    let samples = parse_espeak_wav(&wav);
+    let samples = parse_pcm_s16le(wav.get(WAV_HEADER_BYTES..).unwrap_or_default());
     let clips = split_at_separators(&samples);
     ensure!(
         clips.len() == items.len(),
@@ -73,10 +73,6 @@ pub async fn synthesize_items(
         items.len()
     );
     Ok(items.into_iter().zip(clips).collect())
-}
-
-pub fn parse_espeak_wav(wav: &[u8]) -> Vec<f32> {
-    parse_pcm_s16le(wav.get(WAV_HEADER_BYTES..).unwrap_or_default())
 }
 
 async fn run_espeak(voice_file: &str, input: &str) -> Result<Vec<u8>> {

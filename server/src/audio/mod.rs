@@ -18,12 +18,11 @@ pub use codec::{
     DecodeError, create_ffmpeg_command, decode_audio, decode_audio_file, encode_m4a,
     encode_m4a_batch,
 };
-pub use espeak::parse_espeak_wav;
 pub use resampling::resample;
 pub use synthesizer::Synthesizer;
 pub use utterance::Utterance;
 pub use voice::{SpeechRate, Voice, VoiceSettings};
-pub use waveform::{measure_rms, parse_pcm_s16le, trim_silence};
+pub use waveform::{measure_rms, trim_silence};
 
 /// The sample rate of synthesised speech and of every encoded clip, in hertz.
 pub const SAMPLE_RATE: u32 = 22_050;

@@ -74,6 +74,13 @@ impl Utterance {
         }
     }
 
+    /// One phrase, with no pause.
+    pub fn from_lao_syllables(syllables: Vec<LaoSyllable>) -> Self {
+        Self {
+            segments: merge_pauses(vec![Segment::Lao(syllables)]),
+        }
+    }
+
     /// Whether the text had nothing to pronounce.
     pub fn is_empty(&self) -> bool {
         self.segments.is_empty()

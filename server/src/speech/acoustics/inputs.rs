@@ -4,14 +4,15 @@ use anyhow::Result;
 use itertools::Itertools;
 use ndarray::{Array2, Axis, concatenate, stack};
 
-use super::embedding::{EMBEDDING_LENGTH, EMBEDDING_STRIDE, Embedder, change_speed};
+use super::embedding::{EMBEDDING_LENGTH, EMBEDDING_STRIDE, Embedder};
 use crate::speech::signal::{BAND_COUNT, HOP_LENGTH, MIN_BAND_LEVEL, compute_band_levels};
 
 pub const INPUT_LENGTH: usize = EMBEDDING_LENGTH + BAND_OFFSETS.len() * BAND_COUNT;
 
 /// The embedding ends at 3.8 kHz, so the band levels at these offsets, in 10 ms, accompany it.
 const BAND_OFFSETS: [f32; 7] = [-6.0, -4.0, -2.0, 0.0, 2.0, 4.0, 6.0];
-const HALF_STRIDE: usize = EMBEDDING_STRIDE / 2;
+/// Frames of 10 ms from one row of dense inputs to the next.
+pub const DENSE_STRIDE: usize = EMBEDDING_STRIDE / 2;
 
 /// Returns a row for each 40 ms of `samples`, at `speed` times their speed.
 pub fn compute_inputs(embedder: &Embedder, samples: &[f32], speed: f32) -> Result<Array2<f32>> {
@@ -28,17 +29,15 @@ pub fn compute_inputs(embedder: &Embedder, samples: &[f32], speed: f32) -> Resul
     Ok(concatenate(Axis(1), &[embeddings.view(), context.view()])?)
 }
 
-/// Returns a row for each 10 ms, because a consonant can be shorter than the embedding's stride.
-/// `first_pass` is the result of [`compute_inputs`] at speed 1. With a second pass half a stride
-/// later it gives every second row, and the others are interpolated.
+/// Returns a row for each 20 ms, because a consonant can be shorter than the embedding's stride.
+/// `first_pass` is the result of [`compute_inputs`] at speed 1, and gives every second row.
 pub fn compute_dense_inputs(
     embedder: &Embedder,
     samples: &[f32],
     first_pass: &Array2<f32>,
 ) -> Result<Array2<f32>> {
-    let offset = samples.len().min(HALF_STRIDE * HOP_LENGTH);
+    let offset = samples.len().min(DENSE_STRIDE * HOP_LENGTH);
     let second_pass = compute_inputs(embedder, &samples[offset..], 1.0)?;
     let rows = first_pass.outer_iter().interleave(second_pass.outer_iter());
-    let frames = stack(Axis(0), &rows.collect_vec())?;
-    Ok(change_speed(&frames, (HALF_STRIDE as f32).recip()))
+    Ok(stack(Axis(0), &rows.collect_vec())?)
 }

@@ -5,6 +5,6 @@ mod embedding;
 mod inputs;
 mod network;
 
-pub use embedding::{EMBEDDING_STRIDE, Embedder, MODEL_FILES};
-pub use inputs::{INPUT_LENGTH, compute_dense_inputs, compute_inputs};
+pub use embedding::{EMBEDDING_STRIDE, Embedder, MODEL_FILES, change_speed};
+pub use inputs::{DENSE_STRIDE, INPUT_LENGTH, compute_dense_inputs, compute_inputs};
 pub use network::{Network, NetworkShape};

@@ -2,7 +2,7 @@
 //!
 //! The constants were set on the development split of the evaluation recordings.
 
-use itertools::Itertools;
+use itertools::{Itertools, chain};
 
 use super::contrast::{
     differ_only_by_negation_or_number, list_negation_variants, list_number_variants,
@@ -16,9 +16,9 @@ pub const MAX_DISTANCE: f32 = 0.88;
 
 const RIVAL_COUNT: usize = 10;
 /// Two long sentences can be far ahead of the list and still differ by one tone.
-const MIN_MARGIN: f32 = 0.03;
+const MIN_MARGIN: f32 = 0.04;
 /// Also stands for each rival that a short list lacks.
-const MAX_MARGIN: f32 = 0.3;
+const MAX_MARGIN: f32 = 0.5;
 /// About one syllable.
 const DEFICIT_WINDOW_FRAMES: usize = 22;
 /// A word that fits this badly was replaced, however well the rest of a sentence fits.
@@ -27,13 +27,15 @@ const MAX_DEFICIT: f32 = 0.75;
 const MAX_FRAME_COUNT: usize = 250;
 
 // A logistic regression of whether the best match is correct.
-const INTERCEPT: f32 = -10.1;
-const NEAREST_MARGIN_WEIGHT: f32 = 7.8;
-const MEAN_MARGIN_WEIGHT: f32 = 15.3;
-const DEFICIT_WEIGHT: f32 = -6.6;
-const LOG_FRAME_COUNT_WEIGHT: f32 = 1.97;
+const INTERCEPT: f32 = -9.7;
+const NEAREST_MARGIN_WEIGHT: f32 = 7.0;
+const MEAN_MARGIN_WEIGHT: f32 = 9.6;
+const DEFICIT_WEIGHT: f32 = -6.5;
+const LOG_FRAME_COUNT_WEIGHT: f32 = 1.95;
 
-const CONFIDENCE_THRESHOLD: f32 = 2.3;
+/// The middle of the range in which every set meets both targets: at least 55% of phrases are
+/// recognised, and at most 3% of speech outside the list.
+const CONFIDENCE_THRESHOLD: f32 = 2.5;
 const MIN_ALTERNATIVE_CONFIDENCE: f32 = -4.5;
 /// The threshold holds for a list of this length. A shorter one has more distant rivals.
 const CALIBRATED_CANDIDATE_COUNT: f32 = 3000.0;
@@ -41,10 +43,6 @@ const SHORT_LIST_WEIGHT: f32 = 0.45;
 
 /// The margin required over a listed text that differs by a negation or a number.
 const MIN_CONTRAST_MARGIN: f32 = 0.11;
-// How much better, in nats, the phones of a variant may fit. An added syllable also absorbs a
-// breath or a gap, so it gains a little even when it was not spoken.
-const MAX_NEGATION_VARIANT_GAIN: f32 = 55.0;
-const MAX_NUMBER_VARIANT_GAIN: f32 = 10.0;
 
 struct Evidence {
     /// How much further away each of the nearest other meanings is, in ascending order.
@@ -136,22 +134,12 @@ fn has_close_contrast(best: &Match, rivals: &[&Match]) -> bool {
 /// Catches a negation or a number that the list lacks. Only the phone scorer can test such a text.
 fn has_better_variant(ranking: &Ranking, best: &Match) -> bool {
     let (language, words) = (best.entry.language, &best.entry.words);
-    let frame_count = best.alignment.frame_costs.len() as f32;
-    let exceeds_gain = |variants: Vec<Vec<String>>, max_gain: f32| {
-        let mut alignments = variants
-            .iter()
-            .filter_map(|words| ranking.phone_scorer.align_words(words));
-        alignments.any(|variant| {
-            (best.alignment.calculate_cost() - variant.calculate_cost()) * frame_count > max_gain
-        })
-    };
-    exceeds_gain(
+    chain!(
         list_negation_variants(language, words),
-        MAX_NEGATION_VARIANT_GAIN,
-    ) || exceeds_gain(
-        list_number_variants(language, words),
-        MAX_NUMBER_VARIANT_GAIN,
+        list_number_variants(language, words)
     )
+    .filter_map(|variant| ranking.phone_scorer.align_words(&variant))
+    .any(|variant| variant.calculate_cost() < best.alignment.calculate_cost())
 }
 
 #[cfg(test)]
@@ -159,7 +147,7 @@ mod tests {
     use super::*;
 
     const CLEAR_PHRASE: Evidence = Evidence {
-        margins: [0.2; RIVAL_COUNT],
+        margins: [0.3; RIVAL_COUNT],
         worst_deficit: 0.2,
         frame_count: 120,
     };

@@ -11,7 +11,7 @@ use strum::EnumCount;
 use super::Phone;
 use super::states::{Position, State};
 use super::viterbi::{StateCosts, align_states};
-use crate::speech::acoustics::{INPUT_LENGTH, Network, NetworkShape};
+use crate::speech::acoustics::{DENSE_STRIDE, INPUT_LENGTH, Network, NetworkShape, change_speed};
 
 const POSITION_COUNT: usize = 3;
 const PART_OUTPUTS: Range<usize> = 0..POSITION_COUNT * Phone::COUNT;
@@ -20,9 +20,13 @@ const NEXT_OUTPUTS: Range<usize> = PREVIOUS_OUTPUTS.end..PREVIOUS_OUTPUTS.end + 
 /// The outputs of each group are the logits of one distribution.
 pub const OUTPUT_GROUPS: [Range<usize>; 3] = [PART_OUTPUTS, PREVIOUS_OUTPUTS, NEXT_OUTPUTS];
 
+/// The classifier also reads the inputs 80 ms before and after a frame.
+const CONTEXT_FRAMES: usize = 8;
+const CONTEXT_ROW_COUNT: usize = 3;
+
 pub const CLASSIFIER_SHAPE: NetworkShape = NetworkShape {
-    input_length: INPUT_LENGTH,
-    hidden_length: 256,
+    input_length: CONTEXT_ROW_COUNT * INPUT_LENGTH,
+    hidden_length: 384,
     output_length: NEXT_OUTPUTS.end,
 };
 
@@ -33,7 +37,7 @@ const USUAL_NEIGHBOR_COST: f32 = 2.0;
 /// Between the costs of a correct and of a wrong phone.
 const ANY_SPEECH_COST: f32 = 3.0;
 
-pub static CLASSIFIER: LazyLock<Network> =
+static CLASSIFIER: LazyLock<Network> =
     LazyLock::new(|| Network::from_bytes(include_bytes!("classifier.bin"), CLASSIFIER_SHAPE));
 
 /// The negative log probability of each output at each frame, in nats.
@@ -58,8 +62,17 @@ impl State {
 }
 
 impl OutputCosts {
+    /// `logits` has the classifier's outputs for each row of dense inputs.
+    pub fn from_dense_logits(logits: &Array2<f32>) -> Self {
+        Self::from_logits(&change_speed(logits, (DENSE_STRIDE as f32).recip()))
+    }
+
+    pub fn count_frames(&self) -> usize {
+        self.costs.ncols()
+    }
+
     /// `logits` has the classifier's outputs for each frame.
-    pub fn from_logits(logits: &Array2<f32>) -> Self {
+    fn from_logits(logits: &Array2<f32>) -> Self {
         let mut costs = Array2::zeros((logits.ncols(), logits.nrows()));
         for group in OUTPUT_GROUPS {
             let log_probabilities = compute_log_softmax(logits.slice(s![.., group.clone()]));
@@ -93,8 +106,28 @@ impl OutputCosts {
         let rows = state.list_outputs().into_iter();
         rows.map(|output| self.costs.row(output).to_owned())
             .reduce(|sum, row| sum + row)
-            .unwrap_or_else(|| Array1::from_elem(self.costs.ncols(), ANY_SPEECH_COST))
+            .unwrap_or_else(|| Array1::from_elem(self.count_frames(), ANY_SPEECH_COST))
     }
+}
+
+pub fn classify_frames(dense_inputs: &Array2<f32>) -> OutputCosts {
+    let row_count = dense_inputs.nrows();
+    let rows = (0..row_count).flat_map(|row| list_context_rows(row, row_count, DENSE_STRIDE));
+    let inputs = dense_inputs
+        .select(Axis(0), &rows.collect_vec())
+        .into_shape_clone((row_count, CLASSIFIER_SHAPE.input_length))
+        .expect("each row has CONTEXT_ROW_COUNT inputs");
+    OutputCosts::from_dense_logits(&CLASSIFIER.compute_outputs(&inputs))
+}
+
+/// Returns the rows that make up the classifier's input at `row`. Rows are `stride` frames apart.
+pub fn list_context_rows(
+    row: usize,
+    row_count: usize,
+    stride: usize,
+) -> [usize; CONTEXT_ROW_COUNT] {
+    let offset = CONTEXT_FRAMES / stride;
+    [row.saturating_sub(offset), row, row + offset].map(|row| row.min(row_count - 1))
 }
 
 /// Converts each row of `logits` to log probabilities.
@@ -136,6 +169,11 @@ mod tests {
         let costs = [&[A][..], &[], &[I]].map(|phones| measure_cost(&[A], phones));
 
         assert!(costs.is_sorted(), "{costs:?}");
+    }
+
+    #[test]
+    fn the_context_stops_at_the_ends_of_a_clip() {
+        assert_eq!(list_context_rows(1, 3, DENSE_STRIDE), [0, 1, 2]);
     }
 
     #[test]

@@ -34,7 +34,7 @@ pub enum Phone {
     L,
     /// A trill or a tap.
     Rr,
-    /// The /r/ of English or French.
+    /// The /r/ of Mandarin or southern Vietnamese.
     R,
     W,
     Y,
@@ -46,8 +46,6 @@ pub enum Phone {
     FinalT,
     FinalK,
     I,
-    /// /ɪ/
-    Ih,
     /// /y/
     Ue,
     /// /ɯ/
@@ -66,8 +64,8 @@ pub enum Phone {
 
 impl Phone {
     pub fn is_vowel(self) -> bool {
-        use Phone::{A, Ae, Aw, E, Eu, I, Ih, O, Oe, U, Ue};
-        matches!(self, I | Ih | Ue | Eu | U | E | Oe | O | Ae | A | Aw)
+        use Phone::{A, Ae, Aw, E, Eu, I, O, Oe, U, Ue};
+        matches!(self, I | Ue | Eu | U | E | Oe | O | Ae | A | Aw)
     }
 
     pub fn is_voiced(self) -> bool {

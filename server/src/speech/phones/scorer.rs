@@ -1,9 +1,10 @@
 //! Aligns texts to one stretch of speech.
 
-use itertools::Itertools;
+use itertools::{Itertools, izip};
 use ndarray::Array2;
 
-use super::classifier::{CLASSIFIER, OutputCosts};
+use super::classifier::{OutputCosts, classify_frames};
+use super::durations::calculate_duration_costs;
 use super::states::list_states;
 use super::tones::calculate_tone_costs;
 use super::transcription::transcribe_words;
@@ -16,7 +17,7 @@ pub struct PhoneScorer {
 }
 
 pub struct PhoneAlignment {
-    /// For each 10 ms, how unlikely the text's phone and tone are, in nats.
+    /// For each 10 ms, how unlikely the text's phone, its duration and its tone are, in nats.
     pub frame_costs: Vec<f32>,
     /// The word at each frame; `None` in a silence.
     pub word_indices: Vec<Option<usize>>,
@@ -29,15 +30,12 @@ impl PhoneAlignment {
 }
 
 impl PhoneScorer {
-    /// `dense_inputs` has a row for each 10 ms of `samples`.
+    /// `dense_inputs` were computed from `samples`.
     pub fn new(dense_inputs: &Array2<f32>, samples: &[f32]) -> Self {
-        let logits = CLASSIFIER.compute_outputs(dense_inputs);
+        let costs = classify_frames(dense_inputs);
         let mut pitches = track_pitch(samples);
-        pitches.resize(logits.nrows(), None);
-        Self {
-            costs: OutputCosts::from_logits(&logits),
-            pitches,
-        }
+        pitches.resize(costs.count_frames(), None);
+        Self { costs, pitches }
     }
 
     /// Returns `None` when `words` have no syllables, or more than the speech has time for.
@@ -48,9 +46,12 @@ impl PhoneScorer {
             .costs
             .align_frames(&list_states(&phones.collect_vec()))?;
         let tone_costs = calculate_tone_costs(&syllables, &states, &self.pitches);
-        let costs = phone_costs.into_iter().zip(tone_costs);
+        let duration_costs = calculate_duration_costs(&syllables, &states);
+        let costs = izip!(phone_costs, tone_costs, duration_costs);
         Some(PhoneAlignment {
-            frame_costs: costs.map(|(phone, tone)| phone + tone).collect(),
+            frame_costs: costs
+                .map(|(phone, tone, duration)| phone + tone + duration)
+                .collect(),
             word_indices: states
                 .iter()
                 .map(|state| Some(syllables[state.syllable_index?].word_index))

@@ -69,37 +69,41 @@ pub fn transcribe_words(words: &[String]) -> Vec<Syllable> {
 }
 
 fn transcribe_lao(syllable: &LaoSyllable) -> Vec<Phone> {
-    let mut phones = transcribe_lao_onset(syllable.onset.consonant).to_vec();
+    let mut phones = Vec::from_iter(transcribe_lao_onset(syllable.onset.consonant));
     phones.extend(syllable.onset.is_labialized.then_some(W));
-    phones.extend(transcribe_lao_vowel(syllable.vowel.quality));
-    phones.extend(syllable.coda.map(transcribe_lao_coda));
+    phones.extend(transcribe_lao_rime(syllable.vowel.quality, syllable.coda));
     phones
 }
 
-fn transcribe_lao_onset(consonant: Consonant) -> &'static [Phone] {
-    match consonant {
-        Consonant::P => &[P],
-        Consonant::T => &[T],
-        Consonant::K => &[K],
-        Consonant::Ph => &[Ph],
-        Consonant::Th => &[Th],
-        Consonant::Kh => &[Kh],
-        Consonant::B => &[B],
-        Consonant::D => &[D],
-        Consonant::J => &[J],
-        Consonant::F => &[F],
-        Consonant::S => &[S],
-        Consonant::H => &[H],
-        Consonant::M => &[M],
-        Consonant::N => &[N],
-        Consonant::Ny => &[Ny],
-        // No training speaker starts a syllable with /ŋ/, so its release is heard as /n/.
-        Consonant::Ng => &[Ng, N],
-        Consonant::L => &[L],
-        Consonant::W => &[W],
-        Consonant::Y => &[Y],
-        Consonant::GlottalStop => &[],
-    }
+pub fn transcribe_lao_rime(quality: VowelQuality, coda: Option<Coda>) -> Vec<Phone> {
+    let mut phones = transcribe_lao_vowel(quality).to_vec();
+    phones.extend(coda.map(transcribe_lao_coda));
+    phones
+}
+
+fn transcribe_lao_onset(consonant: Consonant) -> Option<Phone> {
+    Some(match consonant {
+        Consonant::P => P,
+        Consonant::T => T,
+        Consonant::K => K,
+        Consonant::Ph => Ph,
+        Consonant::Th => Th,
+        Consonant::Kh => Kh,
+        Consonant::B => B,
+        Consonant::D => D,
+        Consonant::J => J,
+        Consonant::F => F,
+        Consonant::S => S,
+        Consonant::H => H,
+        Consonant::M => M,
+        Consonant::N => N,
+        Consonant::Ny => Ny,
+        Consonant::Ng => Ng,
+        Consonant::L => L,
+        Consonant::W => W,
+        Consonant::Y => Y,
+        Consonant::GlottalStop => return None,
+    })
 }
 
 fn transcribe_lao_vowel(quality: VowelQuality) -> &'static [Phone] {
@@ -113,9 +117,9 @@ fn transcribe_lao_vowel(quality: VowelQuality) -> &'static [Phone] {
         VowelQuality::Ae => &[Ae],
         VowelQuality::A => &[A],
         VowelQuality::Aw => &[Aw],
-        VowelQuality::Ia => &[Y, A],
+        VowelQuality::Ia => &[I, A],
         VowelQuality::Eua => &[Eu, A],
-        VowelQuality::Ua => &[W, A],
+        VowelQuality::Ua => &[U, A],
     }
 }
 

@@ -2,7 +2,9 @@
 
 use anyhow::Result;
 
-use crate::audio::{self, SpeechRate, Synthesizer, Voice, VoiceSettings, resample, trim_silence};
+use crate::audio::{
+    self, SpeechRate, Synthesizer, Utterance, Voice, VoiceSettings, resample, trim_silence,
+};
 use crate::speech::{SAMPLE_RATE, VocabularyEntry};
 
 /// 30 ms, as around the speech of a clip.
@@ -34,10 +36,11 @@ impl TemplateVoice {
 
     /// Returns a clip at [`audio::SAMPLE_RATE`] for each entry.
     pub async fn synthesize_entries(&self, entries: &[VocabularyEntry]) -> Result<Vec<Vec<f32>>> {
-        let utterances = entries
-            .iter()
-            .map(|entry| entry.utterance.clone())
-            .collect();
+        let utterances = entries.iter().map(|entry| entry.utterance.clone());
+        self.synthesize_utterances(utterances.collect()).await
+    }
+
+    pub async fn synthesize_utterances(&self, utterances: Vec<Utterance>) -> Result<Vec<Vec<f32>>> {
         let settings = VoiceSettings {
             voice: self.voice,
             rate: SpeechRate::Normal,

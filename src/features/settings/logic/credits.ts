@@ -27,10 +27,11 @@ export const CREDITS: Credit[] = [
     names: 'gcin-voice, female voice (ChionMeilin, Chu Lo)',
     licence: 'CC BY 3.0',
   },
+  {names: 'Common Voice (Mozilla)', licence: 'CC0 1.0'},
+  {names: '粵音資料集叢 (jyut.net)', licence: 'CC BY 4.0'},
   {
-    names:
-      'Asterisk core sounds (Allison Smith, June Wallack, Carlo Flora, Maxim Topal)',
-    licence: 'CC BY-SA 3.0; CC BY 3.0',
+    names: 'audio-cmn (Chen Wang, Hugo Pierre Lopez); Wiktionary, WikiPron',
+    licence: 'CC BY-SA 4.0',
   },
   {names: 'FFmpeg', licence: 'GPL-2.0-or-later'},
 ];
