@@ -23,6 +23,8 @@ const MAX_MARGIN: f32 = 0.5;
 const DEFICIT_WINDOW_FRAMES: usize = 22;
 /// A word that fits this badly was replaced, however well the rest of a sentence fits.
 const MAX_DEFICIT: f32 = 0.75;
+/// A word that was not said is squeezed into a few frames, which the window would dilute.
+const MAX_ALIGNED_WORD_DEFICIT: f32 = 0.45;
 /// Longer speech adds no confidence, because it has more words that can differ.
 const MAX_FRAME_COUNT: usize = 250;
 
@@ -49,6 +51,8 @@ struct Evidence {
     margins: [f32; RIVAL_COUNT],
     /// The mean deficit over the syllable that fits worst. It is high when one word differs.
     worst_deficit: f32,
+    /// The mean deficit over the word that fits worst, however short it is.
+    worst_word_deficit: f32,
     /// The duration of the speech, in 10 ms.
     frame_count: usize,
 }
@@ -79,11 +83,17 @@ pub fn decide_recognition(ranking: &Ranking) -> Recognition {
 impl Evidence {
     fn collect(ranking: &Ranking, best: &Match, rivals: &[&Match]) -> Self {
         let measure_margin = |rival: &&Match| (rival.distance - best.distance).min(MAX_MARGIN);
+        let deficits = ranking.list_frame_deficits(best);
+        let word_deficits = best
+            .group_by_word(&deficits)
+            .into_iter()
+            .map(calculate_mean);
         Self {
             margins: std::array::from_fn(|rank| {
                 rivals.get(rank).map_or(MAX_MARGIN, measure_margin)
             }),
-            worst_deficit: find_worst_deficit(&ranking.list_frame_deficits(best)),
+            worst_deficit: find_worst_deficit(&deficits),
+            worst_word_deficit: word_deficits.fold(0.0, f32::max),
             frame_count: best.frame_distances.len(),
         }
     }
@@ -91,6 +101,7 @@ impl Evidence {
     fn is_conclusive(&self, threshold: f32) -> bool {
         self.margins[0] >= MIN_MARGIN
             && self.worst_deficit <= MAX_DEFICIT
+            && self.worst_word_deficit <= MAX_ALIGNED_WORD_DEFICIT
             && self.calculate_log_odds() > threshold
     }
 
@@ -149,6 +160,7 @@ mod tests {
     const CLEAR_PHRASE: Evidence = Evidence {
         margins: [0.3; RIVAL_COUNT],
         worst_deficit: 0.2,
+        worst_word_deficit: 0.1,
         frame_count: 120,
     };
 
@@ -186,6 +198,15 @@ mod tests {
             margins: [MAX_MARGIN; RIVAL_COUNT],
             worst_deficit: 0.8,
             frame_count: 300,
+            ..CLEAR_PHRASE
+        }));
+    }
+
+    #[test]
+    fn a_phrase_with_a_word_that_was_not_said_is_not_confident() {
+        assert!(!is_confident(&Evidence {
+            worst_word_deficit: 0.6,
+            ..CLEAR_PHRASE
         }));
     }
 

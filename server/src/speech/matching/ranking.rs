@@ -146,6 +146,18 @@ impl<'a> Ranking<'a> {
     }
 }
 
+impl Match<'_> {
+    /// `frame_values` has one value for each 10 ms. Returns those of each word.
+    pub(super) fn group_by_word(&self, frame_values: &[f32]) -> Vec<Vec<f32>> {
+        let select_values = |word_index: usize| {
+            let word_indices = self.alignment.word_indices.iter();
+            let frames = word_indices.positions(|&index| index == Some(word_index));
+            frames.map(|frame| frame_values[frame]).collect()
+        };
+        (0..self.entry.words.len()).map(select_values).collect()
+    }
+}
+
 fn combine_frame_distances(warpings: &[Warping], alignment: &PhoneAlignment) -> Vec<f32> {
     let distances_by_voice = warpings
         .iter()

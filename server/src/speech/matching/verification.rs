@@ -37,14 +37,8 @@ pub fn verify_expected_text(ranking: &Ranking, expected: &Candidate) -> Recognit
 
 /// Returns `None` when no word was heard.
 fn transcribe_heard_words(ranking: &Ranking, expected: &Match) -> Option<String> {
-    let deficits = measure_deficits(ranking, expected);
+    let deficits_by_word = expected.group_by_word(&measure_deficits(ranking, expected));
     let words = &expected.entry.words;
-    let select_deficits = |word_index: usize| {
-        let word_indices = expected.alignment.word_indices.iter();
-        let frames = word_indices.positions(|&index| index == Some(word_index));
-        frames.map(|frame| deficits[frame]).collect_vec()
-    };
-    let deficits_by_word = (0..words.len()).map(select_deficits).collect_vec();
     let heard_words = (0..words.len())
         .filter(|&index| is_word_heard(&deficits_by_word, index))
         .map(|index| words[index].as_str())
