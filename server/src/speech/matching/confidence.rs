@@ -35,8 +35,8 @@ const MEAN_MARGIN_WEIGHT: f32 = 9.6;
 const DEFICIT_WEIGHT: f32 = -6.5;
 const LOG_FRAME_COUNT_WEIGHT: f32 = 1.95;
 
-/// The middle of the range in which every set meets both targets: at least 55% of phrases are
-/// recognised, and at most 3% of speech outside the list.
+/// Midway between the limits of the two targets: much above it, fewer than 55% of phrases are
+/// recognised, and much below it, more than 3% of speech outside the list is.
 const CONFIDENCE_THRESHOLD: f32 = 2.5;
 const MIN_ALTERNATIVE_CONFIDENCE: f32 = -4.5;
 /// The threshold holds for a list of this length. A shorter one has more distant rivals.
