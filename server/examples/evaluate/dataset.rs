@@ -2,9 +2,11 @@
 
 use std::path::{Path, PathBuf};
 
-use anyhow::{Context, Result, ensure};
+use anyhow::{Result, ensure};
 use clap::ValueEnum;
 use serde::de::DeserializeOwned;
+
+use crate::data_files::read_tsv;
 
 #[derive(Debug, Clone, Copy, PartialEq, ValueEnum)]
 pub enum Split {
@@ -33,13 +35,8 @@ impl Dataset {
 
     /// Reads the split's rows of a tab-separated file. The fields of `Row` are column names.
     pub fn read_rows<Row: DeserializeOwned>(&self, relative_path: &str) -> Result<Vec<Row>> {
-        let path = self.directory.join(relative_path);
-        csv::ReaderBuilder::new()
-            .delimiter(b'\t')
-            .quoting(false)
-            .from_path(&path)
-            .and_then(|reader| self.select_split(reader.into_deserialize()).collect())
-            .with_context(|| format!("cannot read {}", path.display()))
+        let rows = read_tsv(&self.directory.join(relative_path))?;
+        Ok(self.select_split(rows).collect())
     }
 
     pub fn select_split<T>(&self, rows: impl IntoIterator<Item = T>) -> impl Iterator<Item = T> {

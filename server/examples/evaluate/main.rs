@@ -1,6 +1,8 @@
 //! Measures accuracy: `cargo run --example evaluate -- DATA_DIRECTORY [SUBJECT]...`
 
 mod character_errors;
+#[path = "../support/data_files.rs"]
+mod data_files;
 mod dataset;
 mod photo;
 #[path = "../../tests/api/support/plain_tesseract.rs"]

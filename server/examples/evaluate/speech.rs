@@ -1,24 +1,22 @@
 //! Measures the built-in recogniser on human recordings. `docs/speech.md` defines the measures.
 
 use std::sync::Arc;
-use std::time::Duration;
 
 use anyhow::Result;
-use champa_server::audio::decode_audio_file;
 use champa_server::config::Config;
 use champa_server::content::read_content;
 use champa_server::language::Language;
 use champa_server::speech::matching::{Ranking, verify_expected_text};
 use champa_server::speech::templates::Candidate;
-use champa_server::speech::{Clip, Recognizer, SAMPLE_RATE, VocabularyEntry, list_vocabulary};
+use champa_server::speech::{Clip, Recognizer, VocabularyEntry, list_vocabulary};
 use champa_server::text::create_match_key;
 use champa_server::translation::Translator;
 use fastrand::Rng;
 use itertools::Itertools;
 use rayon::prelude::*;
 use rustc_hash::FxHashMap;
-use serde::Deserialize;
 
+use crate::data_files::{ManifestRow, load_clip};
 use crate::dataset::Dataset;
 
 /// Directories of clips with a `manifest.tsv`. Those that are absent are skipped.
@@ -30,17 +28,10 @@ const CORPORA: [(&str, Language); 6] = [
     ("mandarin", Language::Zh),
     ("mandarin-phrases", Language::Zh),
 ];
-const MAX_CLIP_DURATION: Duration = Duration::from_secs(35);
 const SHORT_LIST_LENGTH: usize = 500;
 const UNRELATED_TEXTS_PER_CLIP: usize = 10;
 /// The app's pass mark for a Repeat question.
 const PASSING_SIMILARITY: f64 = 0.6;
-
-#[derive(Deserialize)]
-struct ManifestRow {
-    file: String,
-    text: String,
-}
 
 struct Trial {
     clip: Clip,
@@ -107,9 +98,8 @@ async fn load_trials(
         .collect();
     let mut trials = Vec::new();
     for row in rows {
-        let path = dataset.directory.join(name).join(&row.file);
         trials.push(Trial {
-            clip: Clip::new(decode_audio_file(&path, SAMPLE_RATE, MAX_CLIP_DURATION).await?),
+            clip: load_clip(&dataset.directory.join(name), &row.file).await?,
             target: Arc::clone(candidates_by_key[&create_match_key(&row.text)]),
         });
     }

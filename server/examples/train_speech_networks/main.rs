@@ -3,6 +3,8 @@
 
 mod classifier;
 mod corpus;
+#[path = "../support/data_files.rs"]
+mod data_files;
 mod degradation;
 mod projection;
 mod recordings;

@@ -1,28 +1,25 @@
 //! Reads the human recordings, and has the server's voices speak the same syllables.
 
 use std::path::Path;
-use std::time::Duration;
 
-use anyhow::{Context, Result};
-use champa_server::audio::{Utterance, decode_audio_file};
+use anyhow::Result;
+use champa_server::audio::Utterance;
 use champa_server::language::Language;
 use champa_server::phonology::LaoTone;
+use champa_server::speech::VocabularyEntry;
 use champa_server::speech::phones::Phone;
 use champa_server::speech::templates::{TemplateVoice, prepare_speech};
-use champa_server::speech::{Clip, SAMPLE_RATE, VocabularyEntry};
 use champa_server::translation::Translator;
 use fastrand::Rng;
 use futures_util::{StreamExt, TryStreamExt, stream};
-use itertools::Itertools;
-use serde::Deserialize;
 
 use crate::corpus::TranscribedSpeech;
+use crate::data_files::{ManifestRow, load_clip, read_tsv};
 use crate::spelling::ForeignSyllable;
 use crate::vocabulary::list_phones;
 
 /// Bounds the memory that one speaker's complete set of syllables takes.
 const MAX_CLIP_COUNT: usize = 1800;
-const MAX_CLIP_DURATION: Duration = Duration::from_secs(35);
 const DECODER_COUNT: usize = 4;
 const TONES: [LaoTone; 5] = [
     LaoTone::LowRising,
@@ -31,12 +28,6 @@ const TONES: [LaoTone; 5] = [
     LaoTone::HighFalling,
     LaoTone::LowFalling,
 ];
-
-#[derive(Deserialize)]
-struct ManifestRow {
-    file: String,
-    text: String,
-}
 
 /// What a clip says, for the classifier and for the template voices.
 pub struct Transcript {
@@ -77,7 +68,8 @@ pub async fn load_recordings(
     voices: &[TemplateVoice; 2],
     mut transcribe_text: impl FnMut(&str) -> Transcript,
 ) -> Result<Vec<TranscribedSpeech>> {
-    let rows = Rng::with_seed(1).choose_multiple(read_manifest(directory)?, MAX_CLIP_COUNT);
+    let rows: Vec<ManifestRow> = read_tsv(&directory.join("manifest.tsv"))?;
+    let rows = Rng::with_seed(1).choose_multiple(rows, MAX_CLIP_COUNT);
     let clips: Vec<_> = stream::iter(&rows)
         .map(|row| load_clip(directory, &row.file))
         .buffered(DECODER_COUNT)
@@ -103,22 +95,4 @@ pub async fn load_recordings(
         .enumerate()
         .map(create_speech)
         .collect())
-}
-
-fn read_manifest(directory: &Path) -> Result<Vec<ManifestRow>> {
-    let path = directory.join("manifest.tsv");
-    csv::ReaderBuilder::new()
-        .delimiter(b'\t')
-        .quoting(false)
-        .from_path(&path)
-        .and_then(|reader| reader.into_deserialize().try_collect())
-        .with_context(|| format!("cannot read {}", path.display()))
-}
-
-async fn load_clip(directory: &Path, file: &str) -> Result<Clip> {
-    let path = directory.join(file);
-    let samples = decode_audio_file(&path, SAMPLE_RATE, MAX_CLIP_DURATION)
-        .await
-        .with_context(|| format!("cannot decode {}", path.display()))?;
-    Ok(Clip::new(samples))
 }
