@@ -145,12 +145,13 @@ fn has_close_contrast(best: &Match, rivals: &[&Match]) -> bool {
 /// Catches a negation or a number that the list lacks. Only the phone scorer can test such a text.
 fn has_better_variant(ranking: &Ranking, best: &Match) -> bool {
     let (language, words) = (best.entry.language, &best.entry.words);
+    let best_cost = best.alignment.calculate_cost();
     chain!(
         list_negation_variants(language, words),
         list_number_variants(language, words)
     )
     .filter_map(|variant| ranking.phone_scorer.align_words(&variant))
-    .any(|variant| variant.calculate_cost() < best.alignment.calculate_cost())
+    .any(|variant| variant.calculate_cost() < best_cost)
 }
 
 #[cfg(test)]
